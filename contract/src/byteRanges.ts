@@ -1,0 +1,32 @@
+/** `[start, end)` */
+export type ByteRange = [start: number, end: number];
+
+/** Sorted, with ranges that touch or overlap joined. */
+export function mergeRanges(ranges: readonly ByteRange[]): ByteRange[] {
+  const merged: ByteRange[] = [];
+  for (const [start, end] of [...ranges].sort(([a], [b]) => a - b)) {
+    if (end <= start) continue;
+    const last = merged[merged.length - 1];
+    if (last && start <= last[1]) last[1] = Math.max(last[1], end);
+    else merged.push([start, end]);
+  }
+  return merged;
+}
+
+export function missingRanges(
+  received: readonly ByteRange[],
+  sizeBytes: number
+): ByteRange[] {
+  const missing: ByteRange[] = [];
+  let covered = 0;
+  for (const [start, end] of mergeRanges(received)) {
+    if (start > covered) missing.push([covered, start]);
+    covered = end;
+  }
+  if (covered < sizeBytes) missing.push([covered, sizeBytes]);
+  return missing;
+}
+
+export function bytesInRanges(ranges: readonly ByteRange[]): number {
+  return mergeRanges(ranges).reduce((sum, [from, to]) => sum + to - from, 0);
+}

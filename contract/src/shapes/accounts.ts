@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { readDisplayName } from '../fields';
+import { readUsPhone } from '../phone';
+import { field, instantShape } from './common';
+
+export const roleShape = z.enum(['caller', 'holder']);
+
+export const userShape = z.object({
+  id: z.string(),
+  role: roleShape,
+  displayName: z.string(),
+  phone: z.string().nullable().describe('E.164; null until the user gives it'),
+  createdAt: instantShape,
+});
+
+export const signInBody = z.object({
+  idToken: z.string().min(1),
+  nonce: z.string().optional(),
+  pairingCode: z.string().optional(),
+});
+
+export const signInShape = z.object({ token: z.string(), user: userShape });
+
+export const updateUserBody = z
+  .object({
+    displayName: field(readDisplayName),
+    phone: field(readUsPhone),
+    role: roleShape,
+  })
+  .partial();
+
+export const registerDeviceBody = z.object({
+  token: z.string().regex(/^[!-~]{1,1024}$/),
+  platform: z.enum(['ios', 'android', 'web']),
+});
+
+export const serverInfoShape = z.object({
+  localMode: z.boolean(),
+  pairingRequired: z.boolean(),
+  googleWebClientId: z.string().nullable(),
+  testPurchases: z.boolean(),
+  operatorContact: z.string().nullable(),
+  sampleClipUrl: z.string().nullable().describe('Set in the demo only'),
+  publicUrl: z.string().describe('The origin of links that people share'),
+});

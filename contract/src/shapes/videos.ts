@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { idShape, refusalShape } from './common';
+
+export const videoShape = z.object({
+  id: z.string(),
+  status: z.enum(['queued', 'uploading', 'ready', 'failed']),
+  durationSec: z.number().nullable(),
+  sizeBytes: z.number(),
+  received: z.array(z.tuple([z.number(), z.number()])),
+  width: z.number().nullable().describe('As shown, after rotation'),
+  height: z.number().nullable(),
+  playbackUrl: z.string().nullable(),
+  posterUrl: z.string().nullable(),
+  failure: refusalShape.nullable(),
+});
+
+export const declareVideoBody = z.object({
+  id: idShape,
+  durationSec: z.number().nonnegative().nullable().default(null),
+  sizeBytes: z.int().nonnegative(),
+});
+
+export const declaredVideoShape = videoShape.extend({ uploadUrl: z.string() });

@@ -1,0 +1,53 @@
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/gu;
+const INVISIBLE =
+  /[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
+const APOSTROPHES = /['`\u00B4\u02BB\u02BC\u2018\u2019\u201B\u2032\uFF07]/g;
+
+// Letters whose accent is part of the shape, so that Unicode can't split it off.
+const PLAIN_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+};
+
+/** A message as typed, less the space around it. */
+export function tidyMessage(typed: string): string {
+  return typed.replace(UNSTORABLE, '').trim();
+}
+
+/** A name on one line, with single spaces and one Unicode form. */
+export function tidyLine(typed: string): string {
+  return tidyMessage(typed)
+    .replace(/[\t\n\r]/g, ' ')
+    .replace(INVISIBLE, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+/** Counts code points, so that an accented letter or a simple emoji is one. */
+export function countCharacters(text: string): number {
+  return Array.from(text.normalize('NFC')).length;
+}
+
+/** Equal for two category names that differ only in case, spacing or form. */
+export function categoryKey(name: string): string {
+  return foldCase(name).replace(APOSTROPHES, "'").replace(/ /g, '');
+}
+
+/** What search compares: no case, accents or apostrophes. */
+export function searchKey(text: string): string {
+  return foldCase(text.replace(APOSTROPHES, ''))
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .replace(/[æđłøœ]/g, letter => PLAIN_LETTERS[letter] ?? letter);
+}
+
+function foldCase(text: string): string {
+  // Going through upper case also joins pairs such as ß and ss.
+  const folded = text.normalize('NFKC').toLowerCase().toUpperCase();
+  return tidyLine(folded.toLowerCase().replace(/ς/g, 'σ'));
+}
