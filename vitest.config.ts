@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+const SOAK_TESTS = '**/*.soak.test.ts';
+const isSoak = process.env.SOAK === '1';
+
+export default defineConfig({
+  test: {
+    include: isSoak ? [SOAK_TESTS] : ['{contract,server,scripts}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', ...(isSoak ? [] : [SOAK_TESTS])],
+    testTimeout: isSoak ? 900_000 : 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
+    maxWorkers: isSoak ? 2 : '100%',
+  },
+});
