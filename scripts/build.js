@@ -1,0 +1,3 @@
+import { buildWhatIsStale } from './setup/steps.js';
+
+buildWhatIsStale();

@@ -1,0 +1,4 @@
+import { prepareToRun, serve } from './setup/steps.js';
+
+prepareToRun();
+await serve();

@@ -1,0 +1,14 @@
+import { runOrExit } from './setup/programs.js';
+import { installChromium, prepareToRun } from './setup/steps.js';
+
+const STAGES = [
+  'npm run lint',
+  'npm run types',
+  'npx vitest run',
+  'npm test --workspace mobile',
+  'npx playwright test',
+];
+
+prepareToRun();
+installChromium();
+for (const stage of STAGES) runOrExit(stage.split(' '));
