@@ -82,6 +82,14 @@ export const threadsQuery = pageQuery.extend({
     .describe("The asker's threads as a caller of this company, in any role"),
 });
 
+export const messagesQuery = pageQuery.extend({
+  beforeSeq: z.coerce
+    .number<number>()
+    .pipe(z.int32().positive())
+    .optional()
+    .describe('Starts from the message before this one, not from the newest'),
+});
+
 export const inboxSummaryShape = z.object({
   unread: z.object({ caller: z.number(), holder: z.number() }),
   categories: z.array(z.string()).describe("Those on the holder's threads"),
