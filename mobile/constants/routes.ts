@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RecorderPurpose =
+  | { purpose: 'thread'; slug: string; greetingId?: string }
+  | { purpose: 'reply'; threadId: string }
+  | { purpose: 'greeting'; categoryName?: string; prompt?: string }
+  | { purpose: 'replacement'; greetingId: string };
+
+export type RecorderParams = RecorderPurpose & { source?: 'gallery' };
+
+/** A caller has Find and Conversations; a holder has the next three. */
+export type TabRoutes = {
+  Find: undefined;
+  Conversations: undefined;
+  Inbox: undefined;
+  Greetings: undefined;
+  Company: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  CompanyPage: { slug: string; greetingId?: string };
+  Thread: { threadId: string };
+  Plan: undefined;
+  Recorder: RecorderParams;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;

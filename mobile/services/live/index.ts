@@ -1,0 +1,2 @@
+export { createLiveConnection, type LiveConnection } from './connection';
+export { refreshQueries } from './refreshQueries';

@@ -1,0 +1,16 @@
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
+
+/** Never stops: iOS cancels its only monitor when the last listener leaves. */
+export function watchConnection(report: (online: boolean) => void): void {
+  // Android's event can say "connected" on a disconnect, so ask afresh.
+  const check = (): void => {
+    getNetworkStateAsync().then(
+      state => report(state.isConnected !== false),
+      () => report(true)
+    );
+  };
+  addNetworkStateListener(check);
+  AppState.addEventListener('change', check);
+  check();
+}

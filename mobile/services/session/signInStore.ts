@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { SignIn } from '@voicemail/contract';
+import * as SecureStore from 'expo-secure-store';
+import { accountKeyOf } from '../storage/accountStorage';
+import type { SignInStore } from './types';
+
+// The default level can't be read while the phone is locked.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
+// The token is in the keychain, and the user in ordinary storage. The iOS
+// keychain outlives an uninstall, but a token without its user is never used.
+const tokenKey = (): string => accountKeyOf('token');
+const userKey = (): string => accountKeyOf('user');
+
+export const signInStore: SignInStore = {
+  load: async (): Promise<SignIn | null> => {
+    const user = await AsyncStorage.getItem(userKey());
+    if (!user) {
+      await SecureStore.deleteItemAsync(tokenKey(), KEYCHAIN);
+      return null;
+    }
+    const token = await SecureStore.getItemAsync(tokenKey(), KEYCHAIN);
+    return token ? { token, user: JSON.parse(user) } : null;
+  },
+  save: async ({ token, user }) => {
+    await SecureStore.setItemAsync(tokenKey(), token, KEYCHAIN);
+    await AsyncStorage.setItem(userKey(), JSON.stringify(user));
+  },
+  updateUser: user => AsyncStorage.setItem(userKey(), JSON.stringify(user)),
+  forget: async () => {
+    await AsyncStorage.removeItem(userKey());
+    await SecureStore.deleteItemAsync(tokenKey(), KEYCHAIN);
+  },
+};

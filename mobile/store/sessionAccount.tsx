@@ -1,0 +1,69 @@
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import type { User } from '@voicemail/contract';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useMemo,
+} from 'react';
+import { queryKeys } from '../services/api/queryKeys';
+import { refreshQueries } from '../services/live';
+import type { Account } from '../services/session/account';
+import { signInStore } from '../services/session/signInStore';
+
+export interface Session extends Pick<
+  Account,
+  'accountKey' | 'api' | 'live' | 'queryClient'
+> {
+  user: User;
+}
+
+const SessionContext = createContext<Session | null>(null);
+
+/** The signed-in account. Only `user` changes while its screens are mounted. */
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('useSession needs a signed-in account.');
+  return session;
+}
+
+export function AccountProvider({
+  account,
+  children,
+}: {
+  account: Account;
+  children: ReactNode;
+}): ReactElement {
+  const { accountKey, api, live, queryClient, savedCache, signIn } = account;
+  const { data: user = signIn.user } = useQuery(
+    { queryKey: queryKeys.me, queryFn: api.getMe },
+    queryClient
+  );
+
+  useEffect(() => {
+    savedCache.start();
+    const stops = [
+      savedCache.stop,
+      live.subscribe(event => void refreshQueries(queryClient, event)),
+      live.open(),
+      () => queryClient.clear(),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [live, queryClient, savedCache]);
+
+  useEffect(() => {
+    void signInStore.updateUser(user);
+  }, [user]);
+
+  const session = useMemo(
+    () => ({ accountKey, api, live, queryClient, user }),
+    [accountKey, api, live, queryClient, user]
+  );
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SessionContext value={session}>{children}</SessionContext>
+    </QueryClientProvider>
+  );
+}

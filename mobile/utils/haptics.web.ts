@@ -1,0 +1,7 @@
+const stayStill = (): void => {};
+
+export const haptics = {
+  tap: stayStill,
+  success: stayStill,
+  failure: stayStill,
+};
