@@ -1,0 +1,95 @@
+import type { OutboxItem, SendStatusName } from './types';
+
+/** More at once would only slow each of them on a weak signal. */
+const UPLOADS_AT_ONCE = 4;
+
+const UNDER_WAY: readonly SendStatusName[] = [
+  'queued',
+  'sending',
+  'processing',
+  'retrying',
+];
+
+/** Null for a greeting. */
+export function threadIdOf({ id, target }: OutboxItem): string | null {
+  if (target.kind === 'thread') return id;
+  return target.kind === 'reply' ? target.threadId : null;
+}
+
+/** Whether it will arrive with no help from the user, and so counts toward limits. */
+export function isUnderWay({ state }: OutboxItem): boolean {
+  return UNDER_WAY.includes(state.status);
+}
+
+export function needsAttention({ state }: OutboxItem): boolean {
+  return state.status === 'failed' || state.status === 'refused';
+}
+
+/** The items of one lane go in order. */
+function laneOf(item: OutboxItem): string {
+  const { target } = item;
+  if (target.kind === 'replacement') return target.greetingId;
+  return threadIdOf(item) ?? 'new greetings';
+}
+
+/** Replies to a thread that `opener` has yet to create. */
+export function followersOf(
+  opener: OutboxItem,
+  items: readonly OutboxItem[]
+): OutboxItem[] {
+  return items.filter(
+    ({ target }) => target.kind === 'reply' && target.threadId === opener.id
+  );
+}
+
+/** The earlier item that `item` has to wait for. `items` are oldest first. */
+export function blockerOf(
+  item: OutboxItem,
+  items: readonly OutboxItem[]
+): OutboxItem | undefined {
+  const lane = laneOf(item);
+  return items.find(
+    other =>
+      other.createdAt < item.createdAt &&
+      laneOf(other) === lane &&
+      // A failed item steps aside, unless there is no thread without it.
+      (isUnderWay(other) ||
+        (other.target.kind === 'thread' && other.state.status !== 'sentAnyway'))
+  );
+}
+
+export function retryTimeOf({ state }: OutboxItem): number | null {
+  return 'retryAt' in state ? state.retryAt : null;
+}
+
+/** Whether its own state calls for an attempt, whatever the other items do. */
+export function wantsAttempt(item: OutboxItem, now: number): boolean {
+  const retryAt = retryTimeOf(item);
+  if (retryAt !== null) return retryAt <= now;
+  return isUnderWay(item) || item.state.status === 'canceling';
+}
+
+function takesUploadSlot({ clip, confirmedBytes, state }: OutboxItem): boolean {
+  return (
+    clip !== null &&
+    confirmedBytes < clip.sizeBytes &&
+    state.status !== 'canceling'
+  );
+}
+
+/** The items to start now, beside those already `running`. */
+export function dueItems(
+  items: readonly OutboxItem[],
+  running: { has(id: string): boolean },
+  now: number
+): OutboxItem[] {
+  let freeSlots =
+    UPLOADS_AT_ONCE -
+    items.filter(item => running.has(item.id) && takesUploadSlot(item)).length;
+  return items.filter(item => {
+    if (running.has(item.id) || !wantsAttempt(item, now)) return false;
+    if (item.state.status === 'canceling') return true;
+    if (blockerOf(item, items)) return false;
+    return !takesUploadSlot(item) || freeSlots-- > 0;
+  });
+}

@@ -1,0 +1,75 @@
+import type {
+  Greeting,
+  Listing,
+  Message,
+  RefusalCode,
+  Thread,
+} from '@voicemail/contract';
+import type { LocalClip } from '../media/clipTypes';
+
+/** Where a send goes, with what a row needs to draw it offline. */
+export type SendTarget =
+  | {
+      kind: 'thread';
+      company: Pick<Listing, 'id' | 'slug' | 'name' | 'logoUrl'>;
+      greetingId: string | null;
+      categoryName: string | null;
+    }
+  | { kind: 'reply'; threadId: string }
+  | { kind: 'greeting'; categoryName: string | null; prompt: string | null }
+  | { kind: 'replacement'; greetingId: string };
+
+export type SendRequest =
+  | { target: SendTarget; takeId: string; text?: string | null }
+  | {
+      target: Extract<SendTarget, { kind: 'reply' }>;
+      takeId?: undefined;
+      text: string;
+    };
+
+export interface SendRefusal {
+  code: RefusalCode | 'clip_unreadable';
+  message: string;
+}
+
+export type SendState =
+  /** Waits for its turn, a network or a sign-in. */
+  | { status: 'queued' }
+  | { status: 'sending' }
+  /** The server has every byte, and finishes without this device. */
+  | { status: 'processing' }
+  | { status: 'retrying'; retryAt: number }
+  | { status: 'failed'; retryAt: number | null; reason: string }
+  | { status: 'refused'; refusal: SendRefusal }
+  /** Stays until the server has agreed to drop it. */
+  | { status: 'canceling'; retryAt: number | null }
+  /** It went before the cancel did. Stays until the user has seen that. */
+  | { status: 'sentAnyway' };
+
+export type SendStatusName = SendState['status'];
+
+export interface OutboxItem {
+  /** Also the id of the message, new thread or new greeting that it creates. */
+  id: string;
+  /** Milliseconds; it rises with each send, so it also gives their order. */
+  createdAt: number;
+  target: SendTarget;
+  text: string | null;
+  /** Null for a text. */
+  clip: LocalClip | null;
+  /** Changes when the upload has to start again. Unused by a text. */
+  videoId: string;
+  /** Whether the server may have heard of this send under `videoId`. */
+  announced: boolean;
+  /** Bytes that the server has confirmed. */
+  confirmedBytes: number;
+  /** Attempts in a row that moved nothing. */
+  failures: number;
+  state: SendState;
+}
+
+/** What the server made of a send. */
+export type Delivery =
+  | { kind: 'thread'; thread: Thread }
+  | { kind: 'message'; message: Message }
+  | { kind: 'greeting'; greeting: Greeting };
