@@ -1,0 +1,78 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useThemedStyles } from '../../../hooks/useLook';
+import { themed } from '../../../styles/themed';
+import { KeyboardFrame } from './KeyboardFrame';
+import { OfflineNotice } from './OfflineNotice';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
+  /** Scrolls the content, with a gutter around it and a gap between its parts. */
+  scroll?: boolean;
+  /** Leaves the gutter and gap out of scrolling content. */
+  flush?: boolean;
+  /** Stays at the bottom, above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Safe areas, header, offline notice and keyboard avoidance for any screen. */
+export function ScreenFrame({
+  title,
+  scroll,
+  flush,
+  footer,
+  children,
+  ...header
+}: ScreenFrameProps): ReactElement {
+  const styles = useThemedStyles(frameStyles);
+  const insets = useSafeAreaInsets();
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isInTabs ? 0 : insets.bottom;
+  return (
+    <KeyboardFrame bottomInset={bottomInset} style={styles.page}>
+      <View
+        role='main'
+        style={[
+          styles.fill,
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            paddingBottom: bottomInset,
+          },
+        ]}
+      >
+        {title !== undefined && <ScreenHeader title={title} {...header} />}
+        <OfflineNotice />
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps='handled'
+            contentContainerStyle={[styles.scrolled, !flush && styles.gutter]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardFrame>
+  );
+}
+
+const frameStyles = themed(({ colors, space }) => ({
+  page: { backgroundColor: colors.page },
+  fill: { flex: 1 },
+  scrolled: { flexGrow: 1 },
+  gutter: { padding: space.lg, gap: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
