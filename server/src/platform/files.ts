@@ -1,0 +1,43 @@
+import { tryLock } from 'fs-native-extensions';
+import { mkdir, open, readdir } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+export interface FileLock {
+  release(): Promise<void>;
+}
+
+/** Null if another holder has it. The kernel frees it however its holder ends. */
+export async function lockFile(path: string): Promise<FileLock | null> {
+  const file = await open(path, 'a');
+  if (tryLock(file.fd)) return { release: () => file.close() };
+  await file.close();
+  return null;
+}
+
+/** Flushes a file's bytes, or a folder's list of names, to the disk. */
+export async function syncPath(path: string): Promise<void> {
+  const file = await open(path, 'r');
+  try {
+    await file.sync();
+  } finally {
+    await file.close();
+  }
+}
+
+export async function syncTree(root: string): Promise<void> {
+  const names = await readdir(root, { recursive: true });
+  const paths = [root, ...names.map(name => join(root, name))].values();
+  const drain = async (): Promise<void> => {
+    for (const path of paths) await syncPath(path);
+  };
+  await Promise.all([drain(), drain(), drain(), drain()]);
+}
+
+/** Only the server's own user may enter the folder. */
+export async function makeDurableFolder(path: string): Promise<void> {
+  const firstMade = await mkdir(path, { recursive: true, mode: 0o700 });
+  if (firstMade === undefined) return;
+  for (let made = path; made.length >= firstMade.length; made = dirname(made)) {
+    await syncPath(dirname(made));
+  }
+}

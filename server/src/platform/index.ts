@@ -1,0 +1,12 @@
+export type { Bus } from './bus';
+export type { Clock } from './clock';
+export type { Config } from './config';
+export type { Database, Transaction } from './database/types';
+export { errorCode, isOutage, MissingObject, OperatorError } from './errors';
+export type { Api } from './http/api';
+export type { JobContext, Jobs } from './jobs';
+export type { Logger } from './log';
+export type { Platform } from './open';
+export type { Scratch } from './scratch';
+export type { Signer } from './signer';
+export type { Storage } from './storage/types';

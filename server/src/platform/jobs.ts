@@ -1,0 +1,137 @@
+import { sql } from 'drizzle-orm';
+import { fromDrizzle, PgBoss, type Job } from 'pg-boss';
+import type { Connection, Database } from './database/types';
+import { describeError, type Logger } from './log';
+
+const QUEUE_OPTIONS = {
+  notify: true,
+  heartbeatSeconds: 20,
+  expireInSeconds: 8 * 60 * 60,
+  // Days of retries, so that no outage drops a job. A handler gives up by returning.
+  retryLimit: 50_000,
+  retryDelay: 1,
+  retryBackoff: true,
+  retryDelayMax: 15,
+  deleteAfterSeconds: 60 * 60,
+};
+
+// Polling finds retries; new jobs wake a worker at once.
+const WORKER_OPTIONS = {
+  heartbeatRefreshSeconds: 5,
+  pollingIntervalSeconds: 2,
+  notifyPollingIntervalSeconds: 2,
+};
+
+export interface JobContext {
+  /** Fires when the server stops, or when another node has taken the job over. */
+  signal: AbortSignal;
+  /** From 1. Crashes, restarts and outages count too. */
+  attempt: number;
+}
+
+export type JobHandler<Data> = (
+  data: Data,
+  context: JobContext
+) => Promise<void>;
+
+interface Worker {
+  queue: string;
+  concurrency: number;
+  handle: JobHandler<never>;
+}
+
+export async function startBoss(
+  connection: Connection,
+  log: Logger
+): Promise<PgBoss> {
+  const boss = new PgBoss({
+    ...connection.bossOptions,
+    useListenNotify: true,
+    schedule: false,
+    registerInstance: false,
+    monitorVacuum: false,
+    superviseIntervalSeconds: 10,
+    monitorIntervalSeconds: 5,
+  });
+  boss.on('error', ({ message }) =>
+    log.warn({ reason: message }, 'The job queue had an error')
+  );
+  return boss.start();
+}
+
+/** Durable background work. A job runs again until its handler returns. */
+export class Jobs {
+  private readonly workers: Worker[] = [];
+  private readonly running = new Set<Promise<unknown>>();
+
+  constructor(
+    private readonly boss: PgBoss,
+    private readonly log: Logger
+  ) {}
+
+  /** Call while wiring the server. Concurrency is per node. */
+  work<Data extends object>(
+    queue: string,
+    options: { concurrency: number },
+    handle: JobHandler<Data>
+  ): void {
+    this.workers.push({ queue, ...options, handle });
+  }
+
+  /** The job exists if and only if `tx` commits. */
+  async enqueue(tx: Database, queue: string, data: object): Promise<void> {
+    await this.boss.send(queue, data, { db: fromDrizzle(tx, sql) });
+  }
+
+  /** With no other node, an active job is a crash's leftover and needn't wait out its heartbeat. */
+  async start({ isOnlyNode }: { isOnlyNode: boolean }): Promise<void> {
+    for (const worker of this.workers) {
+      await this.boss.createQueue(worker.queue, QUEUE_OPTIONS);
+      // This also caches the queue, so that `enqueue` needs no second connection.
+      const jobs = await this.boss.findJobs(worker.queue);
+      const orphans = jobs.filter(job => isOnlyNode && job.state === 'active');
+      for (const job of orphans) await this.boss.fail(worker.queue, job.id);
+    }
+    for (const worker of this.workers) {
+      for (let slot = 0; slot < worker.concurrency; slot++) {
+        await this.startSlot(worker);
+      }
+    }
+  }
+
+  /** Jobs that outlast the wait are aborted and put back in their queue. */
+  async stop(waitMs: number): Promise<void> {
+    await this.boss.stop({ timeout: waitMs });
+    await Promise.allSettled(this.running);
+  }
+
+  private async startSlot(worker: Worker): Promise<void> {
+    const slotId: string = await this.boss.work<never>(
+      worker.queue,
+      WORKER_OPTIONS,
+      async jobs => {
+        try {
+          for (const job of jobs) await this.run(worker, job);
+        } finally {
+          // Or it would sleep until the next poll while jobs wait.
+          this.boss.notifyWorker(slotId);
+        }
+      }
+    );
+  }
+
+  private async run(worker: Worker, job: Job<never>): Promise<void> {
+    const attempt = job.retryCount + 1;
+    const run = worker.handle(job.data, { signal: job.signal, attempt });
+    this.running.add(run);
+    try {
+      await run;
+    } catch (err) {
+      this.log.warn({ err, queue: worker.queue, attempt }, 'A job will retry');
+      // pg-boss stores what is thrown, and the original may quote a user's text.
+      throw new Error(describeError(err));
+    } finally {
+      this.running.delete(run);
+    }
+  }
+}

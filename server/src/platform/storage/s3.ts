@@ -1,0 +1,90 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { rm, stat } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import type { S3Config } from '../config';
+import { describeError } from '../log';
+import { OperatorError } from '../errors';
+import type { Scratch } from '../scratch';
+import { checkedKey, checkedPrefix, isKey } from './keys';
+import { callS3, type S3Call } from './s3Request';
+import type { Storage, StoredObject } from './types';
+import { requireFreeSpace } from './writeDurably';
+
+const LISTED_OBJECT = /<Key>(.*?)<\/Key>.*?<Size>(\d+)<\/Size>/gs;
+
+export async function openS3Storage(
+  s3: S3Config,
+  scratch: Scratch
+): Promise<Storage> {
+  const call = async (request: S3Call): Promise<string> =>
+    text(await callS3(s3, request));
+  const listPage = (query: Record<string, string>): Promise<string> =>
+    call({ method: 'GET', key: '', query: { 'list-type': '2', ...query } });
+
+  async function upload(key: string, path: string): Promise<number> {
+    const { size } = await stat(path);
+    await call({
+      method: 'PUT',
+      key: checkedKey(key),
+      headers: { 'content-length': String(size) },
+      body: () => createReadStream(path, { highWaterMark: 512 * 1024 }),
+    });
+    return size;
+  }
+
+  async function* list(prefix: string): AsyncIterable<StoredObject> {
+    const query: Record<string, string> = { prefix: checkedPrefix(prefix) };
+    for (;;) {
+      const page = await listPage(query);
+      for (const [, key = '', size] of page.matchAll(LISTED_OBJECT)) {
+        if (isKey(key)) yield { key, size: Number(size) };
+        query['start-after'] = key;
+      }
+      if (!page.includes('<IsTruncated>true<')) return;
+    }
+  }
+
+  const storage: Storage = {
+    // S3 needs the length first, and a part that is cut off has a different one.
+    async put(key, body) {
+      const spool = scratch.newPath();
+      await requireFreeSpace(dirname(spool));
+      try {
+        await pipeline(body, createWriteStream(spool));
+        return await upload(key, spool);
+      } finally {
+        await rm(spool, { force: true });
+      }
+    },
+    async putFile(key, scratchPath) {
+      await upload(key, scratchPath);
+    },
+    read: async (key, range) =>
+      callS3(s3, {
+        method: 'GET',
+        key: checkedKey(key),
+        headers: range && { range: `bytes=${range[0]}-${range[1] - 1}` },
+      }),
+    localPath: () => null,
+    list,
+    async remove(key) {
+      await call({ method: 'DELETE', key: checkedKey(key) });
+    },
+    async removePrefix(prefix) {
+      for await (const { key } of list(prefix)) await storage.remove(key);
+    },
+    async check() {
+      await requireFreeSpace(dirname(scratch.newPath()));
+      await listPage({ 'max-keys': '1' });
+    },
+  };
+
+  await listPage({ 'max-keys': '1' }).catch((error: unknown) => {
+    throw new OperatorError(
+      `S3_BUCKET could not be listed at S3_ENDPOINT with the S3_* keys: ${describeError(error)}`
+    );
+  });
+  return storage;
+}

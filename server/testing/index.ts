@@ -1,0 +1,3 @@
+export { spawnServer, type SpawnedServer } from './spawnServer';
+export { startTestServer, type TestServer } from './startTestServer';
+export { DAY_MS } from './testClock';
