@@ -57,7 +57,7 @@ export default defineConfig(
     '**/.expo',
     '.cache',
     'data',
-    'data-demo',
+    'data-demo*',
     'mobile/ios',
     'mobile/android',
     'playwright-report',
