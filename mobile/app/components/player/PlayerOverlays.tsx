@@ -1,0 +1,78 @@
+import { formatClock } from '@voicemail/contract';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useThemedStyles } from '../../../hooks/useLook';
+import { useOnline } from '../../../hooks/useOnline';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Spinner } from '../common/Spinner';
+import { playerStyles } from './playerStyles';
+
+const SPINNER_DELAY_MS = 600;
+
+export function LengthTag({ seconds }: { seconds: number }): ReactElement {
+  const styles = useThemedStyles(playerStyles);
+  return (
+    <View style={styles.length}>
+      <AppText variant='caption' color='onMedia' style={styles.digits}>
+        {formatClock(seconds)}
+      </AppText>
+    </View>
+  );
+}
+
+/** Most waits are too short to be worth a spinner. */
+export function LateSpinner(): ReactElement | null {
+  const styles = useThemedStyles(playerStyles);
+  const [isDue, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isDue ? (
+    <View style={styles.disc}>
+      <Spinner color='onMedia' />
+    </View>
+  ) : null;
+}
+
+export function PlayerTool({
+  label,
+  onPress,
+  children,
+}: {
+  label: string;
+  onPress(): void;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useThemedStyles(playerStyles);
+  return (
+    <Pressable
+      role='button'
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tool, pressed && styles.pressed]}
+    >
+      <View style={styles.toolFace}>{children}</View>
+    </Pressable>
+  );
+}
+
+export function PlaybackFailure({
+  onRetry,
+}: {
+  onRetry(): void;
+}): ReactElement {
+  const styles = useThemedStyles(playerStyles);
+  const isOnline = useOnline();
+  return (
+    <View style={styles.failure}>
+      <AppText variant='detail' color='onMedia' centered role='alert'>
+        {isOnline
+          ? "This video couldn't be played."
+          : 'Connect to the internet to play this video.'}
+      </AppText>
+      <Button label='Try again' variant='onMedia' compact onPress={onRetry} />
+    </View>
+  );
+}

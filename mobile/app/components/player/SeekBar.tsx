@@ -1,0 +1,98 @@
+import { formatClock } from '@voicemail/contract';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { useThemedStyles } from '../../../hooks/useLook';
+import { AppText } from '../common/AppText';
+import { playerStyles } from './playerStyles';
+
+interface SeekBarProps {
+  positionMs: number;
+  durationMs: number;
+  onSeek(positionMs: number): void;
+}
+
+const STEP_MS = 5000;
+const STEPS: Record<string, number> = {
+  increment: STEP_MS,
+  ArrowRight: STEP_MS,
+  decrement: -STEP_MS,
+  ArrowLeft: -STEP_MS,
+};
+
+export function SeekBar({
+  positionMs,
+  durationMs,
+  onSeek,
+}: SeekBarProps): ReactElement {
+  const styles = useThemedStyles(playerStyles);
+  const track = useRef({ x: 0, width: 1 });
+  const areaPageX = useRef(0);
+  const [draggedMs, setDraggedMs] = useState<number | null>(null);
+
+  const within = (ms: number): number => Math.min(durationMs, Math.max(0, ms));
+  const shownMs = within(draggedMs ?? positionMs);
+  const played = `${durationMs ? (100 * shownMs) / durationMs : 0}%` as const;
+  const elapsed = formatClock(Math.floor(shownMs / 1000));
+  const length = formatClock(durationMs / 1000);
+
+  function touchedMs({ nativeEvent }: GestureResponderEvent): number {
+    const { x, width } = track.current;
+    const along = (nativeEvent.pageX - areaPageX.current - x) / width;
+    return within(along * durationMs);
+  }
+
+  function step(name: string): void {
+    const by = STEPS[name];
+    if (by) onSeek(within(positionMs + by));
+  }
+
+  // Only the web has this handler, so React Native's types leave it out.
+  const keyboard = { onKeyDown: ({ key }: { key: string }) => step(key) };
+
+  return (
+    <View
+      accessible
+      focusable
+      role='slider'
+      aria-label='Position'
+      aria-valuemin={0}
+      aria-valuemax={Math.round(durationMs / 1000)}
+      aria-valuenow={Math.floor(shownMs / 1000)}
+      aria-valuetext={`${elapsed} of ${length}`}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+      {...keyboard}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={event => {
+        const { pageX, locationX } = event.nativeEvent;
+        areaPageX.current = pageX - locationX;
+        setDraggedMs(touchedMs(event));
+      }}
+      onResponderMove={event => setDraggedMs(touchedMs(event))}
+      onResponderRelease={event => {
+        onSeek(touchedMs(event));
+        setDraggedMs(null);
+      }}
+      onResponderTerminate={() => setDraggedMs(null)}
+      style={styles.seekArea}
+    >
+      <View style={styles.seekStrip}>
+        <AppText variant='caption' color='onMedia' style={styles.digits}>
+          {elapsed}
+        </AppText>
+        <View
+          style={styles.track}
+          onLayout={({ nativeEvent }) => (track.current = nativeEvent.layout)}
+        >
+          <View style={styles.trackRest} />
+          <View style={[styles.trackPlayed, { width: played }]} />
+          <View style={[styles.thumb, { left: played }]} />
+        </View>
+        <AppText variant='caption' color='onMedia' style={styles.digits}>
+          {length}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,146 @@
+import {
+  Audio,
+  InterruptionModeAndroid,
+  InterruptionModeIOS,
+  ResizeMode,
+  Video,
+  VideoFullscreenUpdate,
+  type AVPlaybackStatus,
+} from 'expo-av';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { watchMediaElement } from './mediaElement';
+import type { PlaybackEvent } from './playbackState';
+
+export interface VideoSurfaceHandle {
+  seek(positionMs: number): void;
+  enterFullScreen(): void;
+}
+
+interface VideoSurfaceProps {
+  ref: Ref<VideoSurfaceHandle>;
+  url: string;
+  /** Read once, when the surface appears. */
+  startMs: number;
+  wantsToPlay: boolean;
+  speed: number;
+  onEvent(event: PlaybackEvent): void;
+  onDuration(durationMs: number): void;
+}
+
+const AUDIBLE_WITH_RINGER_OFF = {
+  playsInSilentModeIOS: true,
+  interruptionModeIOS: InterruptionModeIOS.DoNotMix,
+  interruptionModeAndroid: InterruptionModeAndroid.DoNotMix,
+};
+
+// A command fails when the clip has not loaded or has gone. `onError` tells why.
+const ignore = (): void => undefined;
+
+/** The app's only use of expo-av. */
+export function VideoSurface({
+  ref,
+  url,
+  startMs,
+  wantsToPlay,
+  speed,
+  onEvent,
+  onDuration,
+}: VideoSurfaceProps): ReactElement {
+  const frame = useRef<View>(null);
+  const video = useRef<Video>(null);
+  const isFullScreen = useRef(false);
+  const systemShouldPlay = useRef(false);
+  // Phones apply this while loading. The web reads only `shouldPlay` from it.
+  const [initial] = useState({
+    shouldPlay: wantsToPlay,
+    positionMillis: startMs,
+    rate: speed,
+    shouldCorrectPitch: true,
+    progressUpdateIntervalMillis: 250,
+  });
+
+  useLayoutEffect(() => {
+    Audio.setAudioModeAsync(AUDIBLE_WITH_RINGER_OFF).catch(ignore);
+    const { positionMillis } = initial;
+    if (positionMillis > 0) {
+      video.current?.setStatusAsync({ positionMillis }).catch(ignore);
+    }
+  }, [initial]);
+
+  // A layout effect still runs inside the tap, which browsers need for sound.
+  useLayoutEffect(() => {
+    video.current
+      ?.setStatusAsync({
+        shouldPlay: wantsToPlay,
+        rate: speed,
+        shouldCorrectPitch: true,
+      })
+      .catch((error: Error) => {
+        if (error.name === 'NotAllowedError') onEvent({ type: 'pause' });
+      });
+  }, [wantsToPlay, speed, onEvent]);
+
+  useEffect(
+    () => watchMediaElement(frame.current, () => onEvent({ type: 'pause' })),
+    [onEvent]
+  );
+
+  useImperativeHandle(ref, () => ({
+    seek(positionMillis) {
+      video.current?.setStatusAsync({ positionMillis }).catch(ignore);
+    },
+    enterFullScreen() {
+      video.current?.presentFullscreenPlayer().catch(ignore);
+    },
+  }));
+
+  /** These events remove the surface, which must not strand the full screen. */
+  async function end(type: 'finish' | 'error'): Promise<void> {
+    if (isFullScreen.current) {
+      isFullScreen.current = false;
+      await video.current?.dismissFullscreenPlayer().catch(ignore);
+    }
+    onEvent({ type });
+  }
+
+  function report(status: AVPlaybackStatus): void {
+    if (!status.isLoaded) return;
+    if (status.didJustFinish) return void end('finish');
+    const { durationMillis, positionMillis, isPlaying, shouldPlay } = status;
+    // A browser's recording has no length in its header, and reads as infinite.
+    if (durationMillis && Number.isFinite(durationMillis)) {
+      onDuration(durationMillis);
+    }
+    onEvent({ type: 'progress', positionMs: positionMillis, isPlaying });
+    if (systemShouldPlay.current && !shouldPlay) onEvent({ type: 'pause' });
+    systemShouldPlay.current = shouldPlay;
+  }
+
+  return (
+    <View ref={frame} style={StyleSheet.absoluteFill}>
+      <Video
+        ref={video}
+        source={{ uri: url }}
+        status={initial}
+        resizeMode={ResizeMode.CONTAIN}
+        style={StyleSheet.absoluteFill}
+        videoStyle={{ width: '100%', height: '100%' }}
+        onPlaybackStatusUpdate={report}
+        onError={() => void end('error')}
+        onFullscreenUpdate={({ fullscreenUpdate }) => {
+          isFullScreen.current =
+            fullscreenUpdate === VideoFullscreenUpdate.PLAYER_DID_PRESENT;
+        }}
+      />
+    </View>
+  );
+}

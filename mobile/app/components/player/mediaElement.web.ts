@@ -1,0 +1,21 @@
+import type { View } from 'react-native';
+
+/**
+ * Covers two gaps in expo-av's web version. It reports a pause by the
+ * browser's own controls as it does buffering. And it never unloads, so a
+ * removed element would keep one of the browser's few connections.
+ */
+export function watchMediaElement(
+  frame: View | null,
+  onPause: () => void
+): () => void {
+  const element = (frame as HTMLElement | null)?.querySelector('video');
+  element?.addEventListener('pause', onPause);
+  return () => {
+    element?.removeEventListener('pause', onPause);
+    if (element && !element.isConnected) {
+      element.removeAttribute('src');
+      element.load();
+    }
+  };
+}
