@@ -1,0 +1,90 @@
+import { isPlanRunning, type Subscription } from '@voicemail/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { StackScreenProps } from '../../constants/routes';
+import { useBilling } from '../../hooks/useBilling';
+import { useMailbox } from '../../hooks/useMailbox';
+import { confirm } from '../../utils/confirm';
+import { formatLongDate } from '../../utils/longDate';
+import { Button } from '../components/common/Button';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { Section } from '../components/common/Section';
+import { PendingView } from '../components/common/StateViews';
+import {
+  describeStep,
+  NextStepNotice,
+  NextStepView,
+} from '../components/company/NextStepView';
+import { CurrentPlanCard } from '../components/plan/CurrentPlanCard';
+import { PlanOffers } from '../components/plan/PlanOffers';
+import { PurchaseSheet } from '../components/plan/PurchaseSheet';
+
+function confirmCancel(subscription: Subscription): Promise<boolean> {
+  const closing =
+    subscription.status === 'grace'
+      ? 'now'
+      : `on ${formatLongDate(subscription.currentPeriodEnd)}`;
+  return confirm({
+    title: 'Cancel your plan?',
+    message: `Your mailbox closes to new messages ${closing}. You can still read your conversations after that.`,
+    confirmLabel: 'Cancel plan',
+    cancelLabel: 'Keep plan',
+    destructive: true,
+  });
+}
+
+export default function PlanScreen({
+  navigation,
+}: StackScreenProps<'Plan'>): ReactElement {
+  const { company, subscription, greetings, awaited } = useMailbox();
+  const billing = useBilling();
+  const frame = { title: 'Plan', onBack: navigation.goBack, scroll: true };
+
+  if (awaited || !company) {
+    return (
+      <ScreenFrame {...frame}>
+        {awaited ? <PendingView query={awaited} /> : <NextStepView />}
+      </ScreenFrame>
+    );
+  }
+
+  async function cancel(running: Subscription): Promise<void> {
+    if (await confirmCancel(running)) {
+      billing.run(service => service.setRenewal(false));
+    }
+  }
+
+  return (
+    <ScreenFrame
+      {...frame}
+      subtitle={subscription ? undefined : describeStep('plan')}
+    >
+      <NextStepNotice step='greeting' />
+      {subscription && (
+        <Section title='Your plan'>
+          <CurrentPlanCard subscription={subscription} billing={billing} />
+        </Section>
+      )}
+      <PlanOffers subscription={subscription} billing={billing} />
+      <View>
+        <Button
+          variant='plain'
+          label='Restore purchases'
+          disabled={billing.isBusy}
+          onPress={billing.restore}
+        />
+        {subscription?.renews && isPlanRunning(subscription.status) && (
+          <Button
+            variant='plainDanger'
+            label='Cancel plan'
+            disabled={billing.isBusy}
+            onPress={() => void cancel(subscription)}
+          />
+        )}
+      </View>
+      {billing.sheet && (
+        <PurchaseSheet {...billing.sheet} greetingCount={greetings.length} />
+      )}
+    </ScreenFrame>
+  );
+}
