@@ -1,0 +1,144 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Conversation } from '../../../hooks/useConversations';
+import { useThemedStyles } from '../../../hooks/useLook';
+import { clipThumbnailUri, needsAttention } from '../../../hooks/useOutbox';
+import type { Tone } from '../../../styles/look';
+import { themed } from '../../../styles/themed';
+import { formatMoment } from '../../../utils/threadTimes';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { ClipPoster } from '../player/ClipPoster';
+
+interface ConversationRowProps {
+  row: Conversation;
+  onOpen(threadId: string): void;
+  /** A long press, or the screen reader's action of the same name. */
+  onShowOptions?(threadId: string): void;
+}
+
+const OPTIONS_ACTION = [{ name: 'longpress', label: 'Conversation options' }];
+
+function badgesOf({
+  thread,
+  unsent,
+}: Conversation): { label: string; tone: Tone }[] {
+  const badges: { label: string; tone: Tone }[] = [];
+  if (unsent.some(needsAttention)) {
+    badges.push({ label: 'Not sent', tone: 'danger' });
+  } else if (unsent.length > 0) {
+    badges.push({ label: 'Sending', tone: 'warning' });
+  }
+  if (thread?.status === 'open') {
+    badges.push({ label: 'Open', tone: 'success' });
+  } else if (thread) {
+    badges.push({ label: 'Closed', tone: 'neutral' });
+  }
+  return badges;
+}
+
+export const ConversationRow = memo(function ConversationRow({
+  row,
+  onOpen,
+  onShowOptions,
+}: ConversationRowProps): ReactElement {
+  const styles = useThemedStyles(rowStyles);
+  const { threadId, thread, name, categoryName, preview, unsent } = row;
+  const isUnread = thread?.unread ?? false;
+  const time = formatMoment(row.at, new Date());
+  const badges = badgesOf(row);
+  const showOptions =
+    thread && onShowOptions ? () => onShowOptions(threadId) : undefined;
+  const spoken = [
+    name,
+    isUnread && 'Unread',
+    categoryName,
+    ...badges.map(({ label }) => label),
+    preview,
+    time,
+  ];
+
+  return (
+    <Pressable
+      role='button'
+      testID='conversation-row'
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onOpen(threadId)}
+      onLongPress={showOptions}
+      accessibilityActions={showOptions && OPTIONS_ACTION}
+      onAccessibilityAction={showOptions}
+      style={({ pressed }) => [
+        styles.row,
+        isUnread && styles.unread,
+        pressed && styles.pressed,
+      ]}
+    >
+      <ClipPoster
+        url={thread?.posterUrl ?? clipThumbnailUri(unsent[0]?.clip ?? null)}
+        style={styles.poster}
+      />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <AppText variant='strong' numberOfLines={1} style={styles.grow}>
+            {name}
+          </AppText>
+          <AppText variant='caption' color={isUnread ? 'accent' : 'secondary'}>
+            {time}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant={isUnread ? 'label' : 'detail'}
+            color={isUnread ? 'text' : 'secondary'}
+            numberOfLines={1}
+            style={styles.grow}
+          >
+            {preview}
+          </AppText>
+          {isUnread && <View testID='unread-dot' style={styles.dot} />}
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant='caption'
+            color='secondary'
+            numberOfLines={1}
+            style={[styles.grow, styles.category]}
+          >
+            {categoryName}
+          </AppText>
+          {badges.map(badge => (
+            <View key={badge.label}>
+              <Badge {...badge} />
+            </View>
+          ))}
+        </View>
+      </View>
+    </Pressable>
+  );
+});
+
+const rowStyles = themed(({ colors, radius, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    outlineOffset: -2,
+  },
+  unread: { backgroundColor: colors.accentTint },
+  pressed: { backgroundColor: colors.pressed },
+  poster: { width: 56, height: 64 },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  grow: { flex: 1 },
+  category: { fontWeight: '600' },
+  dot: {
+    width: 10,
+    height: 10,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
+}));

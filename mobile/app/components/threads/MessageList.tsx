@@ -1,0 +1,174 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+  type ViewToken,
+} from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { View, type NativeScrollEvent } from 'react-native';
+import { useThemedStyles } from '../../../hooks/useLook';
+import type { TimelineRow } from '../../../hooks/useThread';
+import type { ThreadHistory } from '../../../hooks/useThreadHistory';
+import { themed } from '../../../styles/themed';
+import { formatDay } from '../../../utils/threadTimes';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { RoundButton } from '../common/RoundButton';
+import { Spinner } from '../common/Spinner';
+import { MessageBubble } from './MessageBubble';
+
+interface MessageListProps {
+  rows: TimelineRow[];
+  history: ThreadHistory;
+  otherName: string;
+  hasUnread: boolean;
+  /** Told of the newest message on screen. */
+  onSee(seq: number): void;
+}
+
+/** The share of the window within which the list follows new messages. */
+const NEAR_BOTTOM = 0.25;
+const STAY_IN_PLACE = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: NEAR_BOTTOM,
+  animateAutoScrollToBottom: false,
+};
+
+const keyOf = (row: TimelineRow): string => row.key;
+
+function cellTypeOf(row: TimelineRow): string {
+  if (row.type === 'day') return 'day';
+  return (row.message?.video ?? row.item?.clip) ? 'video' : 'text';
+}
+
+export function MessageList({
+  rows,
+  history: { older, loadOlder, renewVideo },
+  otherName,
+  hasUnread,
+  onSee,
+}: MessageListProps): ReactElement {
+  const styles = useThemedStyles(listStyles);
+  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const [isAway, setAway] = useState(false);
+
+  const showNewest = useCallback(() => {
+    void list.current?.scrollToEnd({ animated: false });
+  }, []);
+
+  // Sending brings the user to what they sent, from wherever they were reading.
+  const last = rows.at(-1);
+  const newestSendId = last?.type === 'bubble' ? last.item?.id : undefined;
+  useEffect(() => {
+    if (newestSendId) showNewest();
+  }, [newestSendId, showNewest]);
+
+  const renderRow: ListRenderItem<TimelineRow> = useCallback(
+    ({ item: row }) =>
+      row.type === 'day' ? (
+        <AppText
+          variant='caption'
+          color='secondary'
+          centered
+          level={2}
+          style={styles.day}
+        >
+          {formatDay(row.at, new Date())}
+        </AppText>
+      ) : (
+        <MessageBubble
+          message={row.message}
+          item={row.item}
+          isOwn={row.isOwn}
+          isLatestSent={row.isLatestSent}
+          otherName={otherName}
+          renewVideo={renewVideo}
+        />
+      ),
+    [otherName, renewVideo, styles]
+  );
+
+  const noteVisible = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
+      const seqs = viewableItems.map(({ item: row }) =>
+        row?.type === 'bubble' ? (row.message?.seq ?? 0) : 0
+      );
+      onSee(Math.max(0, ...seqs));
+    },
+    [onSee]
+  );
+
+  function noteScroll(scroll: NativeScrollEvent): void {
+    const { height } = scroll.layoutMeasurement;
+    const below = scroll.contentSize.height - scroll.contentOffset.y - height;
+    setAway(below > height * NEAR_BOTTOM);
+  }
+
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        ref={list}
+        testID='messages'
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        getItemType={cellTypeOf}
+        maintainVisibleContentPosition={STAY_IN_PLACE}
+        onStartReached={loadOlder}
+        onStartReachedThreshold={1}
+        onViewableItemsChanged={noteVisible}
+        onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
+        keyboardShouldPersistTaps='handled'
+        ListHeaderComponent={
+          <View style={styles.top}>
+            {older === 'waiting' && (
+              <Spinner label='Loading earlier messages' />
+            )}
+            {older === 'failed' && (
+              <Button
+                compact
+                variant='plain'
+                icon='refresh'
+                label='Load earlier messages'
+                onPress={loadOlder}
+              />
+            )}
+          </View>
+        }
+      />
+      {isAway && (
+        <View style={styles.jump}>
+          {hasUnread ? (
+            <Button
+              compact
+              icon='arrow-down'
+              label='New message'
+              onPress={showNewest}
+            />
+          ) : (
+            <RoundButton
+              icon='arrow-down'
+              label='Go to the newest message'
+              variant='filled'
+              onPress={showNewest}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const listStyles = themed(({ size, space }) => ({
+  fill: { flex: 1 },
+  // Always the same height, or the messages under it would shift.
+  top: { height: size.target, alignItems: 'center', justifyContent: 'center' },
+  day: { paddingVertical: space.sm, fontWeight: '600' },
+  jump: { position: 'absolute', right: space.md, bottom: space.md },
+}));

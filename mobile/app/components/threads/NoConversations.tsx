@@ -1,0 +1,51 @@
+import type { Role } from '@voicemail/contract';
+import type { ReactElement } from 'react';
+import { useStack } from '../../../hooks/useStack';
+import { Button } from '../common/Button';
+import { EmptyView } from '../common/StateViews';
+import { NextStepView } from '../company/NextStepView';
+import type { InboxFilter } from './InboxFilters';
+
+interface NoConversationsProps {
+  role: Role;
+  filter: InboxFilter;
+  onClearFilter(): void;
+}
+
+export function NoConversations({
+  role,
+  filter: { status, category },
+  onClearFilter,
+}: NoConversationsProps): ReactElement {
+  const navigation = useStack();
+  if (status || category) {
+    return (
+      <EmptyView
+        icon='filter'
+        title={status ? `No ${status} conversations` : 'No conversations'}
+        hint={category && `There are none in ${category}.`}
+      >
+        <Button
+          compact
+          variant='tinted'
+          label='Show all'
+          onPress={onClearFilter}
+        />
+      </EmptyView>
+    );
+  }
+  if (role === 'holder') return <NextStepView />;
+  return (
+    <EmptyView
+      icon='comments-o'
+      title='No conversations yet'
+      hint='Send a business a video of what you need. Its reply shows up here.'
+    >
+      <Button
+        icon='search'
+        label='Find a business'
+        onPress={() => navigation.popTo('Home', { screen: 'Find' })}
+      />
+    </EmptyView>
+  );
+}
