@@ -1,0 +1,15 @@
+export { checkFfmpeg } from './check';
+export { FfmpegFault } from './faults';
+export {
+  convertClip,
+  copyClip,
+  type ClipToConvert,
+  type PlayableFiles,
+} from './playableCopy';
+export type { Workspace } from './run';
+export {
+  fileSource,
+  slicedSource,
+  type FileSlice,
+  type Source,
+} from './source';

@@ -1,0 +1,133 @@
+import {
+  keptSeconds,
+  planSound,
+  type CopyPlan,
+  type SoundPlan,
+} from './copyRules';
+import { shownSize, type ClipHeader, type Size, type Track } from './header';
+import { LAST_INSTANT, mapTracks, type ClipMeasure } from './packets';
+
+export const VIDEO_FILE = 'video.mp4';
+export const POSTER_FILE = 'poster.jpg';
+
+const CONVERTED = { shortSide: 720, longSide: 1920, fps: 30 };
+
+// Cameras are still setting their exposure in the first frames.
+const POSTER_SECONDS = 0.5;
+
+// Drops the first packet that ends past the limit, and all that follow it.
+// `-t` would keep the packet that straddles the limit, and reordered frames.
+const CUT_AT_LIMIT = `noise=drop='st(0,ld(0)+gt((pts+duration)*tb,${LAST_INSTANT}))'`;
+
+const NO_TAGS = [
+  ...['-map_metadata', '-1', '-map_chapters', '-1'],
+  ...['-fflags', '+bitexact'],
+];
+
+/** Upright, never enlarged, and even on both sides, as 4:2:0 requires. */
+export function reducedSize({ width, height }: Size): Size {
+  const scale = Math.min(
+    1,
+    CONVERTED.shortSide / Math.min(width, height),
+    CONVERTED.longSide / Math.max(width, height)
+  );
+  const even = (side: number): number =>
+    Math.max(2, 2 * Math.floor(Math.round(side * scale) / 2));
+  return { width: even(width), height: even(height) };
+}
+
+function soundOptions({ sound }: ClipHeader, plan: SoundPlan): string[] {
+  if (plan === 'drop') return [];
+  if (plan === 'copy') return ['-c:a', 'copy', '-bsf:a', CUT_AT_LIMIT];
+  const isMono = sound?.channels === 1;
+  return [
+    // Gaps are filled with silence, or the sound would run ahead.
+    ...['-af', 'aresample=48000:async=1:min_hard_comp=0.05:first_pts=0'],
+    ...['-ac', isMono ? '1' : '2', '-b:a', isMono ? '80k' : '128k'],
+    ...['-c:a', 'aac', '-aac_coder', 'fast', '-bsf:a', CUT_AT_LIMIT],
+  ];
+}
+
+function playableOutput(
+  header: ClipHeader,
+  plan: CopyPlan,
+  pictureOptions: string[]
+): string[] {
+  return [
+    ...mapTracks(plan.sound === 'drop' ? { ...header, sound: null } : header),
+    ...pictureOptions,
+    ...(plan.cutsPicture ? ['-bsf:v', CUT_AT_LIMIT] : []),
+    ...soundOptions(header, plan.sound),
+    ...NO_TAGS,
+    ...(plan.indexBytes === null
+      ? ['-movflags', '+faststart']
+      : ['-moov_size', String(plan.indexBytes)]),
+    VIDEO_FILE,
+  ];
+}
+
+export function copiedOutput(header: ClipHeader, plan: CopyPlan): string[] {
+  return playableOutput(header, plan, ['-c:v', 'copy', '-tag:v', 'avc1']);
+}
+
+/** A steady rate that is low enough is kept, so that no frame is repeated. */
+export function convertedFps(
+  picture: Track,
+  { picture: { packets, end } }: ClipMeasure
+): number {
+  const stated = picture.r_frame_rate;
+  const isSteady = Math.abs(packets - stated * end) <= packets * 0.02;
+  return isSteady && stated >= 1
+    ? Math.min(stated, CONVERTED.fps)
+    : CONVERTED.fps;
+}
+
+export function convertedOutput(
+  header: ClipHeader,
+  measure: ClipMeasure,
+  toneMap: string[]
+): string[] {
+  const { width, height } = reducedSize(shownSize(header.picture));
+  const fps = convertedFps(header.picture, measure);
+  const seconds = Math.max(keptSeconds(measure), 1 / fps);
+  const range = toneMap.length > 0 ? '' : ':out_range=tv';
+  const filters = [
+    `fps=${fps}:eof_action=pass`,
+    `scale=${width}:${height}:flags=fast_bilinear${range}`,
+    ...toneMap,
+    'format=yuv420p',
+    'setsar=1',
+    'sidedata=delete',
+    // A screen recording ends on a frame that is held, not repeated.
+    `tpad=stop_mode=clone:stop_duration=${seconds.toFixed(6)}`,
+  ];
+  const plan = {
+    sound: planSound(header.sound, measure.sound),
+    cutsPicture: true,
+    indexBytes: null,
+  };
+  return playableOutput(header, plan, [
+    ...['-vf', filters.join(), '-t', seconds.toFixed(6)],
+    ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '24'],
+    ...['-maxrate', '6M', '-bufsize', '12M', '-g', '120'],
+    ...['-x264-params', 'partitions=none:weightp=0:scenecut=0:b-adapt=0'],
+  ]);
+}
+
+/** Holds the last frame, so that a clip of any length has one to give. */
+export function posterOutput(pictureIndex: number, shown: Size): string[] {
+  const { width, height } = reducedSize(shown);
+  const filters = [
+    `tpad=stop_mode=clone:stop=${POSTER_SECONDS * 240}`,
+    `trim=start=${POSTER_SECONDS}`,
+    `scale=${width}:${height}:out_color_matrix=bt601:out_range=pc`,
+    'format=yuvj420p',
+    'setsar=1',
+    'sidedata=delete',
+  ];
+  return [
+    ...['-map', `0:${pictureIndex}`, '-vf', filters.join(), '-frames:v', '1'],
+    ...['-q:v', '5', '-flags', '+bitexact', ...NO_TAGS],
+    ...['-f', 'mjpeg', POSTER_FILE],
+  ];
+}

@@ -1,0 +1,79 @@
+import { LIMITS } from '@voicemail/contract';
+import type { ClipHeader } from './header';
+
+/** What one track's packets add up to. Times are in seconds. */
+export interface TrackMeasure {
+  /** The packets that are shown. */
+  packets: number;
+  bytes: number;
+  end: number;
+  /** The latest end among packets that a cut at the length limit keeps. */
+  endWithinLimit: number;
+  /** Packets that a trim hides, but that are still in the file. */
+  hiddenPackets: number;
+}
+
+export interface ClipMeasure {
+  picture: TrackMeasure;
+  sound: TrackMeasure;
+}
+
+/** The length limit, with room for the rounding of timestamps. */
+export const LAST_INSTANT = LIMITS.clipSeconds + 0.0001;
+
+const DISCARD_FLAG = 4;
+const TIME_BASE_LINE = /^#tb (\d): (\d+)\/(\d+)/;
+const PACKET_LINE =
+  /^(\d), *-?\d+, *(-?\d+), *(\d+), *(\d+), 0x\w+(?:, F=0x(\w+))?/;
+
+export function mapTracks({ picture, sound }: ClipHeader): string[] {
+  return [picture, sound].flatMap(track =>
+    track ? ['-map', `0:${track.index}`] : []
+  );
+}
+
+/** An ffmpeg output that prints a line for each packet, and decodes nothing. */
+export function packetListing(header: ClipHeader): string[] {
+  return [
+    ...mapTracks(header),
+    ...['-c', 'copy', '-copyinkf', '-flush_packets', '0'],
+    ...['-f', 'framecrc', 'pipe:1'],
+  ];
+}
+
+function emptyMeasure(): TrackMeasure {
+  return { packets: 0, bytes: 0, end: 0, endWithinLimit: 0, hiddenPackets: 0 };
+}
+
+/** Adds up a packet listing line by line, in constant memory. */
+export class PacketTally implements ClipMeasure {
+  readonly picture = emptyMeasure();
+  readonly sound = emptyMeasure();
+  private readonly secondsPerTick: Record<string, number> = {};
+
+  readonly read = (line: string): void => {
+    const [, stream, pts, duration, bytes, flags = '0'] =
+      PACKET_LINE.exec(line) ?? [];
+    if (stream === undefined) return this.readTimeBase(line);
+
+    const track = stream === '0' ? this.picture : this.sound;
+    if (parseInt(flags, 16) & DISCARD_FLAG) {
+      track.hiddenPackets += 1;
+      return;
+    }
+    const tick = this.secondsPerTick[stream] ?? 0;
+    track.packets += 1;
+    track.bytes += Number(bytes);
+    track.end = Math.max(track.end, (Number(pts) + Number(duration)) * tick);
+    if (track.end <= LAST_INSTANT) track.endWithinLimit = track.end;
+  };
+
+  private readTimeBase(line: string): void {
+    const [, stream, top, bottom] = TIME_BASE_LINE.exec(line) ?? [];
+    if (stream) this.secondsPerTick[stream] = Number(top) / Number(bottom);
+  }
+}
+
+export function measuredSeconds({ picture, sound }: ClipMeasure): number {
+  return Math.max(picture.end, sound.end);
+}

@@ -1,0 +1,94 @@
+import { LIMITS, Refusal } from '@voicemail/contract';
+import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
+import { tryLockAccount, type Acting } from '../accounts/acting';
+import type { Platform, Transaction } from '../platform';
+import { addDays } from '../platform/dates';
+import { announceEnd } from './endings';
+import { sweepStrayParts, tidyFiles } from './files';
+import { lockOwnVideo } from './records';
+import { videos } from './tables';
+
+const ERASE_QUEUE = 'erase-video-files';
+const SWEEP_EVERY_MS = 60 * 60_000;
+
+interface EraseJob {
+  storageKeys: string[];
+}
+
+/** The rows go with `tx`, and a job removes the files. */
+async function eraseWhere(
+  platform: Platform,
+  tx: Transaction,
+  condition: SQL | undefined
+): Promise<void> {
+  const erased = await tx
+    .delete(videos)
+    .where(condition)
+    .returning({ storageKey: videos.storageKey, status: videos.status });
+  if (erased.length === 0) return;
+  for (const { storageKey, status } of erased) {
+    if (status === 'uploading') await announceEnd(platform, tx, storageKey);
+  }
+  const job: EraseJob = { storageKeys: erased.map(video => video.storageKey) };
+  await platform.jobs.enqueue(tx, ERASE_QUEUE, job);
+}
+
+export function eraseVideos(
+  platform: Platform,
+  tx: Transaction,
+  ids: string[]
+): Promise<void> {
+  return eraseWhere(platform, tx, inArray(videos.id, ids));
+}
+
+export function eraseVideosOf(
+  platform: Platform,
+  tx: Transaction,
+  userId: string
+): Promise<void> {
+  return eraseWhere(platform, tx, eq(videos.ownerUserId, userId));
+}
+
+export async function cancelVideo(
+  { platform, tx, userId }: Acting,
+  id: string
+): Promise<void> {
+  const video = await lockOwnVideo(tx, userId, id);
+  if (video.claimId !== null) throw new Refusal('already_sent');
+  await eraseVideos(platform, tx, [id]);
+}
+
+async function sweepIdleUploads(platform: Platform): Promise<void> {
+  const cutoff = addDays(platform.clock.now(), -LIMITS.idleUploadDays);
+  const isIdle = and(isNull(videos.claimId), lte(videos.lastActiveAt, cutoff));
+  const owners = await platform.db
+    .selectDistinct({ id: videos.ownerUserId })
+    .from(videos)
+    .where(isIdle);
+  for (const owner of owners) {
+    await platform.db.transaction(async tx => {
+      await tryLockAccount(tx, owner.id);
+      await eraseWhere(
+        platform,
+        tx,
+        and(isIdle, eq(videos.ownerUserId, owner.id))
+      );
+    });
+  }
+}
+
+export function startErasing(platform: Platform): void {
+  const { jobs, sweeps } = platform;
+  jobs.work<EraseJob>(
+    ERASE_QUEUE,
+    { concurrency: 1 },
+    async (job, { signal }) => {
+      for (const storageKey of job.storageKeys) {
+        signal.throwIfAborted();
+        await tidyFiles(platform, storageKey);
+      }
+    }
+  );
+  sweeps.add('idle uploads', SWEEP_EVERY_MS, () => sweepIdleUploads(platform));
+  sweeps.add('stray parts', SWEEP_EVERY_MS, () => sweepStrayParts(platform));
+}

@@ -1,0 +1,23 @@
+import type { Api, Platform } from '../platform';
+import { startErasing } from './erasing';
+import type { VideoHooks } from './hooks';
+import { addMediaRoutes } from './mediaRoutes';
+import { startProcessing } from './processing';
+import { addUploadRoutes } from './uploadRoutes';
+
+export { eraseVideos, eraseVideosOf } from './erasing';
+export type { VideoHooks } from './hooks';
+export { posterUrlOf, presentVideo } from './present';
+export { claimVideo, lockOwnVideo } from './records';
+export { videos, type VideoRow } from './tables';
+
+export async function registerVideos(
+  api: Api,
+  platform: Platform,
+  hooks: VideoHooks
+): Promise<void> {
+  await addUploadRoutes(api, platform);
+  addMediaRoutes(api, platform, hooks);
+  startProcessing(platform, hooks);
+  startErasing(platform);
+}

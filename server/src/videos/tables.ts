@@ -1,0 +1,80 @@
+import type { ByteRange, RefusalReply, Video } from '@voicemail/contract';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  bigserial,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+
+/** What processing made of an upload. Its files are named after `id`. */
+export interface PlayableCopy {
+  id: string;
+  width: number;
+  height: number;
+  videoBytes: number;
+  posterBytes: number;
+}
+
+export const videos = pgTable(
+  'videos',
+  {
+    id: uuid().primaryKey(),
+    ownerUserId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Higher for a video that was declared later. */
+    declaredSeq: bigserial({ mode: 'number' }).notNull(),
+    /** Names the video's files. Unlike `id`, it is never used twice. */
+    storageKey: uuid().notNull().unique(),
+    status: text().$type<Video['status']>().notNull(),
+    /** Of the upload, as declared. */
+    sizeBytes: bigint({ mode: 'number' }).notNull(),
+    /** As declared until the video is ready, and then as measured. */
+    durationMs: integer(),
+    received: jsonb().$type<ByteRange[]>().notNull().default([]),
+    partCount: integer().notNull().default(0),
+    /** The sum of the parts' sizes, overlaps included. */
+    partBytes: bigint({ mode: 'number' }).notNull().default(0),
+    /** Tries at processing that broke down through no fault of the file. */
+    breakdowns: integer().notNull().default(0),
+    playable: jsonb().$type<PlayableCopy>(),
+    failure: jsonb().$type<RefusalReply>(),
+    /** Set once the video belongs to a message or a greeting. */
+    claimKind: text().$type<'message' | 'greeting'>(),
+    claimId: uuid(),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+    lastActiveAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  table => [
+    index().on(table.ownerUserId, table.claimId),
+    index()
+      .on(table.lastActiveAt)
+      .where(sql`${table.claimId} is null`),
+  ]
+);
+
+/** One stored PUT, holding bytes `[startByte, endByte)` of its video. */
+export const uploadParts = pgTable(
+  'upload_parts',
+  {
+    id: uuid().primaryKey(),
+    videoId: uuid()
+      .notNull()
+      .references(() => videos.id, { onDelete: 'cascade' }),
+    /** Where parts overlap, the lowest number wins. */
+    number: integer().notNull(),
+    startByte: bigint({ mode: 'number' }).notNull(),
+    endByte: bigint({ mode: 'number' }).notNull(),
+  },
+  table => [index().on(table.videoId, table.number)]
+);
+
+export type VideoRow = typeof videos.$inferSelect;
+export type UploadPart = typeof uploadParts.$inferSelect;

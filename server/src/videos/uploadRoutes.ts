@@ -1,0 +1,141 @@
+import { Refusal } from '@voicemail/contract';
+import {
+  declaredVideoShape,
+  declareVideoBody,
+  idParams,
+  videoShape,
+} from '@voicemail/contract/shapes';
+import { z } from 'zod';
+import { actAs } from '../accounts/acting';
+import type { Api, Platform } from '../platform';
+import { awaitOutcome } from './completing';
+import { declareVideo } from './declaring';
+import { cancelVideo } from './erasing';
+import { presentVideo } from './present';
+import { findVideo, noSuchVideo, requireOwnVideo } from './records';
+import { allowsUpload, uploadUrl, type Signed } from './signedUrls';
+import type { VideoRow } from './tables';
+import { receivePart } from './uploading';
+
+const tags = ['Videos'];
+const oneVideo = { tags, params: idParams, response: { 200: videoShape } };
+
+const signatureQuery = z
+  .object({ expires: z.coerce.number(), signature: z.string() })
+  .partial();
+
+async function requireUploadRight(
+  platform: Platform,
+  id: string,
+  signedInUserId: string | null,
+  signed: Partial<Signed>
+): Promise<VideoRow> {
+  if (!signedInUserId && !signed.signature) throw new Refusal('unauthorized');
+  const video = await findVideo(platform.db, id);
+  if (!video) throw noSuchVideo();
+  if (video.ownerUserId === signedInUserId) return video;
+  if (allowsUpload(platform, video, signed)) return video;
+  throw signedInUserId
+    ? noSuchVideo()
+    : new Refusal('unauthorized', 'That upload link is wrong or has expired.');
+}
+
+function addContentRoute(api: Api, platform: Platform): void {
+  // Whatever its label, the body is left as a stream.
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', (_request, _body, done) => done(null));
+
+  api.put(
+    '/videos/:id/content',
+    {
+      config: { access: 'optional' },
+      schema: {
+        ...oneVideo,
+        summary: 'Send the file, or a part of it with Content-Range',
+        description:
+          'The body is raw bytes. Use the bearer token or the signed uploadUrl.',
+        querystring: signatureQuery,
+      },
+    },
+    async ({ params, query, signedInUserId, raw }) => {
+      try {
+        const video = await requireUploadRight(
+          platform,
+          params.id,
+          signedInUserId,
+          query
+        );
+        const after = await receivePart(platform, video, raw);
+        return presentVideo(platform, after, video.ownerUserId);
+      } finally {
+        // A body that is left half read would block its connection.
+        raw.resume();
+      }
+    }
+  );
+}
+
+export async function addUploadRoutes(
+  api: Api,
+  platform: Platform
+): Promise<void> {
+  api.post(
+    '/videos',
+    {
+      schema: {
+        tags,
+        summary: 'Declare a video, or get a fresh uploadUrl for it',
+        body: declareVideoBody,
+        response: { 200: declaredVideoShape },
+      },
+    },
+    async ({ userId, body }) => {
+      const video = await actAs(platform, userId, acting =>
+        declareVideo(acting, body)
+      );
+      return {
+        ...presentVideo(platform, video, userId),
+        uploadUrl: uploadUrl(platform, video),
+      };
+    }
+  );
+
+  await api.register(async scope => addContentRoute(scope, platform));
+
+  api.post(
+    '/videos/:id/complete',
+    { schema: { ...oneVideo, summary: 'Wait up to 10 s for the outcome' } },
+    async ({ userId, params }) => {
+      const video = await requireOwnVideo(platform.db, userId, params.id);
+      return presentVideo(
+        platform,
+        await awaitOutcome(platform, video),
+        userId
+      );
+    }
+  );
+
+  api.get(
+    '/videos/:id',
+    { schema: { ...oneVideo, summary: 'Read one of your own videos' } },
+    async ({ userId, params }) => {
+      const video = await requireOwnVideo(platform.db, userId, params.id);
+      return presentVideo(platform, video, userId);
+    }
+  );
+
+  api.delete(
+    '/videos/:id',
+    {
+      schema: {
+        tags,
+        summary: 'Cancel a video, and the send that waits for it',
+        params: idParams,
+      },
+    },
+    async ({ userId, params }, reply) => {
+      await actAs(platform, userId, acting => cancelVideo(acting, params.id));
+      return reply.code(204).send();
+    }
+  );
+}
