@@ -146,6 +146,8 @@ CREATE TABLE "videos" (
 	"duration_ms" integer,
 	"received" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"part_count" integer DEFAULT 0 NOT NULL,
+	"part_bytes" bigint DEFAULT 0 NOT NULL,
+	"breakdowns" integer DEFAULT 0 NOT NULL,
 	"playable" jsonb,
 	"failure" jsonb,
 	"claim_kind" text,
