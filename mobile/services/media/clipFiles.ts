@@ -57,7 +57,9 @@ export function clipThumbnailUri(clip: LocalClip | null): string | null {
     : null;
 }
 
-export async function openClipPlayback(clip: LocalClip): Promise<ClipPlayback> {
+export async function openClipPlayback(
+  clip: Pick<LocalClip, 'id' | 'mimeType'>
+): Promise<ClipPlayback> {
   const file = findVideoFile(clip.id);
   if (!file) throw new ClipUnreadableError();
   return { uri: file.uri, release: () => {} };

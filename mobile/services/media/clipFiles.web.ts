@@ -40,7 +40,9 @@ export function clipThumbnailUri(clip: LocalClip | null): string | null {
   return clip?.thumbnail ?? null;
 }
 
-export async function openClipPlayback(clip: LocalClip): Promise<ClipPlayback> {
+export async function openClipPlayback(
+  clip: Pick<LocalClip, 'id' | 'mimeType'>
+): Promise<ClipPlayback> {
   const blob = await readClipBlob(clip.id, clip.mimeType);
   if (blob.size === 0) throw new ClipUnreadableError();
   const uri = URL.createObjectURL(blob);

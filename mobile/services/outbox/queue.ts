@@ -69,12 +69,13 @@ export function wantsAttempt(item: OutboxItem, now: number): boolean {
   return isUnderWay(item) || item.state.status === 'canceling';
 }
 
-function takesUploadSlot({ clip, confirmedBytes, state }: OutboxItem): boolean {
-  return (
-    clip !== null &&
-    confirmedBytes < clip.sizeBytes &&
-    state.status !== 'canceling'
-  );
+/** Whether the server has confirmed every byte of its clip. */
+export function isOnServer({ clip, confirmedBytes }: OutboxItem): boolean {
+  return clip !== null && confirmedBytes >= clip.sizeBytes;
+}
+
+function takesUploadSlot(item: OutboxItem): boolean {
+  return item.clip !== null && !isOnServer(item) && isUnderWay(item);
 }
 
 /** The items to start now, beside those already `running`. */
@@ -90,6 +91,6 @@ export function dueItems(
     if (running.has(item.id) || !wantsAttempt(item, now)) return false;
     if (item.state.status === 'canceling') return true;
     if (blockerOf(item, items)) return false;
-    return !takesUploadSlot(item) || freeSlots-- > 0;
+    return item.clip === null || isOnServer(item) || freeSlots-- > 0;
   });
 }

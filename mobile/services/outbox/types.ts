@@ -35,9 +35,10 @@ export interface SendRefusal {
 export type SendState =
   /** Waits for its turn, a network or a sign-in. */
   | { status: 'queued' }
-  | { status: 'sending' }
+  /** `moved` says whether this attempt got new bytes through. */
+  | { status: 'sending'; moved: boolean }
   /** The server has every byte, and finishes without this device. */
-  | { status: 'processing' }
+  | { status: 'processing'; moved: boolean }
   | { status: 'retrying'; retryAt: number }
   | { status: 'failed'; retryAt: number | null; reason: string }
   | { status: 'refused'; refusal: SendRefusal }

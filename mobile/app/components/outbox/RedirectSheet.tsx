@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useThemedStyles } from '../../../hooks/useLook';
+import { useOutboxActions } from '../../../hooks/useOutbox';
+import { useRedirectChoices } from '../../../hooks/useOutboxRedirect';
+import { runCommand } from '../../../hooks/useOutboxStatus';
+import { themed } from '../../../styles/themed';
+import { longDate } from '../../../utils/longDate';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { Sheet } from '../common/Sheet';
+import { PendingView } from '../common/StateViews';
+
+interface RedirectSheetProps {
+  itemId: string;
+  company: { id: string; name: string };
+  onClose: () => void;
+}
+
+/** The way on for a video that would have started one conversation too many. */
+export function RedirectSheet({
+  itemId,
+  company,
+  onClose,
+}: RedirectSheetProps): ReactElement {
+  const styles = useThemedStyles(redirectStyles);
+  const { retry } = useOutboxActions();
+  const { threads, choose } = useRedirectChoices(itemId, company.id);
+  return (
+    <Sheet
+      visible
+      flush
+      title='Add to a conversation'
+      onClose={onClose}
+      footer={
+        <Button
+          variant='secondary'
+          label='Retry as a new conversation'
+          onPress={() => runCommand(retry(itemId).then(onClose))}
+        />
+      }
+    >
+      <View style={styles.lead}>
+        <AppText color='secondary'>
+          {`Choose one of your open conversations with ${company.name}.`}
+        </AppText>
+      </View>
+      {threads.data?.map(thread => (
+        <ListRow
+          key={thread.id}
+          chevron
+          divider
+          title={thread.categoryName ?? 'Conversation'}
+          subtitle={`Last message ${longDate(thread.lastMessageAt)}`}
+          onPress={() => runCommand(choose(thread.id).then(onClose))}
+        />
+      )) ?? <PendingView query={threads} />}
+    </Sheet>
+  );
+}
+
+const redirectStyles = themed(({ space }) => ({
+  lead: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+}));

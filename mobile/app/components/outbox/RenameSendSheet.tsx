@@ -1,0 +1,49 @@
+import { LIMITS, readCategoryName } from '@voicemail/contract';
+import { useState, type ReactElement } from 'react';
+import { useOutboxActions } from '../../../hooks/useOutbox';
+import { runCommand } from '../../../hooks/useOutboxStatus';
+import { Button } from '../common/Button';
+import { Sheet } from '../common/Sheet';
+import { TextField } from '../common/TextField';
+
+interface RenameSendSheetProps {
+  itemId: string;
+  refusedName: string;
+  onClose: () => void;
+}
+
+// No formik here: a company's page loads this, and has to stay light.
+export function RenameSendSheet({
+  itemId,
+  refusedName,
+  onClose,
+}: RenameSendSheetProps): ReactElement {
+  const { rename } = useOutboxActions();
+  const [typed, setTyped] = useState(refusedName);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const { value, problem } = readCategoryName(typed);
+
+  const submit = (): void => {
+    setWasSubmitted(true);
+    if (value !== undefined) runCommand(rename(itemId, value).then(onClose));
+  };
+  return (
+    <Sheet
+      visible
+      title='Rename this greeting'
+      onClose={onClose}
+      footer={<Button label='Save and send' onPress={submit} />}
+    >
+      <TextField
+        autoFocus
+        label='Category name'
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        returnKeyType='send'
+        characterLimit={LIMITS.categoryCharacters}
+        error={wasSubmitted ? problem : undefined}
+      />
+    </Sheet>
+  );
+}

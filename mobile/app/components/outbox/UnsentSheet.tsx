@@ -1,0 +1,66 @@
+import { formatClock } from '@voicemail/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useThemedStyles } from '../../../hooks/useLook';
+import { useOutboxItems, type OutboxItem } from '../../../hooks/useOutbox';
+import { themed } from '../../../styles/themed';
+import { AppText } from '../common/AppText';
+import { Sheet } from '../common/Sheet';
+import { SendStatus } from './SendStatus';
+
+function titleOf({ target, clip }: OutboxItem): string {
+  switch (target.kind) {
+    case 'thread':
+      return `Video to ${target.company.name}`;
+    case 'reply':
+      return clip ? 'Video reply' : 'Text reply';
+    case 'greeting':
+      return target.categoryName
+        ? `Greeting: ${target.categoryName}`
+        : 'Greeting';
+    case 'replacement':
+      return 'New video for a greeting';
+  }
+}
+
+function summaryOf({ clip, text }: OutboxItem): string {
+  const length = clip?.durationSec ? formatClock(clip.durationSec) : null;
+  return [length, text].filter(Boolean).join(' · ');
+}
+
+/** Every unsent item, so that none is stranded when its own screen is gone. */
+export function UnsentSheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement {
+  const styles = useThemedStyles(unsentStyles);
+  const items = useOutboxItems();
+  return (
+    <Sheet visible title='Not sent yet' onClose={onClose}>
+      {items.map(item => (
+        <View key={item.id} style={styles.item}>
+          <AppText variant='strong'>{titleOf(item)}</AppText>
+          {summaryOf(item) !== '' && (
+            <AppText variant='detail' color='secondary' numberOfLines={2}>
+              {summaryOf(item)}
+            </AppText>
+          )}
+          <SendStatus item={item} />
+        </View>
+      ))}
+      {items.length === 0 && (
+        <AppText color='secondary'>Nothing is waiting to be sent.</AppText>
+      )}
+    </Sheet>
+  );
+}
+
+const unsentStyles = themed(({ colors, radius, space }) => ({
+  item: {
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,85 @@
+import type { RefusalCode } from '@voicemail/contract';
+import { isRefusal, Unreachable } from '../../utils/failures';
+import { isVideoErased, postSend } from './serverCalls';
+import type { Delivery, OutboxItem } from './types';
+import { ClipUpload, type UploadJob } from './upload';
+import { sleep, unlessAborted } from './waiting';
+
+/** `complete` holds each call for 10 s, unless the server is shutting down. */
+const LEAST_POLL_MS = 1_000;
+
+/** How a send that names an erased video is refused. */
+const UNKNOWN_VIDEO: readonly RefusalCode[] = ['not_found', 'invalid'];
+
+const VIDEO_FAILURES: readonly RefusalCode[] = [
+  'not_a_video',
+  'processing_failed',
+  'video_too_long',
+  'video_too_large',
+];
+
+export interface Attempt extends UploadJob {
+  item: OutboxItem;
+  /** Whether an earlier attempt may have reached the server. */
+  isRepeat: boolean;
+}
+
+async function carry(attempt: Attempt): Promise<Delivery> {
+  const { item, ports, signal, isRepeat } = attempt;
+  const { api, clock } = ports;
+  const { clip, videoId } = item;
+  const post = (): Promise<Delivery | null> =>
+    unlessAborted(signal, () => postSend(api, item));
+
+  // A repeat first asks how the send stands, since it may have been delivered.
+  let delivery = isRepeat || !clip ? await post() : null;
+  if (delivery) return delivery;
+  if (!clip) throw new Unreachable();
+
+  const { durationSec, sizeBytes } = clip;
+  const video = await unlessAborted(signal, () =>
+    api.declareVideo({ id: videoId, durationSec, sizeBytes })
+  );
+  if (!isRepeat) delivery = await post();
+  if (delivery) {
+    // It went under an earlier video id, so this one would only sit there.
+    await api.deleteVideo(videoId).catch(() => undefined);
+    return delivery;
+  }
+
+  await new ClipUpload(attempt, clip, video).run();
+  for (;;) {
+    const askedAt = clock.now();
+    const { status } = await unlessAborted(signal, () =>
+      api.completeVideo(videoId)
+    );
+    if (status !== 'uploading') delivery = await post();
+    if (delivery) return delivery;
+    await sleep(clock, askedAt + LEAST_POLL_MS - clock.now());
+  }
+}
+
+/** Takes a send as far as it will go. Throws whatever stopped it. */
+export async function attemptSend(
+  attempt: Attempt
+): Promise<Delivery | 'videoErased'> {
+  const { item, ports, signal, isRepeat } = attempt;
+  try {
+    return await carry(attempt);
+  } catch (error) {
+    if (!item.clip || !isRefusal(error)) throw error;
+    if (VIDEO_FAILURES.includes(error.code)) {
+      // With the failed video gone, a Retry starts a fresh upload.
+      await ports.api.deleteVideo(item.videoId).catch(() => undefined);
+    }
+    const erased =
+      UNKNOWN_VIDEO.includes(error.code) &&
+      (await unlessAborted(signal, () =>
+        isVideoErased(ports.api, item.videoId)
+      ));
+    if (!erased) throw error;
+    if (isRepeat) return 'videoErased';
+    // Lost within one attempt: count a failure, so that it can't loop.
+    throw new Unreachable(error.message);
+  }
+}

@@ -1,0 +1,92 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Greeting, LiveEvent } from '@voicemail/contract';
+import { randomUUID } from 'expo-crypto';
+import type { Unsubscribe } from '../../utils/signal';
+import type { Api } from '../api';
+import { queryKeys } from '../api/queryKeys';
+import { clipFiles } from '../media/clipFiles';
+import { versionedRecords } from '../media/clipRecords';
+import { deviceLocks } from '../media/deviceLocks';
+import { partTransport } from '../media/partTransport';
+import { openRecordTable } from '../media/recordTable';
+import * as network from '../network';
+import type { Account } from '../session/account';
+import { cacheMessage, cacheStartedThread } from '../threads/threadCache';
+import { reachOtherTabs } from './otherTabs';
+import { Outbox } from './outbox';
+import { guardPage } from './pageGuard';
+import type { Delivery } from './types';
+import { systemClock } from './waiting';
+
+type OutboxAccount = Pick<Account, 'accountKey' | 'api' | 'queryClient'>;
+
+function withGreeting(list: Greeting[], greeting: Greeting): Greeting[] {
+  return list.some(({ id }) => id === greeting.id)
+    ? list.map(old => (old.id === greeting.id ? greeting : old))
+    : [...list, greeting];
+}
+
+async function cacheDelivery(
+  client: QueryClient,
+  api: Api,
+  delivery: Delivery
+): Promise<void> {
+  if (delivery.kind === 'thread') {
+    await cacheStartedThread(client, api, delivery.thread);
+  } else if (delivery.kind === 'message') {
+    cacheMessage(client, delivery.message);
+  } else {
+    client.setQueryData<Greeting[]>(
+      queryKeys.greetings,
+      list => list && withGreeting(list, delivery.greeting)
+    );
+  }
+}
+
+/** The account's outbox, on this device's storage and network. */
+export function openDeviceOutbox(account: OutboxAccount): Outbox {
+  const { accountKey, api, queryClient } = account;
+  return new Outbox({
+    api,
+    transport: partTransport,
+    records: versionedRecords(openRecordTable(accountKey)),
+    files: clipFiles,
+    locks: deviceLocks,
+    device: network,
+    clock: systemClock,
+    newId: randomUUID,
+    otherTabs: reachOtherTabs(accountKey),
+    onDelivered: delivery => cacheDelivery(queryClient, api, delivery),
+  });
+}
+
+/** Word from the server shows that it is in reach, so a wait can end early. */
+function wakeOn(outbox: Outbox, event: LiveEvent): void {
+  if (event.type === 'ready') outbox.wake();
+  if (event.type === 'video') {
+    outbox.wake(({ videoId }) => videoId === event.videoId);
+  }
+  if (event.type === 'message') outbox.wake(({ id }) => id === event.messageId);
+}
+
+export function runDeviceOutbox(
+  outbox: Outbox,
+  live: Account['live']
+): Unsubscribe {
+  const stops = [
+    outbox.start(),
+    guardPage(outbox.ledger),
+    live.subscribe(event => wakeOn(outbox, event)),
+  ];
+  return () => stops.forEach(stop => stop());
+}
+
+/** Removes the account's unsent items and takes from this device. */
+export async function eraseOutbox(accountKey: string): Promise<void> {
+  const records = versionedRecords(openRecordTable(accountKey));
+  for (const { take, item } of (await records.load()).records) {
+    const { id } = take ?? item;
+    await clipFiles.remove(id);
+    await records.change(id, () => undefined);
+  }
+}

@@ -1,0 +1,42 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useMemo,
+} from 'react';
+import {
+  openDeviceOutbox,
+  runDeviceOutbox,
+} from '../services/outbox/deviceOutbox';
+import type { Outbox } from '../services/outbox/outbox';
+import { useSession } from './sessionAccount';
+
+const OutboxContext = createContext<Outbox | null>(null);
+
+/** False on the screens before sign-in. */
+export function useHasOutbox(): boolean {
+  return useContext(OutboxContext) !== null;
+}
+
+export function useAccountOutbox(): Outbox {
+  const outbox = useContext(OutboxContext);
+  if (!outbox) throw new Error('The outbox needs a signed-in account.');
+  return outbox;
+}
+
+/** Sends for as long as the account is signed in, whichever screen is open. */
+export function OutboxProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { accountKey, api, live, queryClient } = useSession();
+  const outbox = useMemo(
+    () => openDeviceOutbox({ accountKey, api, queryClient }),
+    [accountKey, api, queryClient]
+  );
+  useEffect(() => runDeviceOutbox(outbox, live), [outbox, live]);
+  return <OutboxContext value={outbox}>{children}</OutboxContext>;
+}
