@@ -1,0 +1,3 @@
+export { actAs, lockAccount, tryLockAccount, type Acting } from './acting';
+export { registerAccounts } from './routes';
+export { identify } from './signIns';

@@ -1,0 +1,93 @@
+import {
+  registerDeviceBody,
+  signInBody,
+  signInShape,
+  updateUserBody,
+  userShape,
+} from '@voicemail/contract/shapes';
+import type { Api, Platform } from '../platform';
+import { DAY_MS } from '../platform/dates';
+import { actAs } from './acting';
+import { createIdentityCheck } from './identities';
+import { presentUser, requireUser, updateUser } from './profile';
+import {
+  forgetExpiredSignIns,
+  identify,
+  registerDevice,
+  signIn,
+  signOut,
+} from './signIns';
+
+export function registerAccounts(api: Api, platform: Platform): void {
+  const checkIdentity = createIdentityCheck(platform);
+  api.authenticateWith(
+    async token => (await identify(platform, token))?.userId ?? null
+  );
+  platform.sweeps.add('expired sign-ins', DAY_MS, () =>
+    forgetExpiredSignIns(platform)
+  );
+
+  api.post(
+    '/auth/google',
+    {
+      config: { access: 'signIn' },
+      schema: {
+        summary: 'Trade a Google ID token for a bearer token',
+        body: signInBody,
+        response: { 200: signInShape },
+      },
+    },
+    async ({ body }) => {
+      const { token, user } = await signIn(platform, await checkIdentity(body));
+      return { token, user: presentUser(user) };
+    }
+  );
+
+  api.delete(
+    '/auth/session',
+    { schema: { summary: 'Sign this device out' } },
+    async ({ userId, bearerToken }, reply) => {
+      await actAs(platform, userId, acting =>
+        signOut(acting, bearerToken ?? '')
+      );
+      return reply.code(204).send();
+    }
+  );
+
+  api.get(
+    '/me',
+    { schema: { summary: 'The signed-in user', response: { 200: userShape } } },
+    async ({ userId }) => presentUser(await requireUser(platform.db, userId))
+  );
+
+  api.put(
+    '/me',
+    {
+      schema: {
+        summary: 'Change the name, phone or role',
+        body: updateUserBody,
+        response: { 200: userShape },
+      },
+    },
+    async ({ userId, body }) =>
+      presentUser(
+        await actAs(platform, userId, acting => updateUser(acting, body))
+      )
+  );
+
+  api.post(
+    '/devices',
+    {
+      schema: {
+        summary: "Register this device's push token",
+        body: registerDeviceBody,
+      },
+    },
+    async ({ userId, bearerToken, body }, reply) => {
+      await actAs(platform, userId, acting =>
+        registerDevice(acting, bearerToken ?? '', body)
+      );
+      return reply.code(204).send();
+    }
+  );
+}

@@ -1,0 +1,10 @@
+export {
+  channelsOf,
+  logoUrlOf,
+  presentListing,
+  type ListingRow,
+} from './present';
+export { changeCompany, noCompanyRefusal } from './profile';
+export { registerCompanies } from './routes';
+export { gramsToFind, searchColumns } from './searchColumns';
+export { hasSlug, slugParams, unknownCompanyRefusal } from './slugs';

@@ -1,0 +1,117 @@
+import { LIMITS, Refusal, companyPath } from '@voicemail/contract';
+import {
+  companyShape,
+  idParams,
+  saveCompanyBody,
+} from '@voicemail/contract/shapes';
+import QRCode from 'qrcode';
+import { actAs } from '../accounts';
+import type { Api, Platform } from '../platform';
+import { readLogo, reencodeLogo, setLogo } from './logo';
+import { presentCompany } from './present';
+import { requireOwnCompany, saveCompany } from './profile';
+import { hasSlug, slugParams, unknownCompanyRefusal } from './slugs';
+import { companies } from './tables';
+
+const QR_CODE_PIXELS = 1024;
+const response = { 200: companyShape };
+
+export async function registerCompanies(
+  api: Api,
+  platform: Platform
+): Promise<void> {
+  api.get(
+    '/me/company',
+    { schema: { summary: "The user's own company", response } },
+    async ({ userId }) =>
+      presentCompany(await requireOwnCompany(platform.db, userId))
+  );
+
+  api.put(
+    '/me/company',
+    {
+      schema: {
+        summary: 'Create the company, or change the fields that are given',
+        body: saveCompanyBody,
+        response,
+      },
+    },
+    async ({ userId, body }) =>
+      presentCompany(
+        await actAs(platform, userId, acting => saveCompany(acting, body))
+      )
+  );
+
+  api.get(
+    '/companies/:slug/qr.png',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "A QR code of the company's link",
+        params: slugParams,
+      },
+    },
+    async ({ params, publicOrigin }, reply) => {
+      const [company] = await platform.db
+        .select({ slug: companies.slug })
+        .from(companies)
+        .where(hasSlug(params.slug));
+      if (!company?.slug) throw unknownCompanyRefusal();
+      const link = publicOrigin + companyPath(company.slug);
+      const image = await QRCode.toBuffer(link, { width: QR_CODE_PIXELS });
+      return reply.type('image/png').send(image);
+    }
+  );
+
+  // In a scope of their own, so that no other route takes raw bytes.
+  await api.register(async (scope: Api) => addLogoRoutes(scope, platform));
+}
+
+function addLogoRoutes(api: Api, platform: Platform): void {
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body)
+  );
+
+  api.put(
+    '/me/company/logo',
+    {
+      bodyLimit: LIMITS.logoBytes,
+      schema: { summary: 'Set the logo from raw image bytes', response },
+    },
+    async ({ userId, body }) => {
+      await requireOwnCompany(platform.db, userId);
+      // Given a string, sharp would open the file of that name.
+      if (!Buffer.isBuffer(body)) {
+        throw new Refusal('invalid', "logo: Send the picture's own bytes.");
+      }
+      const image = await reencodeLogo(body);
+      return presentCompany(
+        await actAs(platform, userId, acting => setLogo(acting, image))
+      );
+    }
+  );
+
+  api.delete(
+    '/me/company/logo',
+    { schema: { summary: 'Remove the logo', response } },
+    async ({ userId }) =>
+      presentCompany(
+        await actAs(platform, userId, acting => setLogo(acting, null))
+      )
+  );
+
+  api.get(
+    '/logos/:id/logo.webp',
+    {
+      config: { access: 'public' },
+      schema: { summary: "A company's logo", params: idParams },
+    },
+    async ({ params }, reply) => {
+      const image = await readLogo(platform.db, params.id);
+      return reply
+        .type('image/webp')
+        .header('cache-control', 'private, max-age=86400, immutable')
+        .send(image);
+    }
+  );
+}

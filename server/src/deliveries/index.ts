@@ -1,0 +1,2 @@
+export { deliverWaitingSend } from './delivery';
+export { registerDeliveries } from './routes';

@@ -1,0 +1,45 @@
+import { CHANNEL_CONTACTS, type CompanyPage } from '@voicemail/contract';
+import {
+  channelsOf,
+  hasSlug,
+  presentListing,
+  unknownCompanyRefusal,
+} from '../companies';
+import { listGreetings } from '../greetings';
+import type { Platform } from '../platform';
+import { findMailbox } from '../subscriptions';
+
+const NO_OTHER_CHANNELS = { call: false, email: false, sms: false };
+
+/** What callers see. The owner gets the same, as a preview. */
+export async function readCompanyPage(
+  platform: Platform,
+  viewerId: string,
+  slug: string
+): Promise<CompanyPage> {
+  const mailbox = await findMailbox(platform, platform.db, hasSlug(slug));
+  if (!mailbox?.standing) throw unknownCompanyRefusal();
+  const { company, standing } = mailbox;
+  const accepting = standing.running;
+  const channels = {
+    ...channelsOf(company),
+    ...(!accepting && NO_OTHER_CHANNELS),
+  };
+  const contactOf = (
+    channel: keyof typeof CHANNEL_CONTACTS
+  ): string | undefined =>
+    (channels[channel] && company[CHANNEL_CONTACTS[channel]]) || undefined;
+  return {
+    ...presentListing(company),
+    accepting,
+    plan: standing.plan,
+    isOwn: company.ownerUserId === viewerId,
+    channels,
+    contactPhone: contactOf('call'),
+    contactEmail: contactOf('email'),
+    smsNumber: contactOf('sms'),
+    greetings: accepting
+      ? await listGreetings(platform, mailbox, viewerId, 'callers')
+      : [],
+  };
+}

@@ -1,0 +1,122 @@
+import { DELETED_ACCOUNT_NAME } from '@voicemail/contract';
+import { and, eq, isNull, notExists, sql, type SQL } from 'drizzle-orm';
+import { lockAccount, type Acting } from '../accounts';
+import { users } from '../accounts/tables';
+import { searchColumns } from '../companies';
+import { companies, logos, slugs } from '../companies/tables';
+import { greetings } from '../greetings/tables';
+import { disconnect } from '../live';
+import type { Platform, Transaction } from '../platform';
+import { subscriptions } from '../subscriptions/tables';
+import { messages, threads, type ThreadRow } from '../threads/tables';
+import { eraseVideosOf } from '../videos';
+
+const BLANK_PROFILE = { name: DELETED_ACCOUNT_NAME, serviceType: '' };
+
+/**
+ * Every row goes in one transaction, so no read has deleted data to hide.
+ * The files follow by a job that the same transaction queues.
+ */
+export function eraseAccount(
+  platform: Platform,
+  userId: string
+): Promise<void> {
+  return platform.db.transaction(async tx => {
+    // Only erasures lock many threads, so two at once could deadlock.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('erasure'))`);
+    await lockAccount(tx, userId);
+    const acting = { platform, tx, userId };
+
+    await eraseCompany(acting);
+    await leaveThreads(acting, eq(threads.callerUserId, userId), {
+      callerUserId: null,
+    });
+    await eraseVideosOf(platform, tx, userId);
+    await tx.delete(users).where(eq(users.id, userId));
+    await dropUnusedCompanyShells(tx);
+    await disconnect(platform, tx, userId, null);
+  });
+}
+
+/** Leaves a nameless shell for the threads that callers keep. */
+async function eraseCompany(acting: Acting): Promise<void> {
+  const { tx, userId } = acting;
+  const [company] = await tx
+    .update(companies)
+    .set({
+      ...BLANK_PROFILE,
+      ...searchColumns(BLANK_PROFILE),
+      ownerUserId: null,
+      slug: null,
+      city: '',
+      state: '',
+      logoId: null,
+      contactPhone: null,
+      contactEmail: null,
+      smsNumber: null,
+      callChannel: false,
+      emailChannel: false,
+      smsChannel: false,
+      listed: false,
+      hasGreeting: false,
+      openUntil: null,
+    })
+    .where(eq(companies.ownerUserId, userId))
+    .returning({ id: companies.id });
+  if (!company) return;
+  for (const table of [greetings, subscriptions, logos]) {
+    await tx.delete(table).where(eq(table.companyId, company.id));
+  }
+  await tx
+    .update(slugs)
+    .set({ companyId: null })
+    .where(eq(slugs.companyId, company.id));
+  await leaveThreads(acting, eq(threads.companyId, company.id), {
+    greetingId: null,
+    categoryName: null,
+    categoryKey: null,
+  });
+}
+
+/** The other party keeps a thread if they have a message of their own in it. */
+async function leaveThreads(
+  { tx, userId }: Acting,
+  whichThreads: SQL,
+  cleared: Partial<ThreadRow>
+): Promise<void> {
+  const left = await tx
+    .update(threads)
+    .set({ ...cleared, unreadForCaller: false, unreadForHolder: false })
+    .where(whichThreads)
+    .returning({ id: threads.id });
+  // One array parameter, since a busy inbox has more ids than a query can bind.
+  const leftIds = sql`any(${sql.param(left.map(({ id }) => id))}::uuid[])`;
+  await tx
+    .delete(messages)
+    .where(
+      and(eq(messages.senderUserId, userId), eq(messages.threadId, leftIds))
+    );
+  await tx
+    .delete(threads)
+    .where(
+      and(
+        eq(threads.id, leftIds),
+        notExists(
+          tx.select().from(messages).where(eq(messages.threadId, threads.id))
+        )
+      )
+    );
+}
+
+async function dropUnusedCompanyShells(tx: Transaction): Promise<void> {
+  await tx
+    .delete(companies)
+    .where(
+      and(
+        isNull(companies.ownerUserId),
+        notExists(
+          tx.select().from(threads).where(eq(threads.companyId, companies.id))
+        )
+      )
+    );
+}

@@ -1,0 +1,1 @@
+export { registerErasure } from './routes';

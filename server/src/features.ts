@@ -1,0 +1,31 @@
+import { identify, registerAccounts } from './accounts';
+import { registerCompanies } from './companies';
+import { deliverWaitingSend, registerDeliveries } from './deliveries';
+import { registerDirectory } from './directory';
+import { registerErasure } from './erasure';
+import { isGreetingOnShow, registerGreetings } from './greetings';
+import { registerLive } from './live';
+import type { Api, Platform } from './platform';
+import { registerSubscriptions } from './subscriptions';
+import { isVideoSentTo, registerThreads } from './threads';
+import { registerVideos } from './videos';
+
+/** Mounts each feature, handing it what it needs from the ones after it. */
+export async function addFeatures(api: Api, platform: Platform): Promise<void> {
+  registerLive(api, platform, token => identify(platform, token));
+  registerAccounts(api, platform);
+  await registerVideos(api, platform, {
+    onSettled: (tx, video) => deliverWaitingSend(platform, tx, video),
+    mayWatch: (viewerId, video) =>
+      video.claimKind === 'greeting'
+        ? isGreetingOnShow(platform, video.id)
+        : isVideoSentTo(platform, viewerId, video.id),
+  });
+  await registerCompanies(api, platform);
+  registerSubscriptions(api, platform);
+  registerGreetings(api, platform);
+  registerThreads(api, platform);
+  registerDeliveries(api, platform);
+  registerDirectory(api, platform);
+  registerErasure(api, platform);
+}

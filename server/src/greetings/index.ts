@@ -1,0 +1,9 @@
+export {
+  findAddedGreeting,
+  judgeNewGreeting,
+  type NewGreeting,
+} from './adding';
+export { findCategory, type Category } from './category';
+export { hasSeenTake, judgeGreetingEdits, type GreetingEdits } from './editing';
+export { isGreetingOnShow, listGreetings } from './lineup';
+export { registerGreetings } from './routes';

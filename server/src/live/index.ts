@@ -1,0 +1,2 @@
+export { disconnect, publish } from './events';
+export { registerLive } from './routes';

@@ -1,0 +1,131 @@
+import {
+  DELETED_ACCOUNT_NAME,
+  repliesLeft,
+  type Message,
+  type Thread,
+} from '@voicemail/contract';
+import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { logoUrlOf } from '../companies';
+import { companies } from '../companies/tables';
+import type { Database, Platform } from '../platform';
+import { standingAt } from '../subscriptions';
+import { subscriptions } from '../subscriptions/tables';
+import { posterUrlOf, presentVideo } from '../videos';
+import { videos, type VideoRow } from '../videos/tables';
+import {
+  UNREAD_COLUMN,
+  isPartyTo,
+  sideOf,
+  unknownThreadRefusal,
+} from './parties';
+import { messages, threads, type MessageRow } from './tables';
+
+export const NEWEST_FIRST = [desc(threads.lastMessageAt), desc(threads.id)];
+
+export function kindOf(message: Pick<MessageRow, 'videoId'>): Message['kind'] {
+  return message.videoId ? 'video' : 'text';
+}
+
+export function presentMessage(
+  platform: Platform,
+  { message, video }: { message: MessageRow; video: VideoRow | null },
+  viewerId: string
+): Message {
+  return {
+    id: message.id,
+    threadId: message.threadId,
+    seq: message.seq,
+    senderUserId: message.senderUserId,
+    kind: kindOf(message),
+    text: message.text,
+    video: video && presentVideo(platform, video, viewerId),
+    createdAt: message.createdAt.toISOString(),
+  };
+}
+
+/** The matching threads, newest first, as the viewer sees them: one query. */
+export async function presentThreads(
+  platform: Platform,
+  db: Database,
+  viewerId: string,
+  which: SQL | undefined
+): Promise<Thread[]> {
+  const ofThread = eq(messages.threadId, threads.id);
+  const newestVideoId = db
+    .select({ id: messages.videoId })
+    .from(messages)
+    .where(and(ofThread, isNotNull(messages.videoId)))
+    .orderBy(desc(messages.seq))
+    .limit(1);
+  const rows = await db
+    .select({
+      thread: threads,
+      company: {
+        id: companies.id,
+        slug: companies.slug,
+        name: companies.name,
+        logoId: companies.logoId,
+      },
+      subscription: subscriptions,
+      caller: { displayName: users.displayName, phone: users.phone },
+      last: {
+        senderUserId: messages.senderUserId,
+        videoId: messages.videoId,
+        text: messages.text,
+      },
+      video: videos,
+    })
+    .from(threads)
+    .innerJoin(companies, eq(companies.id, threads.companyId))
+    .leftJoin(subscriptions, eq(subscriptions.companyId, companies.id))
+    .leftJoin(users, eq(users.id, threads.callerUserId))
+    .leftJoin(messages, and(ofThread, eq(messages.seq, threads.lastSeq)))
+    .leftJoin(videos, eq(videos.id, sql`${newestVideoId}`))
+    .where(which)
+    .orderBy(...NEWEST_FIRST);
+
+  const now = platform.clock.now();
+  return rows.map(({ thread, company, subscription, caller, last, video }) => {
+    const side = sideOf(thread, viewerId);
+    const standing = subscription && standingAt(subscription, now);
+    return {
+      id: thread.id,
+      side,
+      status: thread.status,
+      greetingId: thread.greetingId,
+      categoryName: thread.categoryName,
+      unread: thread[UNREAD_COLUMN[side]],
+      repliesLeft:
+        standing && repliesLeft(standing.plan, thread.holderReplyCount),
+      accepting: Boolean(standing?.running && caller),
+      lastMessageAt: thread.lastMessageAt.toISOString(),
+      lastSeq: thread.lastSeq,
+      lastMessage: last && {
+        kind: kindOf(last),
+        text: last.text,
+        isOwn: last.senderUserId === viewerId,
+      },
+      posterUrl: video && posterUrlOf(platform, video, viewerId),
+      company: {
+        id: company.id,
+        slug: company.slug,
+        name: company.name,
+        logoUrl: logoUrlOf(company),
+      },
+      caller: caller ?? { displayName: DELETED_ACCOUNT_NAME, phone: null },
+    };
+  });
+}
+
+export async function presentThread(
+  platform: Platform,
+  db: Database,
+  viewerId: string,
+  threadId: string
+): Promise<Thread> {
+  const which = isPartyTo(threadId, viewerId);
+  const [thread] = await presentThreads(platform, db, viewerId, which);
+  if (!thread) throw unknownThreadRefusal();
+  return thread;
+}

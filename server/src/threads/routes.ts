@@ -1,0 +1,81 @@
+import {
+  idParams,
+  inboxSummaryShape,
+  messageShape,
+  messagesQuery,
+  pageShape,
+  threadShape,
+  threadsQuery,
+  updateThreadBody,
+} from '@voicemail/contract/shapes';
+import type { Api, Platform } from '../platform';
+import { listMessages, listThreads } from './lists';
+import { markThread } from './marking';
+import { presentThread } from './present';
+import { summarizeInbox } from './summary';
+
+/** Sending may wait for a video, so `deliveries` has those routes. */
+export function registerThreads(api: Api, platform: Platform): void {
+  api.get(
+    '/threads',
+    {
+      schema: {
+        summary: "The threads of the user's current role, newest first",
+        querystring: threadsQuery,
+        response: { 200: pageShape(threadShape) },
+      },
+    },
+    ({ userId, query }) => listThreads(platform, userId, query)
+  );
+
+  api.get(
+    '/threads/:id',
+    {
+      schema: {
+        summary: 'One thread',
+        params: idParams,
+        response: { 200: threadShape },
+      },
+    },
+    ({ userId, params }) =>
+      presentThread(platform, platform.db, userId, params.id)
+  );
+
+  api.patch(
+    '/threads/:id',
+    {
+      schema: {
+        summary: 'Close or reopen a thread, or mark it read or unread',
+        params: idParams,
+        body: updateThreadBody,
+        response: { 200: threadShape },
+      },
+    },
+    ({ userId, params, body }) => markThread(platform, userId, params.id, body)
+  );
+
+  api.get(
+    '/threads/:id/messages',
+    {
+      schema: {
+        summary: 'Messages: the newest page first, each page in time order',
+        params: idParams,
+        querystring: messagesQuery,
+        response: { 200: pageShape(messageShape) },
+      },
+    },
+    ({ userId, params, query }) =>
+      listMessages(platform, userId, params.id, query)
+  );
+
+  api.get(
+    '/me/inbox',
+    {
+      schema: {
+        summary: 'Unread counts, up to 100, and the categories to filter by',
+        response: { 200: inboxSummaryShape },
+      },
+    },
+    ({ userId }) => summarizeInbox(platform.db, userId)
+  );
+}
