@@ -11,7 +11,9 @@ const LEAST_POLL_MS = 1_000;
 /** How a send that names an erased video is refused. */
 const UNKNOWN_VIDEO: readonly RefusalCode[] = ['not_found', 'invalid'];
 
-const VIDEO_FAILURES: readonly RefusalCode[] = [
+/** Refusals after which the same video id can never succeed. */
+const DEAD_ENDS: readonly RefusalCode[] = [
+  'upload_limit',
   'not_a_video',
   'processing_failed',
   'video_too_long',
@@ -68,8 +70,8 @@ export async function attemptSend(
     return await carry(attempt);
   } catch (error) {
     if (!item.clip || !isRefusal(error)) throw error;
-    if (VIDEO_FAILURES.includes(error.code)) {
-      // With the failed video gone, a Retry starts a fresh upload.
+    if (DEAD_ENDS.includes(error.code)) {
+      // With that video gone, a Retry starts a fresh upload.
       await ports.api.deleteVideo(item.videoId).catch(() => undefined);
     }
     const erased =

@@ -5,7 +5,7 @@ import { useOutboxActions } from '../../../hooks/useOutbox';
 import { useRedirectChoices } from '../../../hooks/useOutboxRedirect';
 import { runCommand } from '../../../hooks/useOutboxStatus';
 import { themed } from '../../../styles/themed';
-import { longDate } from '../../../utils/longDate';
+import { formatLongDate } from '../../../utils/longDate';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
@@ -52,7 +52,7 @@ export function RedirectSheet({
           chevron
           divider
           title={thread.categoryName ?? 'Conversation'}
-          subtitle={`Last message ${longDate(thread.lastMessageAt)}`}
+          subtitle={`Last message ${formatLongDate(thread.lastMessageAt)}`}
           onPress={() => runCommand(choose(thread.id).then(onClose))}
         />
       )) ?? <PendingView query={threads} />}
