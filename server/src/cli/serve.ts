@@ -2,7 +2,9 @@ import { isIP } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { isLanHost } from '../platform/addresses';
 import type { Config } from '../platform/config';
+import { checkFfmpeg } from '../platform/ffmpeg';
 import { startServer } from '../server';
+import { acceptOperations } from './control';
 
 function lanAddresses(port: number): string[] {
   return Object.values(networkInterfaces())
@@ -32,17 +34,24 @@ function describeServer(config: Config, port: number): string {
   return lines.join('\n');
 }
 
-/** Resolves at the first signal. A second one ends the process at once. */
 function stopSignal(): Promise<void> {
+  // A terminal and npm each pass Ctrl-C on, so a repeat mustn't cut the drain short.
   return new Promise(resolve => {
-    process.once('SIGTERM', resolve).once('SIGINT', resolve);
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
 }
 
 export async function serve(config: Config): Promise<void> {
-  const stopRequested = stopSignal();
+  await checkFfmpeg(config);
   const server = await startServer(config);
+  const stopRequested = stopSignal();
+  const control = config.databaseUrl
+    ? null
+    : await acceptOperations(server.platform);
   console.log(describeServer(config, server.port));
+
   await stopRequested;
+  server.platform.log.info('Finishing the work in hand before stopping');
+  await control?.close();
   await server.stop();
 }

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { fromDrizzle, PgBoss, type Job } from 'pg-boss';
 import type { Connection, Database } from './database/types';
 import { describeError, type Logger } from './log';
@@ -83,14 +84,16 @@ export class Jobs {
     await this.boss.send(queue, data, { db: fromDrizzle(tx, sql) });
   }
 
-  /** With no other node, an active job is a crash's leftover and needn't wait out its heartbeat. */
+  async prepareQueue(queue: string): Promise<void> {
+    await this.boss.createQueue(queue, QUEUE_OPTIONS);
+    // A lookup caches the queue, so that `enqueue` needs no second connection.
+    await this.boss.findJobs(queue, { id: randomUUID() });
+  }
+
   async start({ isOnlyNode }: { isOnlyNode: boolean }): Promise<void> {
-    for (const worker of this.workers) {
-      await this.boss.createQueue(worker.queue, QUEUE_OPTIONS);
-      // This also caches the queue, so that `enqueue` needs no second connection.
-      const jobs = await this.boss.findJobs(worker.queue);
-      const orphans = jobs.filter(job => isOnlyNode && job.state === 'active');
-      for (const job of orphans) await this.boss.fail(worker.queue, job.id);
+    for (const { queue } of this.workers) {
+      await this.prepareQueue(queue);
+      if (isOnlyNode) await this.retryOrphans(queue);
     }
     for (const worker of this.workers) {
       for (let slot = 0; slot < worker.concurrency; slot++) {
@@ -103,6 +106,13 @@ export class Jobs {
   async stop(waitMs: number): Promise<void> {
     await this.boss.stop({ timeout: waitMs });
     await Promise.allSettled(this.running);
+  }
+
+  /** With no other node, an active job is a crash's leftover and needn't wait out its heartbeat. */
+  private async retryOrphans(queue: string): Promise<void> {
+    for (const job of await this.boss.findJobs(queue)) {
+      if (job.state === 'active') await this.boss.fail(queue, job.id);
+    }
   }
 
   private async startSlot(worker: Worker): Promise<void> {

@@ -12,7 +12,7 @@ import { makeDurableFolder } from './files';
 import { Jobs, startBoss } from './jobs';
 import { createLog, type Logger } from './log';
 import { openScratch, type Scratch } from './scratch';
-import { createSigner, type Signer } from './signer';
+import { openSigner, type Signer } from './signer';
 import { openDiskStorage } from './storage/disk';
 import { openS3Storage } from './storage/s3';
 import type { Storage } from './storage/types';
@@ -74,7 +74,7 @@ export async function openPlatform(
       ? await openPostgres(config.databaseUrl, log)
       : await openEmbedded(config.dataDir);
     closers.push(connection.close);
-    const { signingSecret } = await prepareDatabase(connection);
+    await prepareDatabase(connection);
 
     const scratch = await openScratch(config.dataDir);
     closers.push(scratch.close);
@@ -94,7 +94,7 @@ export async function openPlatform(
     if (connection.tidy) sweeps.add('database', TIDY_EVERY_MS, connection.tidy);
 
     const { db } = connection;
-    const signer = createSigner(signingSecret);
+    const signer = await openSigner({ db, bus, log });
     return {
       config,
       clock,

@@ -1,4 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import type { Platform } from './open';
+import { installation } from './tables';
 
 export interface Signer {
   /** 43 URL-safe characters. Start the text with what the signature allows. */
@@ -11,7 +13,27 @@ export function isSameSecret(given: string, expected: string): boolean {
   return left.length === right.length && timingSafeEqual(left, right);
 }
 
-export function createSigner(secret: string): Signer {
+/** The topic on which a restore tells running nodes to read the secret again. */
+export const SECRET_CHANGED = 'secret';
+
+export async function openSigner({
+  db,
+  bus,
+  log,
+}: Pick<Platform, 'db' | 'bus' | 'log'>): Promise<Signer> {
+  const readSecret = async (): Promise<string> => {
+    const [row] = await db.select().from(installation);
+    if (!row) throw new Error('The database has no signing secret');
+    return row.signingSecret;
+  };
+  let secret = await readSecret();
+  bus.subscribe(SECRET_CHANGED, () =>
+    readSecret().then(
+      restored => (secret = restored),
+      (err: unknown) => log.error({ err }, 'Restart to use the restored secret')
+    )
+  );
+
   const sign = (text: string): string =>
     createHmac('sha256', secret).update(text).digest('base64url');
   return {

@@ -32,7 +32,7 @@ async function readInstallation(db: Database): Promise<Installation | null> {
 }
 
 /** Brings the database to this version's format, making its secret on first start. */
-export function prepareDatabase(connection: Connection): Promise<Installation> {
+export function prepareDatabase(connection: Connection): Promise<void> {
   return connection.upgrade(async migrate => {
     const found = await readInstallation(connection.db);
     if (found) refuseNewerFormat('The database', found.formatVersion);
@@ -46,6 +46,5 @@ export function prepareDatabase(connection: Connection): Promise<Installation> {
       .insert(installation)
       .values(row)
       .onConflictDoUpdate({ target: installation.id, set: row });
-    return row;
   });
 }

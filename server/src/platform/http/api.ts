@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { LIMITS } from '@voicemail/contract';
 import Fastify, {
+  LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
   type RawReplyDefaultExpression,
@@ -16,7 +17,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Platform } from '../open';
 import { controlAccess } from './access';
-import { manageConnections } from './connections';
+import { drainOnClose, dropStalledTransfers } from './connections';
 import { answerFailure, answerFailures } from './failures';
 import { guardLocalMode } from './localMode';
 import { addSecurityHeaders } from './securityHeaders';
@@ -76,7 +77,7 @@ export async function createApi(platform: Platform): Promise<Api> {
   const api: Api = Fastify({
     loggerInstance: platform.log as FastifyBaseLogger,
     // Fastify's own lines hold the URL, which may be signed.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBodyBytes,
     connectionTimeout: config.stallTimeoutSeconds * 1000,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
@@ -103,7 +104,8 @@ export async function createApi(platform: Platform): Promise<Api> {
   acceptEmptyJson(api);
   answerFailures(api);
   await api.register(websocket, { options: { maxPayload: 4096 } });
-  manageConnections(api);
+  dropStalledTransfers(api);
+  drainOnClose(api);
   await addSecurityHeaders(api, config);
   if (config.localMode) guardLocalMode(api, config);
   await controlAccess(api, config);

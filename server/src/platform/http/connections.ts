@@ -1,11 +1,12 @@
+import type { Socket } from 'node:net';
 import type { Api } from './api';
 
-const REQUEST_DRAIN_MS = 15_000;
+// A player asks again from where it was, so a read needs less time than an upload.
+const READ_DRAIN_MS = 1000;
+const WRITE_DRAIN_MS = 15_000;
 
 /** A request has no time limit, since an upload may take hours. Silence has one. */
-export function manageConnections(api: Api): void {
-  let isClosing = false;
-
+export function dropStalledTransfers(api: Api): void {
   api.addHook('onRequest', async (request, reply) => {
     // Once the body is in and no reply has begun, the silence is the server's own.
     reply.raw.on('timeout', () => {
@@ -14,18 +15,31 @@ export function manageConnections(api: Api): void {
       }
     });
   });
+}
 
-  api.addHook('onResponse', async () => {
-    if (isClosing) api.server.closeIdleConnections();
+/** Node alone would wait for ever on a paused player, or a browser's spare connection. */
+export function drainOnClose(api: Api): void {
+  const allowances = new Map<Socket, number>();
+  const allow = (socket: Socket, ms: number): void => {
+    if (!socket.destroyed) allowances.set(socket, ms);
+  };
+
+  api.server.on('connection', socket => {
+    allow(socket, 0);
+    socket.once('close', () => allowances.delete(socket));
+  });
+  api.addHook('onRequest', async ({ method, raw: { socket } }, reply) => {
+    allow(socket, method === 'GET' ? READ_DRAIN_MS : WRITE_DRAIN_MS);
+    reply.raw.once('finish', () => allow(socket, 0));
   });
 
   api.addHook('preClose', async () => {
-    isClosing = true;
-    const deadline = setTimeout(() => {
-      api.server.closeAllConnections();
-      for (const client of api.websocketServer.clients) client.terminate();
-    }, REQUEST_DRAIN_MS);
-    api.server.once('close', () => clearTimeout(deadline));
-    deadline.unref();
+    const startedAt = performance.now();
+    const timer = setInterval(() => {
+      for (const [socket, ms] of allowances) {
+        if (performance.now() - startedAt > ms) socket.destroy();
+      }
+    }, 25).unref();
+    api.server.once('close', () => clearInterval(timer));
   });
 }

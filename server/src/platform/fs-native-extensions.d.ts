@@ -1,0 +1,4 @@
+// Pinned to a release without types: 1.6.0 crashes Node 20 as it loads.
+declare module 'fs-native-extensions' {
+  export function tryLock(descriptor: number): boolean;
+}
