@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { Refusal, readSlug, slugify } from '@voicemail/contract';
-import { eq, inArray, type SQL } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Transaction } from '../platform';
 import { companies, slugs, type CompanyRow } from './tables';
@@ -17,13 +16,9 @@ export function unknownCompanyRefusal(): Refusal {
 
 /** Matches the company that has, or once had, the slug as someone typed it. */
 export function hasSlug(typed: string): SQL {
-  return inArray(
-    companies.id,
-    new QueryBuilder()
-      .select({ id: slugs.companyId })
-      .from(slugs)
-      .where(eq(slugs.slug, slugify(typed)))
-  );
+  return sql`${companies.id} = (
+    select ${slugs.companyId} from ${slugs} where ${slugs.slug} = ${slugify(typed)}
+  )`;
 }
 
 export async function reserveChosenSlug(
