@@ -19,9 +19,8 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** Welcome and Onboarding come before the stack, so a link waits for them. */
 export type StackRoutes = {
-  Welcome: undefined;
-  Onboarding: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   CompanyPage: { slug: string; greetingId?: string };
   Thread: { threadId: string };

@@ -15,7 +15,7 @@ import { signInStore } from '../services/session/signInStore';
 
 export interface Session extends Pick<
   Account,
-  'accountKey' | 'api' | 'live' | 'queryClient'
+  'accountKey' | 'api' | 'live' | 'push' | 'queryClient'
 > {
   user: User;
 }
@@ -36,7 +36,8 @@ export function AccountProvider({
   account: Account;
   children: ReactNode;
 }): ReactElement {
-  const { accountKey, api, live, queryClient, savedCache, signIn } = account;
+  const { accountKey, api, live, push, queryClient, savedCache, signIn } =
+    account;
   const { data: user = signIn.user } = useQuery(
     { queryKey: queryKeys.me, queryFn: api.getMe },
     queryClient
@@ -58,8 +59,8 @@ export function AccountProvider({
   }, [user]);
 
   const session = useMemo(
-    () => ({ accountKey, api, live, queryClient, user }),
-    [accountKey, api, live, queryClient, user]
+    () => ({ accountKey, api, live, push, queryClient, user }),
+    [accountKey, api, live, push, queryClient, user]
   );
   return (
     <QueryClientProvider client={queryClient}>

@@ -51,7 +51,10 @@ export interface Api {
     id: string,
     body: Contract.UpdateThreadBody
   ): Promise<Contract.Thread>;
-  listMessages(threadId: string, cursor?: string): Page<Contract.Message>;
+  listMessages(
+    threadId: string,
+    query?: { beforeSeq?: number }
+  ): Page<Contract.Message>;
   sendMessage(
     threadId: string,
     body: Contract.SendMessageBody
@@ -129,8 +132,7 @@ export function createApi(credentials: Credentials): Api {
     getThread: id => get(path`/threads/${id}`),
     startThread: body => post('/threads', body),
     updateThread: (id, body) => patch(path`/threads/${id}`, body),
-    listMessages: (id, cursor) =>
-      get(path`/threads/${id}/messages`, { cursor }),
+    listMessages: (id, query) => get(path`/threads/${id}/messages`, query),
     sendMessage: (id, body) => post(path`/threads/${id}/messages`, body),
     getInboxSummary: () => get('/me/inbox'),
   };

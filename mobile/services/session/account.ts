@@ -3,6 +3,7 @@ import type { SignIn } from '@voicemail/contract';
 import { type Api, createApi } from '../api';
 import { queryKeys } from '../api/queryKeys';
 import { createLiveConnection, type LiveConnection } from '../live';
+import { createLocalPush, type LocalPushService } from '../push/localPush';
 import { accountKeyOf } from '../storage/accountStorage';
 import {
   createQueryClient,
@@ -17,6 +18,7 @@ export interface Account {
   accountKey: string;
   api: Api;
   live: LiveConnection;
+  push: LocalPushService;
   queryClient: QueryClient;
   savedCache: SavedCache;
 }
@@ -31,11 +33,14 @@ export async function openAccount(
     token: signIn.token,
     onRefused: () => onRefused(account),
   };
+  const api = createApi(credentials);
+  const live = createLiveConnection(credentials);
   const account: Account = {
     signIn,
     accountKey,
-    api: createApi(credentials),
-    live: createLiveConnection(credentials),
+    api,
+    live,
+    push: createLocalPush(api, live),
     queryClient,
     savedCache: createSavedCache(queryClient, accountKey),
   };

@@ -1,5 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../../hooks/useLook';
@@ -7,6 +12,9 @@ import { themed } from '../../../styles/themed';
 import { KeyboardFrame } from './KeyboardFrame';
 import { OfflineNotice } from './OfflineNotice';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** App-wide notices, which every screen shows under its header. */
+export const ScreenNotices = createContext<ReactNode>(null);
 
 interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
   /** Scrolls the content, with a gutter around it and a gap between its parts. */
@@ -28,6 +36,7 @@ export function ScreenFrame({
   ...header
 }: ScreenFrameProps): ReactElement {
   const styles = useThemedStyles(frameStyles);
+  const notices = useContext(ScreenNotices);
   const insets = useSafeAreaInsets();
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInTabs ? 0 : insets.bottom;
@@ -47,6 +56,7 @@ export function ScreenFrame({
       >
         {title !== undefined && <ScreenHeader title={title} {...header} />}
         <OfflineNotice />
+        {notices}
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps='handled'

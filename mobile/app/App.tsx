@@ -1,0 +1,36 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { watchLinks } from '../services/links/pendingLink';
+import { createQueryClient } from '../services/storage/queryCache';
+import { SessionProvider } from '../store/session';
+import { AppColumn } from './components/common/AppColumn';
+import { ConfirmHost } from './components/common/ConfirmHost';
+import { CrashBoundary } from './components/common/CrashBoundary';
+import { SessionGate } from './navigation/SessionGate';
+
+export function App(): ReactElement {
+  // Serves Welcome only: each account brings a client of its own.
+  const [signedOutClient] = useState(createQueryClient);
+  useEffect(watchLinks, []);
+  useEffect(() => () => signedOutClient.clear(), [signedOutClient]);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style='auto' />
+      <AppColumn>
+        <CrashBoundary>
+          <QueryClientProvider client={signedOutClient}>
+            <SessionProvider>
+              <SessionGate />
+            </SessionProvider>
+          </QueryClientProvider>
+        </CrashBoundary>
+      </AppColumn>
+      <ConfirmHost />
+    </SafeAreaProvider>
+  );
+}

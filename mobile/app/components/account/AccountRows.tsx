@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useLeaveAccount } from '../../../hooks/useLeaveAccount';
+import { useServerInfo } from '../../../hooks/useServerInfo';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Spinner } from '../common/Spinner';
+
+export function AccountRows(): ReactElement {
+  const { signOut, switchAccount, deleteAccount, isDeleting } =
+    useLeaveAccount();
+  const isLocal = useServerInfo().data?.localMode;
+  return (
+    <Card flush>
+      {isLocal && (
+        <ListRow
+          divider
+          icon='exchange'
+          title='Switch test account'
+          subtitle='Other tabs stay signed in as they are.'
+          onPress={switchAccount}
+        />
+      )}
+      <ListRow divider icon='sign-out' title='Sign out' onPress={signOut} />
+      <ListRow
+        danger
+        icon='trash-o'
+        title='Delete account'
+        disabled={isDeleting}
+        trailing={isDeleting && <Spinner />}
+        onPress={deleteAccount}
+      />
+    </Card>
+  );
+}

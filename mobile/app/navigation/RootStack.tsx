@@ -1,0 +1,100 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useMemo, useState } from 'react';
+import type { StackRoutes } from '../../constants/routes';
+import { useLook } from '../../hooks/useLook';
+import { usePushDelivery } from '../../hooks/usePushDelivery';
+import type { Look } from '../../styles/look';
+import { CrashBoundary } from '../components/common/CrashBoundary';
+import { ScreenNotices } from '../components/common/ScreenFrame';
+import { OutboxNotice } from '../components/outbox/OutboxNotice';
+import { HomeTabs } from './HomeTabs';
+import { LINKING } from './linking';
+import { SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const NOTICES = <OutboxNotice />;
+
+function navigationTheme({ colors, isDark }: Look): Theme {
+  return {
+    ...(isDark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.page,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.accent,
+    },
+  };
+}
+
+/** The thread or company that a screen is about, if any. */
+function subjectOf(params: object | undefined): string | undefined {
+  const { threadId, slug }: { threadId?: string; slug?: string } = {
+    ...params,
+  };
+  return threadId ?? slug;
+}
+
+export function RootStack(): ReactElement {
+  const look = useLook();
+  const theme = useMemo(() => navigationTheme(look), [look]);
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setReady] = useState(false);
+
+  const threads = useMemo(() => {
+    const isShowing = (threadId: string): boolean => {
+      const route = navigation.getCurrentRoute();
+      return route?.name === 'Thread' && subjectOf(route.params) === threadId;
+    };
+    const show = (threadId: string): void => {
+      if (isShowing(threadId)) return;
+      navigation.dispatch(StackActions.push('Thread', { threadId }));
+    };
+    return { isShowing, show };
+  }, [navigation]);
+  usePushDelivery(isReady ? threads : null);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={LINKING}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, route, navigation: screen }) => (
+          // A link can point an open screen at another thread or company. The
+          // key then keeps the first one's draft and player out of the second.
+          <CrashBoundary
+            key={subjectOf(route.params)}
+            onBack={route.name === 'Home' ? undefined : screen.goBack}
+          >
+            <ScreenNotices value={NOTICES}>{children}</ScreenNotices>
+          </CrashBoundary>
+        )}
+      >
+        <Stack.Screen name='Home' component={HomeTabs} />
+        <Stack.Screen name='CompanyPage' component={SCREENS.CompanyPage} />
+        <Stack.Screen name='Thread' component={SCREENS.Thread} />
+        <Stack.Screen name='Plan' component={SCREENS.Plan} />
+        <Stack.Screen
+          name='Recorder'
+          component={SCREENS.Recorder}
+          // Not a modal: iOS would present the thread that replaces it as one too.
+          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

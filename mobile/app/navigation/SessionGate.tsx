@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useSession } from '../../hooks/useSession';
+import { OutboxProvider } from '../../store/outbox';
+import { useSessionControl } from '../../store/session';
+import { AccountProvider } from '../../store/sessionAccount';
+import { Button } from '../components/common/Button';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { EmptyView } from '../components/common/StateViews';
+import WelcomeScreen from '../screens/WelcomeScreen';
+import { RootStack } from './RootStack';
+import { SCREENS } from './screens';
+
+function SignedIn(): ReactElement {
+  return useSession().user.phone ? <RootStack /> : <SCREENS.Onboarding />;
+}
+
+/** Chooses between Welcome, Onboarding and the app itself. */
+export function SessionGate(): ReactElement | null {
+  const { state, restoreAgain } = useSessionControl();
+  switch (state.phase) {
+    case 'restoring':
+    case 'leaving':
+      return null;
+    case 'unreadable':
+      return (
+        <ScreenFrame scroll>
+          <EmptyView
+            icon='lock'
+            title="Can't read your sign-in"
+            hint='Unlock this device, or allow this site to store data, and try again.'
+          >
+            <Button compact label='Try again' onPress={restoreAgain} />
+          </EmptyView>
+        </ScreenFrame>
+      );
+    case 'signedOut':
+      return <WelcomeScreen />;
+    case 'signedIn':
+      return (
+        <AccountProvider key={state.account.accountKey} account={state.account}>
+          <OutboxProvider>
+            <SignedIn />
+          </OutboxProvider>
+        </AccountProvider>
+      );
+  }
+}

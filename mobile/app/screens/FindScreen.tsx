@@ -1,0 +1,97 @@
+import { type ReactElement, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useDirectory } from '../../hooks/useDirectory';
+import { useThemedStyles } from '../../hooks/useLook';
+import { useStack } from '../../hooks/useStack';
+import { findStyles } from '../../styles/FindScreenStyles';
+import { Button } from '../components/common/Button';
+import { RoundButton } from '../components/common/RoundButton';
+import { ScreenFrame } from '../components/common/ScreenFrame';
+import { EmptyView, PendingView } from '../components/common/StateViews';
+import { TextField } from '../components/common/TextField';
+import { DirectoryList } from '../components/directory/DirectoryList';
+
+// No company's name is longer.
+const LONGEST_SEARCH = 160;
+
+export default function FindScreen(): ReactElement {
+  const styles = useThemedStyles(findStyles);
+  const stack = useStack();
+  const [typed, setTyped] = useState('');
+  const { query, rows, search, loadMore } = useDirectory(typed);
+  const clear = (): void => setTyped('');
+
+  return (
+    <ScreenFrame title='Find a business'>
+      <View role='search' style={styles.search}>
+        <TextField
+          rounded
+          hideLabel
+          label='Search by name'
+          placeholder='Search by name'
+          icon='search'
+          autoCapitalize='none'
+          autoCorrect={false}
+          returnKeyType='search'
+          maxLength={LONGEST_SEARCH}
+          value={typed}
+          onChangeText={setTyped}
+          trailing={
+            typed !== '' && (
+              <RoundButton
+                icon='times-circle'
+                label='Clear search'
+                onPress={clear}
+              />
+            )
+          }
+        />
+      </View>
+      {rows?.length ? (
+        <DirectoryList
+          // Each search starts at the top.
+          key={search}
+          {...{ rows, query, loadMore }}
+          onOpen={({ slug }) => stack.navigate('CompanyPage', { slug })}
+        />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps='handled'
+          contentContainerStyle={styles.state}
+        >
+          {!rows ? (
+            <PendingView query={query} />
+          ) : search ? (
+            <EmptyView
+              icon='search'
+              title='No matches'
+              hint={`No business has “${search}” in its name. Check the spelling, or try part of the name.`}
+            >
+              <Button
+                compact
+                variant='tinted'
+                label='Show all businesses'
+                onPress={clear}
+              />
+            </EmptyView>
+          ) : (
+            <EmptyView
+              icon='briefcase'
+              title='No businesses yet'
+              hint='They appear here once they record a greeting. If one gave you its link, open that.'
+            >
+              <Button
+                compact
+                variant='tinted'
+                icon='refresh'
+                label='Check again'
+                busy={query.isFetching}
+                onPress={query.refetch}
+              />
+            </EmptyView>
+          )}
+        </ScrollView>
+      )}
+    </ScreenFrame>
+  );
+}

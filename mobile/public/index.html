@@ -1,0 +1,48 @@
+<!doctype html>
+<html lang="en-US">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta
+      name="description"
+      content="Show a business the problem in a video, and follow the conversation."
+    />
+    <title>Video Voicemail</title>
+    <style>
+      :root {
+        --page: #ffffff;
+        --accent: #0b6fb8;
+      }
+      @media (prefers-color-scheme: dark) {
+        :root {
+          --page: #15202b;
+          --accent: #3db0f5;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: var(--page);
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible:not(input, textarea) {
+        outline: 2px solid var(--accent);
+        outline-offset: 2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Video Voicemail needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,5 @@
+import type { PushMessage } from './types';
+
+/** What a tab asks of the service worker. It answers a tap with a thread's id. */
+export type WorkerRequest =
+  { type: 'show'; message: PushMessage } | { type: 'dismiss' };

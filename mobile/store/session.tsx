@@ -1,0 +1,87 @@
+import type { SignIn, SignInBody } from '@voicemail/contract';
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useMemo,
+  useReducer,
+} from 'react';
+import { postSignIn } from '../services/api/publicApi';
+import { type Account, openAccount } from '../services/session/account';
+import { type Departure, leaveAccount } from '../services/session/leaveAccount';
+import { signInStore } from '../services/session/signInStore';
+import {
+  type SessionEvent,
+  sessionReducer,
+  type SessionState,
+} from './sessionState';
+
+export interface SessionControl {
+  state: SessionState;
+  signIn: (body: SignInBody) => Promise<void>;
+  leave: (departure: Departure) => void;
+  restoreAgain: () => void;
+}
+
+const ControlContext = createContext<SessionControl | null>(null);
+
+export function useSessionControl(): SessionControl {
+  const control = useContext(ControlContext);
+  if (!control) throw new Error('useSessionControl needs a SessionProvider.');
+  return control;
+}
+
+function open(
+  signIn: SignIn,
+  dispatch: Dispatch<SessionEvent>
+): Promise<Account> {
+  return openAccount(signIn, account =>
+    dispatch({ type: 'departed', account, departure: 'refused' })
+  );
+}
+
+export function SessionProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [state, dispatch] = useReducer(sessionReducer, { phase: 'restoring' });
+
+  useEffect(() => {
+    if (state.phase === 'restoring') {
+      signInStore
+        .load()
+        .then(saved => saved && open(saved, dispatch))
+        .then(
+          account => dispatch({ type: 'restored', account }),
+          () => dispatch({ type: 'restoreFailed' })
+        );
+    } else if (state.phase === 'leaving') {
+      const { account, departure } = state;
+      void leaveAccount(account, departure).then(() =>
+        dispatch({ type: 'left', departure })
+      );
+    }
+  }, [state]);
+
+  const control = useMemo<SessionControl>(
+    () => ({
+      state,
+      signIn: async body => {
+        const signIn = await postSignIn(body);
+        await signInStore.save(signIn);
+        dispatch({ type: 'signedIn', account: await open(signIn, dispatch) });
+      },
+      leave: departure => {
+        if (state.phase !== 'signedIn') return;
+        dispatch({ type: 'departed', account: state.account, departure });
+      },
+      restoreAgain: () => dispatch({ type: 'restoreAsked' }),
+    }),
+    [state]
+  );
+  return <ControlContext value={control}>{children}</ControlContext>;
+}

@@ -1,0 +1,12 @@
+import { themed } from './themed';
+
+export const findStyles = themed(({ colors, space }) => ({
+  search: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  state: { flexGrow: 1 },
+  heading: {
+    paddingHorizontal: space.lg,
+    paddingVertical: 6,
+    backgroundColor: colors.card,
+  },
+  footer: { alignItems: 'center', padding: space.md },
+}));
