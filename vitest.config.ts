@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     include: isSoak ? [SOAK_TESTS] : ['{contract,server,scripts}/**/*.test.ts'],
     exclude: ['**/node_modules/**', ...(isSoak ? [] : [SOAK_TESTS])],
+    globalSetup: 'server/testing/globalSetup.ts',
     testTimeout: isSoak ? 900_000 : 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
