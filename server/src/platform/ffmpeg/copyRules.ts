@@ -14,7 +14,8 @@ export type SoundPlan = 'copy' | 'convert' | 'drop';
 /** How to write a playable copy that leaves the picture as it is. */
 export interface CopyPlan {
   sound: SoundPlan;
-  cutsPicture: boolean;
+  /** Packets that are decoded at this second or later are left out. */
+  cutAt: number | null;
   /** Room for the index at the front. Null moves it there afterwards. */
   indexBytes: number | null;
 }
@@ -28,7 +29,8 @@ const AAC_PROFILE = /^(LC|HE-AAC)/;
 const FPS_TOLERANCE = 1.02;
 // An AAC encoder hides up to three packets of its own at the start.
 const PRIMING_PACKETS = 4;
-const MOST_SECONDS_LOST_TO_CUT = 0.5;
+// Copies are cut between packets. A track that would lose more is converted.
+const EARLIEST_CUT = LIMITS.clipSeconds - 0.25;
 
 /** A recorder that stops at the limit writes a little more, which is cut. */
 export function checkLength(measure: ClipMeasure): void {
@@ -51,23 +53,17 @@ export function pictureFormatFits(picture: Track): boolean {
   );
 }
 
+function cutsCleanly(track?: TrackMeasure): boolean {
+  return (track?.overrunsAt ?? Infinity) >= EARLIEST_CUT;
+}
+
 export function picturePacketsFit(picture: TrackMeasure): boolean {
-  const { packets, bytes, end, endWithinLimit, hiddenPackets } = picture;
+  const { packets, bytes, end, hiddenPackets } = picture;
   return (
     hiddenPackets === 0 &&
     packets <= end * COPY_LIMITS.fps * FPS_TOLERANCE &&
     bytes * 8 <= end * COPY_LIMITS.bitsPerSecond &&
-    Math.min(end, LIMITS.clipSeconds) - endWithinLimit <=
-      MOST_SECONDS_LOST_TO_CUT
-  );
-}
-
-/** Whether the header gives a copy a chance. The packets have the last word. */
-export function looksCopyable({ picture }: ClipHeader): boolean {
-  return (
-    pictureFormatFits(picture) &&
-    picture.bit_rate <= COPY_LIMITS.bitsPerSecond &&
-    picture.duration < LIMITS.clipSeconds + 1
+    cutsCleanly(picture)
   );
 }
 
@@ -79,12 +75,14 @@ export function planSound(
   const fits =
     sound.codec_name === 'aac' &&
     AAC_PROFILE.test(sound.profile) &&
-    (measure?.hiddenPackets ?? 0) <= PRIMING_PACKETS;
+    (measure?.hiddenPackets ?? 0) <= PRIMING_PACKETS &&
+    cutsCleanly(measure);
   return fits ? 'copy' : 'convert';
 }
 
 /** Close to the real size, since every viewer downloads what is left over. */
-function estimateIndexBytes({ picture, sound }: ClipHeader): number {
+function estimateIndexBytes({ picture, sound }: ClipHeader): number | null {
+  if (picture.nb_frames === 0) return null;
   const chunkTables = sound ? 20 : 4;
   const reordering = picture.has_b_frames ? 8 : 0;
   const unevenTiming = picture.avg_frame_rate === picture.r_frame_rate ? 0 : 8;
@@ -92,32 +90,43 @@ function estimateIndexBytes({ picture, sound }: ClipHeader): number {
   return 4096 + picture.nb_frames * perFrame + (sound?.nb_frames ?? 0) * 4;
 }
 
-/** The plan for a file whose header tells the truth. */
-export function guessCopyPlan(header: ClipHeader): CopyPlan {
+/**
+ * A plan to follow while the clip is still being measured, or null if the
+ * header gives it little chance of being right.
+ */
+export function guessCopyPlan(header: ClipHeader): CopyPlan | null {
   const { picture } = header;
   const sound = planSound(header.sound);
-  const countsAreKnown = picture.nb_frames > 0 && sound !== 'convert';
-  return {
-    sound,
-    cutsPicture: picture.duration === 0 || picture.duration > LAST_INSTANT,
-    indexBytes: countsAreKnown ? estimateIndexBytes(header) : null,
-  };
+  const isLikely =
+    pictureFormatFits(picture) &&
+    sound !== 'convert' &&
+    picture.bit_rate <= COPY_LIMITS.bitsPerSecond &&
+    Math.max(picture.duration, header.sound?.duration ?? 0) <= LAST_INSTANT;
+  return isLikely
+    ? { sound, cutAt: null, indexBytes: estimateIndexBytes(header) }
+    : null;
+}
+
+/** Stops short of the first copied packet that would run past the limit. */
+export function planCut(
+  measure: ClipMeasure,
+  copied: TrackMeasure[]
+): number | null {
+  if (measuredSeconds(measure) <= LAST_INSTANT) return null;
+  const stops = copied.map(track => (track.overrunsAt ?? Infinity) - 0.0001);
+  return Math.min(LIMITS.clipSeconds, ...stops);
 }
 
 export function measuredCopyPlan(
   header: ClipHeader,
   measure: ClipMeasure
 ): CopyPlan {
-  return {
-    sound: planSound(header.sound, measure.sound),
-    cutsPicture: measure.picture.end > LAST_INSTANT,
-    indexBytes: null,
-  };
+  const sound = planSound(header.sound, measure.sound);
+  const copied =
+    sound === 'copy' ? [measure.picture, measure.sound] : [measure.picture];
+  return { sound, cutAt: planCut(measure, copied), indexBytes: null };
 }
 
 export function guessHeld(guess: CopyPlan, measured: CopyPlan): boolean {
-  return (
-    guess.sound === measured.sound &&
-    (guess.cutsPicture || !measured.cutsPicture)
-  );
+  return guess.sound === measured.sound && guess.cutAt === measured.cutAt;
 }

@@ -1,4 +1,3 @@
-export { checkFfmpeg } from './check';
 export { FfmpegFault } from './faults';
 export {
   convertClip,

@@ -1,11 +1,13 @@
+import { LIMITS } from '@voicemail/contract';
 import {
   keptSeconds,
+  planCut,
   planSound,
   type CopyPlan,
   type SoundPlan,
 } from './copyRules';
 import { shownSize, type ClipHeader, type Size, type Track } from './header';
-import { LAST_INSTANT, mapTracks, type ClipMeasure } from './packets';
+import { mapTracks, type ClipMeasure } from './packets';
 
 export const VIDEO_FILE = 'video.mp4';
 export const POSTER_FILE = 'poster.jpg';
@@ -14,10 +16,6 @@ const CONVERTED = { shortSide: 720, longSide: 1920, fps: 30 };
 
 // Cameras are still setting their exposure in the first frames.
 const POSTER_SECONDS = 0.5;
-
-// Drops the first packet that ends past the limit, and all that follow it.
-// `-t` would keep the packet that straddles the limit, and reordered frames.
-const CUT_AT_LIMIT = `noise=drop='st(0,ld(0)+gt((pts+duration)*tb,${LAST_INSTANT}))'`;
 
 const NO_TAGS = [
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
@@ -38,13 +36,13 @@ export function reducedSize({ width, height }: Size): Size {
 
 function soundOptions({ sound }: ClipHeader, plan: SoundPlan): string[] {
   if (plan === 'drop') return [];
-  if (plan === 'copy') return ['-c:a', 'copy', '-bsf:a', CUT_AT_LIMIT];
+  if (plan === 'copy') return ['-c:a', 'copy'];
   const isMono = sound?.channels === 1;
   return [
     // Gaps are filled with silence, or the sound would run ahead.
     ...['-af', 'aresample=48000:async=1:min_hard_comp=0.05:first_pts=0'],
     ...['-ac', isMono ? '1' : '2', '-b:a', isMono ? '80k' : '128k'],
-    ...['-c:a', 'aac', '-aac_coder', 'fast', '-bsf:a', CUT_AT_LIMIT],
+    ...['-c:a', 'aac', '-aac_coder', 'fast'],
   ];
 }
 
@@ -56,7 +54,7 @@ function playableOutput(
   return [
     ...mapTracks(plan.sound === 'drop' ? { ...header, sound: null } : header),
     ...pictureOptions,
-    ...(plan.cutsPicture ? ['-bsf:v', CUT_AT_LIMIT] : []),
+    ...(plan.cutAt === null ? [] : ['-t', plan.cutAt.toFixed(6)]),
     ...soundOptions(header, plan.sound),
     ...NO_TAGS,
     ...(plan.indexBytes === null
@@ -87,27 +85,32 @@ export function convertedOutput(
   measure: ClipMeasure,
   toneMap: string[]
 ): string[] {
-  const { width, height } = reducedSize(shownSize(header.picture));
+  const shown = shownSize(header.picture);
+  const { width, height } = reducedSize(shown);
+  // The fast scaler looks at two pixels a side, too few for a 4K picture.
+  const scaler = shown.width > 2 * width ? 'bilinear' : 'fast_bilinear';
   const fps = convertedFps(header.picture, measure);
-  const seconds = Math.max(keptSeconds(measure), 1 / fps);
+  const sound = planSound(header.sound, measure.sound);
+  const cutAt = Math.min(
+    Math.max(keptSeconds(measure), 1 / fps),
+    Math.floor(LIMITS.clipSeconds * fps) / fps,
+    planCut(measure, sound === 'copy' ? [measure.sound] : []) ?? Infinity
+  );
   const range = toneMap.length > 0 ? '' : ':out_range=tv';
   const filters = [
     `fps=${fps}:eof_action=pass`,
-    `scale=${width}:${height}:flags=fast_bilinear${range}`,
+    // A browser's recording changes shape when the phone is turned.
+    `scale='min(${width},2*ceil(${height}*dar/2))':'min(${height},2*ceil(${width}/dar/2))':flags=${scaler}${range}`,
     ...toneMap,
     'format=yuv420p',
+    `pad=${width}:${height}:-1:-1`,
     'setsar=1',
     'sidedata=delete',
     // A screen recording ends on a frame that is held, not repeated.
-    `tpad=stop_mode=clone:stop_duration=${seconds.toFixed(6)}`,
+    `tpad=stop_mode=clone:stop_duration=${Math.ceil(cutAt)}`,
   ];
-  const plan = {
-    sound: planSound(header.sound, measure.sound),
-    cutsPicture: true,
-    indexBytes: null,
-  };
-  return playableOutput(header, plan, [
-    ...['-vf', filters.join(), '-t', seconds.toFixed(6)],
+  return playableOutput(header, { sound, cutAt, indexBytes: null }, [
+    ...['-vf', filters.join()],
     ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '24'],
     ...['-maxrate', '6M', '-bufsize', '12M', '-g', '120'],
     ...['-x264-params', 'partitions=none:weightp=0:scenecut=0:b-adapt=0'],

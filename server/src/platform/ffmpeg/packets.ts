@@ -7,8 +7,8 @@ export interface TrackMeasure {
   packets: number;
   bytes: number;
   end: number;
-  /** The latest end among packets that a cut at the length limit keeps. */
-  endWithinLimit: number;
+  /** When the first packet that runs past the length limit is decoded. */
+  overrunsAt: number | null;
   /** Packets that a trim hides, but that are still in the file. */
   hiddenPackets: number;
 }
@@ -24,7 +24,7 @@ export const LAST_INSTANT = LIMITS.clipSeconds + 0.0001;
 const DISCARD_FLAG = 4;
 const TIME_BASE_LINE = /^#tb (\d): (\d+)\/(\d+)/;
 const PACKET_LINE =
-  /^(\d), *-?\d+, *(-?\d+), *(\d+), *(\d+), 0x\w+(?:, F=0x(\w+))?/;
+  /^(\d), *(-?\d+), *(-?\d+), *(\d+), *(\d+), 0x\w+(?:, F=0x(\w+))?/;
 
 export function mapTracks({ picture, sound }: ClipHeader): string[] {
   return [picture, sound].flatMap(track =>
@@ -42,7 +42,7 @@ export function packetListing(header: ClipHeader): string[] {
 }
 
 function emptyMeasure(): TrackMeasure {
-  return { packets: 0, bytes: 0, end: 0, endWithinLimit: 0, hiddenPackets: 0 };
+  return { packets: 0, bytes: 0, end: 0, overrunsAt: null, hiddenPackets: 0 };
 }
 
 /** Adds up a packet listing line by line, in constant memory. */
@@ -52,7 +52,7 @@ export class PacketTally implements ClipMeasure {
   private readonly secondsPerTick: Record<string, number> = {};
 
   readonly read = (line: string): void => {
-    const [, stream, pts, duration, bytes, flags = '0'] =
+    const [, stream, dts, pts, duration, bytes, flags = '0'] =
       PACKET_LINE.exec(line) ?? [];
     if (stream === undefined) return this.readTimeBase(line);
 
@@ -65,7 +65,7 @@ export class PacketTally implements ClipMeasure {
     track.packets += 1;
     track.bytes += Number(bytes);
     track.end = Math.max(track.end, (Number(pts) + Number(duration)) * tick);
-    if (track.end <= LAST_INSTANT) track.endWithinLimit = track.end;
+    if (track.end > LAST_INSTANT) track.overrunsAt ??= Number(dts) * tick;
   };
 
   private readTimeBase(line: string): void {

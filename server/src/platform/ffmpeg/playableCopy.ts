@@ -7,7 +7,6 @@ import {
   guessCopyPlan,
   guessHeld,
   keptSeconds,
-  looksCopyable,
   measuredCopyPlan,
   pictureFormatFits,
   picturePacketsFit,
@@ -141,7 +140,7 @@ export async function copyClip(
   const drawPoster = (): Promise<void> =>
     makePoster(workspace, source, header.picture.index, shown);
 
-  const guess = looksCopyable(header) ? guessCopyPlan(header) : null;
+  const guess = guessCopyPlan(header);
   const [firstPass, firstPoster] = await Promise.allSettled([
     guess && measureWhileCopying(workspace, source, header, guess),
     guess && drawPoster(),
@@ -158,10 +157,13 @@ export async function copyClip(
   }
 
   const plan = measuredCopyPlan(header, measure);
-  if (!guess || !firstPass.value || !guessHeld(guess, plan)) {
-    await runFfmpeg(workspace, [...source, ...copiedOutput(header, plan)]);
-  }
-  if (!guess || firstPoster.status === 'rejected') await drawPoster();
+  const hasCopy = guess && firstPass.value && guessHeld(guess, plan);
+  const hasPoster = guess && firstPoster.status === 'fulfilled';
+  const rest = await Promise.allSettled([
+    hasCopy || runFfmpeg(workspace, [...source, ...copiedOutput(header, plan)]),
+    hasPoster || drawPoster(),
+  ]);
+  for (const run of rest) if (run.status === 'rejected') throw run.reason;
   return playableFiles(workspace, shown, measure);
 }
 
