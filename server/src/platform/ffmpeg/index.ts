@@ -1,3 +1,4 @@
+export { checkFfmpeg } from './check';
 export { FfmpegFault } from './faults';
 export {
   convertClip,

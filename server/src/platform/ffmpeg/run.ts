@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { FfmpegFault, judgeEnding } from './faults';
 
-interface FfmpegSettings {
+export interface FfmpegSettings {
   ffmpegPath: string;
   ffprobePath: string;
   ffmpegTimeoutSeconds: number;
