@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { useThemedStyles } from '../../../hooks/useLook';
+import { type Destination, headlineOf } from '../../../hooks/useSendBlock';
+import { cameraStyles } from '../../../styles/RecorderScreenStyles';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+/** Who the video is for and what to film. A tap folds a prompt out of the way. */
+export function BriefCard({
+  destination,
+}: {
+  destination: Destination;
+}): ReactElement {
+  const styles = useThemedStyles(cameraStyles);
+  const [isOpen, setOpen] = useState(true);
+  const { categoryName, prompt, recipient } = destination;
+  const words = (
+    <View style={styles.briefWords}>
+      <AppText
+        level={1}
+        variant={categoryName ? 'caption' : 'strong'}
+        color='onMedia'
+        numberOfLines={1}
+      >
+        {headlineOf(destination)}
+      </AppText>
+      {!!categoryName && (
+        <AppText variant='strong' color='onMedia' numberOfLines={2}>
+          {categoryName}
+        </AppText>
+      )}
+      {!!prompt && isOpen && (
+        <AppText variant='detail' color='onMedia'>
+          {recipient ? 'What to show us' : 'Ask them to show'}: {prompt}
+        </AppText>
+      )}
+    </View>
+  );
+  if (!prompt) return <View style={styles.brief}>{words}</View>;
+  return (
+    <Pressable
+      role='button'
+      aria-expanded={isOpen}
+      onPress={() => setOpen(!isOpen)}
+      style={({ pressed }) => [styles.brief, pressed && styles.dimmed]}
+    >
+      {words}
+      <Icon name={isOpen ? 'angle-up' : 'angle-down'} color='onMedia' />
+    </Pressable>
+  );
+}

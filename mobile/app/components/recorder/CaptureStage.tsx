@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+import type { Destination, SendOutlook } from '../../../hooks/useSendBlock';
+import { useSession } from '../../../hooks/useSession';
+import type { Stage, TakeSession } from '../../../hooks/useTakeSession';
+import { EmptyView, LoadingView, PendingView } from '../common/StateViews';
+import { CameraStage } from './CameraStage';
+import { GalleryStage } from './GalleryStage';
+import { RecorderFrame } from './RecorderFrame';
+import { RoleOffer } from './RoleOffer';
+import { WaysOn } from './WaysOn';
+
+interface CaptureStageProps {
+  stage: Stage;
+  session: TakeSession;
+  outlook: SendOutlook;
+  prefersGallery: boolean;
+  onUseCamera: () => void;
+  offersRole: boolean;
+  onDeclineRole: () => void;
+  onRedirect: (destination: Destination) => void;
+  onClose: () => void;
+}
+
+/** Everything before there is a take: what stands in the way, then the camera. */
+export function CaptureStage(props: CaptureStageProps): ReactElement {
+  const { stage, session, outlook, onRedirect, onClose } = props;
+  const { role } = useSession().user;
+  // News that comes mid-recording must not take the camera away.
+  const [settled, setSettled] = useState(outlook.destination);
+  const isBusy = stage.name === 'filming' || stage.name === 'importing';
+  if (isBusy && !settled && outlook.destination)
+    setSettled(outlook.destination);
+  const destination = outlook.destination ?? (isBusy ? settled : null);
+  const block = isBusy ? null : outlook.block;
+  const frame = { destination, onClose };
+
+  if (stage.name === 'opening') {
+    return (
+      <RecorderFrame {...frame}>
+        <LoadingView />
+      </RecorderFrame>
+    );
+  }
+  if (block) {
+    return (
+      <RecorderFrame {...frame}>
+        <EmptyView
+          icon='hand-paper-o'
+          title={block.title}
+          hint={block.detail}
+        />
+        <WaysOn ways={block.waysOn} {...{ destination, onRedirect }} />
+      </RecorderFrame>
+    );
+  }
+  if (!destination) {
+    return (
+      <RecorderFrame {...frame}>
+        <PendingView query={outlook.query} />
+      </RecorderFrame>
+    );
+  }
+  const isWritingOut =
+    role === 'holder' && destination.target.kind === 'thread';
+  if (isWritingOut && props.offersRole && !isBusy) {
+    return (
+      <RecorderFrame {...frame}>
+        <RoleOffer onDecline={props.onDeclineRole} />
+      </RecorderFrame>
+    );
+  }
+  const capture = { stage, session, destination, onClose };
+  return props.prefersGallery && destination.isFromHolder ? (
+    <GalleryStage {...capture} onUseCamera={props.onUseCamera} />
+  ) : (
+    <CameraStage {...capture} />
+  );
+}

@@ -1,0 +1,141 @@
+import { formatUsPhone, LIMITS } from '@voicemail/contract';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useThemedStyles } from '../../../hooks/useLook';
+import type { RecorderExit } from '../../../hooks/useRecorderExit';
+import type { Destination, SendBlock } from '../../../hooks/useSendBlock';
+import { useSendTake } from '../../../hooks/useSendTake';
+import { useSession } from '../../../hooks/useSession';
+import type {
+  RecorderTake,
+  TakeOrigin,
+  TakeSession,
+} from '../../../hooks/useTakeSession';
+import { reviewStyles } from '../../../styles/RecorderScreenStyles';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Notice } from '../common/Notice';
+import { TextField } from '../common/TextField';
+import { confirmDiscard } from './confirmDiscard';
+import { RecorderFrame } from './RecorderFrame';
+import { TakePlayer } from './TakePlayer';
+import { WaysOn } from './WaysOn';
+
+const EXPLANATIONS: Partial<Record<TakeOrigin, string>> = {
+  limit: 'Recording stopped at the 5:00 limit. Your video was kept.',
+  interrupted: 'Recording was interrupted. What you filmed was kept.',
+  diskFull: 'This device ran out of storage. What you filmed was kept.',
+  resumed: 'You recorded this earlier. It hasn’t been sent yet.',
+};
+
+interface ReviewStageProps {
+  take: RecorderTake;
+  origin: TakeOrigin;
+  session: TakeSession;
+  block: SendBlock | null;
+  onSent: RecorderExit['follow'];
+  onRedirect: (destination: Destination) => void;
+  onClose: () => void;
+}
+
+export function ReviewStage(props: ReviewStageProps): ReactElement {
+  const { take, origin, session, onRedirect, onClose } = props;
+  const styles = useThemedStyles(reviewStyles);
+  const { destination, note } = take.draft;
+  const { noteProblem, isSending, failure, send } = useSendTake(
+    take,
+    props.onSent
+  );
+  // Once queued, this send counts against the limit itself.
+  const block = isSending ? null : props.block;
+  const isMessage = destination.recipient !== null;
+  const explanation = EXPLANATIONS[origin];
+  const retakeLabel = origin === 'picked' ? 'Change' : 'Retake';
+
+  async function retake(): Promise<void> {
+    if (await confirmDiscard()) await session.discard();
+  }
+
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        variant='secondary'
+        label={retakeLabel}
+        disabled={isSending}
+        onPress={retake}
+        style={styles.lesser}
+      />
+      <Button
+        icon={isMessage ? 'paper-plane' : 'check'}
+        label={isMessage ? 'Send' : 'Save greeting'}
+        busy={isSending}
+        disabled={block !== null || noteProblem !== undefined}
+        onPress={send}
+        style={styles.greater}
+      />
+    </View>
+  );
+
+  return (
+    <RecorderFrame
+      {...{ destination, onClose }}
+      scroll={false}
+      footer={buttons}
+    >
+      <TakePlayer take={take} autoPlay={!explanation} />
+      {!!(isMessage || explanation || block || failure) && (
+        <ScrollView
+          keyboardShouldPersistTaps='handled'
+          style={styles.details}
+          contentContainerStyle={styles.detailsContent}
+        >
+          {!!failure && <Notice tone='danger' message={failure} />}
+          {block ? (
+            <>
+              <Notice
+                tone='warning'
+                title={block.title}
+                message={`${block.detail} Your video is safe on this device.`}
+              />
+              <WaysOn ways={block.waysOn} {...{ destination, onRedirect }} />
+            </>
+          ) : (
+            !!explanation && <Notice message={explanation} />
+          )}
+          {isMessage && (
+            <TextField
+              multiline
+              hideLabel
+              label='Note (optional)'
+              placeholder='Add a note (optional)'
+              value={note}
+              editable={!isSending}
+              onChangeText={typed => session.amend({ note: typed })}
+              characterLimit={LIMITS.messageCharacters}
+              error={noteProblem}
+              style={styles.note}
+            />
+          )}
+          {destination.target.kind === 'thread' && (
+            <PrivacyLine companyName={destination.target.company.name} />
+          )}
+        </ScrollView>
+      )}
+    </RecorderFrame>
+  );
+}
+
+function PrivacyLine({ companyName }: { companyName: string }): ReactElement {
+  const styles = useThemedStyles(reviewStyles);
+  const { displayName, phone } = useSession().user;
+  const details = phone ? [displayName, formatUsPhone(phone)] : [displayName];
+  return (
+    <View style={styles.privacy}>
+      <Icon name='eye' size={16} color='secondary' />
+      <AppText variant='caption' color='secondary' style={styles.privacyWords}>
+        {companyName} will see your name and phone number: {details.join(', ')}.
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+
+export interface CameraSettings {
+  directions: string;
+  open: (() => void) | null;
+}
+
+export const CAMERA_SETTINGS: CameraSettings = {
+  directions: 'Allow it in Settings, then come back.',
+  open: () => void Linking.openSettings(),
+};

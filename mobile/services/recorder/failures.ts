@@ -1,0 +1,24 @@
+import { GalleryFailure } from '../media/outsideClip';
+import { TakeGoneError } from '../media/takeStore';
+
+/** Why there is no take, in words for the user. */
+export class TakeFailure extends Error {
+  override name = 'TakeFailure';
+}
+
+export const DISK_FULL_WORDS =
+  'This device is out of storage. Free up some space, then try again.';
+
+export function describeTakeFailure(error: unknown): string {
+  if (
+    error instanceof TakeFailure ||
+    error instanceof GalleryFailure ||
+    error instanceof TakeGoneError
+  ) {
+    return error.message;
+  }
+  const { name = '', message = '' } = (error ?? {}) as Partial<Error>;
+  return /quota|space|ENOSPC|SQLITE_FULL/i.test(name + message)
+    ? DISK_FULL_WORDS
+    : `The video could not be saved on this device. ${message}`.trim();
+}
