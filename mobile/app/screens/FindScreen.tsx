@@ -23,7 +23,7 @@ export default function FindScreen(): ReactElement {
 
   return (
     <ScreenFrame title='Find a business'>
-      <View role='search' style={styles.search}>
+      <View style={styles.search}>
         <TextField
           rounded
           hideLabel

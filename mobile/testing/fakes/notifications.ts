@@ -1,0 +1,66 @@
+import { Platform } from 'react-native';
+
+interface Content {
+  title: string;
+  body: string;
+  data: object;
+}
+
+const listeners = new Set<(response: object) => void>();
+let lastResponse: object | null = null;
+let hasChannel = false;
+
+export const phoneNotifications = {
+  /** What the user answers when asked. */
+  willAllow: true,
+  granted: false,
+  shown: [] as Content[],
+  tap(content: Content) {
+    const response = { notification: { request: { content } } };
+    lastResponse = response;
+    listeners.forEach(listener => listener(response));
+  },
+  reset() {
+    Object.assign(this, { willAllow: true, granted: false, shown: [] });
+    lastResponse = null;
+    hasChannel = false;
+  },
+};
+
+export const AndroidImportance = { HIGH: 6 };
+export const setNotificationHandler = () => {};
+export const setNotificationChannelAsync = async () => (hasChannel = true);
+export const getLastNotificationResponse = () => lastResponse;
+export const clearLastNotificationResponse = () => (lastResponse = null);
+export const getPermissionsAsync = async () => ({
+  granted: phoneNotifications.granted,
+});
+
+export async function requestPermissionsAsync() {
+  // Android shows no prompt until there is a channel.
+  if (Platform.OS === 'ios' || hasChannel) {
+    phoneNotifications.granted = phoneNotifications.willAllow;
+  }
+  return getPermissionsAsync();
+}
+
+export async function getDevicePushTokenAsync() {
+  if (Platform.OS === 'android') throw new Error('No Firebase project');
+  return { type: 'ios', data: 'a1b2c3' };
+}
+
+export async function scheduleNotificationAsync(request: { content: Content }) {
+  if (phoneNotifications.granted)
+    phoneNotifications.shown.push(request.content);
+}
+
+export async function dismissAllNotificationsAsync() {
+  phoneNotifications.shown = [];
+}
+
+export function addNotificationResponseReceivedListener(
+  listener: (response: object) => void
+) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
