@@ -1,0 +1,100 @@
+import { type CompanyPage, formatUsPhone } from '@voicemail/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useHandoff } from '../../../hooks/useHandoff';
+import { useThemedStyles } from '../../../hooks/useLook';
+import { useStack } from '../../../hooks/useStack';
+import { companyPageStyles } from '../../../styles/CompanyPageScreenStyles';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
+import { RoundButton } from '../common/RoundButton';
+
+interface CompanyBarProps {
+  /** Given once the banner, which has it in full, has scrolled away. */
+  name: string | undefined;
+  onShare: () => void;
+}
+
+export function CompanyBar({ name, onShare }: CompanyBarProps): ReactElement {
+  const styles = useThemedStyles(companyPageStyles);
+  const navigation = useStack();
+  return (
+    <View style={[styles.bar, !!name && styles.barWithName]}>
+      <RoundButton icon='arrow-left' label='Back' onPress={navigation.goBack} />
+      <AppText
+        aria-hidden
+        variant='heading'
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.grow}
+      >
+        {name}
+      </AppText>
+      <RoundButton icon='share-alt' label='Share this page' onPress={onShare} />
+    </View>
+  );
+}
+
+export function CompanyBanner({ page }: { page: CompanyPage }): ReactElement {
+  const styles = useThemedStyles(companyPageStyles);
+  return (
+    <View style={styles.banner}>
+      <View style={styles.identity}>
+        <Avatar name={page.name} imageUrl={page.logoUrl} size={72} />
+        <View style={styles.identityWords}>
+          <AppText variant='title' level={1}>
+            {page.name}
+          </AppText>
+          <AppText variant='label' color='accent'>
+            {page.serviceType}
+          </AppText>
+          <AppText variant='detail' color='secondary'>
+            {page.city}, {page.state}
+          </AppText>
+        </View>
+      </View>
+      {page.accepting && <ContactButtons page={page} />}
+    </View>
+  );
+}
+
+function ContactButtons({ page }: { page: CompanyPage }): ReactElement | null {
+  const styles = useThemedStyles(companyPageStyles);
+  const { dial, mail, sms } = useHandoff();
+  const { channels, contactPhone, contactEmail, smsNumber } = page;
+  const ways = [
+    {
+      label: 'Call',
+      icon: 'phone',
+      open: dial,
+      to: channels.call && contactPhone,
+    },
+    {
+      label: 'Email',
+      icon: 'envelope',
+      open: mail,
+      to: channels.email && contactEmail,
+    },
+    { label: 'SMS', icon: 'comment', open: sms, to: channels.sms && smsNumber },
+  ] as const;
+  if (!ways.some(({ to }) => to)) return null;
+  return (
+    <View style={styles.contacts}>
+      {ways.map(({ label, icon, open, to }) =>
+        to ? (
+          <Button
+            key={label}
+            compact
+            variant='tinted'
+            icon={icon}
+            label={label}
+            accessibilityLabel={`${label} ${formatUsPhone(to)}`}
+            style={styles.contact}
+            onPress={() => void open(to)}
+          />
+        ) : null
+      )}
+    </View>
+  );
+}

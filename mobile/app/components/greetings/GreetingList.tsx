@@ -1,0 +1,155 @@
+import {
+  type Company,
+  greetingLimit,
+  isPlanRunning,
+  LIMITS,
+  type Subscription,
+} from '@voicemail/contract';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { GreetingBoard } from '../../../hooks/useGreetingSlots';
+import { useThemedStyles } from '../../../hooks/useLook';
+import { useShareLinks } from '../../../hooks/useShareLinks';
+import { useStack } from '../../../hooks/useStack';
+import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
+import { greetingTitle } from '../../../utils/greetingWords';
+import { formatLongDate } from '../../../utils/longDate';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { Section } from '../common/Section';
+import { EmptyView } from '../common/StateViews';
+import { PlanWarning } from '../plan/PlanWarning';
+import { GreetingRow, QueuedGreetingRow } from './GreetingRows';
+import { ReorderList } from './ReorderList';
+
+interface GreetingListProps {
+  company: Company;
+  subscription: Subscription;
+  board: GreetingBoard;
+  onOpen: (id: string) => void;
+}
+
+export function GreetingList(props: GreetingListProps): ReactElement {
+  const styles = useThemedStyles(greetingsScreenStyles);
+  const { board, onOpen } = props;
+  const above = <AboveGreetings {...props} />;
+  const below = <BelowGreetings {...props} />;
+  if (board.live.length > 1) {
+    return <ReorderList {...{ board, onOpen, above, below }} />;
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {above}
+      {board.live.map(slot => (
+        <GreetingRow key={slot.greeting.id} slot={slot} onOpen={onOpen} />
+      ))}
+      {below}
+    </ScrollView>
+  );
+}
+
+function AboveGreetings({
+  subscription: { plan, pendingPlan, status, currentPeriodEnd },
+  board: { live, queued, used },
+}: GreetingListProps): ReactElement {
+  const styles = useThemedStyles(greetingsScreenStyles);
+  const limit = greetingLimit(plan);
+  const [first, second] = live;
+  const isDowngrading = status === 'active' && pendingPlan === 'single';
+  return (
+    <>
+      <PlanWarning />
+      {isDowngrading && first && second && (
+        <Notice
+          tone='warning'
+          icon='clock-o'
+          title={`Single Box starts on ${formatLongDate(currentPeriodEnd)}`}
+          message={`Only "${greetingTitle(first.greeting)}" will remain. Move another to the top to keep it instead. The rest are hidden, and erased after ${LIMITS.hiddenGreetingDays} days.`}
+        />
+      )}
+      <View style={styles.usage}>
+        <View style={styles.usageWords}>
+          <AppText variant='label'>
+            {used} of {limit} used
+          </AppText>
+          {second && (
+            <AppText variant='caption' color='secondary'>
+              Tap to edit, drag to reorder
+            </AppText>
+          )}
+        </View>
+        <View aria-hidden style={styles.pips}>
+          {Array.from({ length: limit }, (_, index) => (
+            <View
+              key={index}
+              style={[styles.pip, index < used && styles.usedPip]}
+            />
+          ))}
+        </View>
+      </View>
+      {!first && queued.length === 0 && (
+        <EmptyView
+          icon='video-camera'
+          title='No greetings yet'
+          hint={
+            plan === 'tree'
+              ? 'Add one for each kind of job. Say who you are and what customers should film.'
+              : 'Say who you are and what customers should film.'
+          }
+        />
+      )}
+    </>
+  );
+}
+
+function BelowGreetings({
+  company,
+  subscription,
+  board: { live, queued, hidden },
+  onOpen,
+}: GreetingListProps): ReactElement {
+  const styles = useThemedStyles(greetingsScreenStyles);
+  const navigation = useStack();
+  const { shareCompany } = useShareLinks();
+  return (
+    <>
+      {queued.map(send => (
+        <QueuedGreetingRow key={send.id} send={send} />
+      ))}
+      {live.length > 0 && isPlanRunning(subscription.status) && (
+        <Card flush style={styles.apart}>
+          <ListRow
+            divider
+            icon='share-alt'
+            title='Share your link'
+            onPress={() => void shareCompany(company)}
+          />
+          <ListRow
+            chevron
+            icon='eye'
+            title='See it as a customer'
+            onPress={() =>
+              navigation.navigate('CompanyPage', { slug: company.slug })
+            }
+          />
+        </Card>
+      )}
+      {hidden.length > 0 && (
+        <View style={styles.apart}>
+          <Section title='Hidden from customers'>
+            <AppText variant='detail' color='secondary'>
+              {subscription.pendingPlan === 'tree'
+                ? `These come back with Tree Box on ${formatLongDate(subscription.currentPeriodEnd)}.`
+                : 'Change to Tree Box before they are erased, and they come back.'}
+            </AppText>
+            {hidden.map(slot => (
+              <GreetingRow key={slot.greeting.id} slot={slot} onOpen={onOpen} />
+            ))}
+          </Section>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { themed } from './themed';
+
+export const companyPageStyles = themed(({ colors, space }) => ({
+  grow: { flex: 1 },
+  content: { flexGrow: 1, gap: space.sm, padding: space.lg, paddingTop: 0 },
+  bar: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: 'transparent',
+  },
+  barWithName: { borderBottomColor: colors.border },
+  banner: { gap: space.lg, marginBottom: space.sm },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  identityWords: { flex: 1, gap: 2 },
+  contacts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  contact: { flexGrow: 1, paddingHorizontal: space.md },
+  heading: { marginTop: space.sm, marginBottom: space.xs },
+  conversations: { marginBottom: space.sm },
+  category: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    paddingRight: space.md,
+    outlineOffset: -2,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  poster: { width: 84, height: 60 },
+  openCard: { borderColor: colors.accent },
+  openCategory: { padding: space.md },
+  opened: { padding: space.sm, paddingTop: 0 },
+}));

@@ -1,0 +1,90 @@
+import {
+  CHANNEL_CONTACTS,
+  type Company,
+  readCity,
+  readCompanyName,
+  readEmail,
+  readServiceType,
+  readSlug,
+  readState,
+  type SaveCompanyBody,
+  tidyLine,
+} from '@voicemail/contract';
+import { readUsPhone } from '@voicemail/contract/phone';
+import { fieldProblems } from './fieldProblems';
+import { optionalRule } from './optionalRule';
+
+const PROFILE_RULES = {
+  name: readCompanyName,
+  serviceType: readServiceType,
+  city: readCity,
+  state: readState,
+};
+
+const TEXT_RULES = {
+  ...PROFILE_RULES,
+  slug: readSlug,
+  contactPhone: optionalRule(readUsPhone),
+  contactEmail: optionalRule(readEmail),
+  smsNumber: optionalRule(readUsPhone),
+};
+
+export type TextName = keyof typeof TEXT_RULES;
+export type Channel = keyof typeof CHANNEL_CONTACTS;
+export type CompanyValues = Record<TextName, string> &
+  Record<Channel | 'listed', boolean>;
+export type CompanyProblems = Partial<Record<TextName, string>>;
+
+export function companyValues(company: Company | null): CompanyValues {
+  return {
+    name: company?.name ?? '',
+    serviceType: company?.serviceType ?? '',
+    city: company?.city ?? '',
+    state: company?.state ?? '',
+    slug: company?.slug ?? '',
+    contactPhone: company?.contactPhone ?? '',
+    contactEmail: company?.contactEmail ?? '',
+    smsNumber: company?.smsNumber ?? '',
+    call: company?.channels.call ?? false,
+    email: company?.channels.email ?? false,
+    sms: company?.channels.sms ?? false,
+    listed: company?.listed ?? true,
+  };
+}
+
+/** A new company needs only its profile. The server makes up its link. */
+export function companyProblems(
+  values: CompanyValues,
+  isNew: boolean
+): CompanyProblems {
+  return isNew
+    ? fieldProblems(PROFILE_RULES, values)
+    : fieldProblems(TEXT_RULES, values);
+}
+
+export function hasContact(values: CompanyValues, channel: Channel): boolean {
+  return tidyLine(values[CHANNEL_CONTACTS[channel]]) !== '';
+}
+
+/** Only what was edited, so that a change made on another device survives. */
+export function companyChanges(
+  saved: CompanyValues,
+  edits: Partial<CompanyValues>
+): SaveCompanyBody {
+  const { call, email, sms, ...fields } = edits;
+  const values = { ...saved, ...edits };
+  return {
+    ...fields,
+    channels: {
+      call: call && hasContact(values, 'call'),
+      email: email && hasContact(values, 'email'),
+      sms: sms && hasContact(values, 'sms'),
+    },
+  };
+}
+
+/** The server names a refused field as "slug: That link is taken." */
+export function problemInRefusal(message: string): CompanyProblems | null {
+  const [, name = '', problem] = /^(\w+): (.+)$/.exec(message) ?? [];
+  return name in TEXT_RULES ? { [name]: problem } : null;
+}
