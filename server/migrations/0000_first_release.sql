@@ -178,7 +178,7 @@ ALTER TABLE "videos" ADD CONSTRAINT "videos_owner_user_id_users_id_fk" FOREIGN K
 CREATE INDEX "device_tokens_by_user" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_by_sign_in" ON "device_tokens" USING btree ("sign_in_hash");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "companies_in_order" ON "companies" USING btree ("sort_key","id") WHERE "companies"."listed" and "companies"."has_greeting";--> statement-breakpoint
+CREATE INDEX "companies_in_order" ON "companies" USING btree ("sort_key","id","name_key","open_until") WHERE "companies"."listed" and "companies"."has_greeting";--> statement-breakpoint
 CREATE INDEX "companies_by_grams" ON "companies" USING gin ("name_grams") WITH (fastupdate=false) WHERE "companies"."listed" and "companies"."has_greeting";--> statement-breakpoint
 CREATE INDEX "slugs_by_company" ON "slugs" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "waiting_sends_by_key" ON "waiting_sends" USING btree ("sender_user_id","key");--> statement-breakpoint
