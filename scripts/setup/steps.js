@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { makeIfStale } from './freshness.js';
 import {
@@ -8,6 +10,7 @@ import {
 } from './programs.js';
 
 const OLDEST_NODE = '20.19';
+const SEAWEED_DIR = '.cache/seaweedfs';
 
 process.chdir(fileURLToPath(new URL('../..', import.meta.url)));
 process.env.EXPO_NO_TELEMETRY = '1';
@@ -44,6 +47,32 @@ export function installChromium() {
     apt: 'chromium',
     brew: ['--cask', 'google-chrome'],
   });
+}
+
+/** The servers that the tests start to try more than one machine. */
+export function installClusterServers() {
+  if (!existsSync('/usr/lib/postgresql') && !findProgram('initdb')) {
+    installProgram('PostgreSQL', { apt: 'postgresql', brew: ['postgresql'] });
+  }
+  if (findProgram('weed') || existsSync(`${SEAWEED_DIR}/bin/weed`)) return;
+  if (!findProgram('micromamba')) {
+    console.error(
+      'SeaweedFS is missing. Put `weed` or `micromamba` on the PATH.'
+    );
+    process.exit(1);
+  }
+  console.log('SeaweedFS is missing. Installing it with micromamba…');
+  runOrExit([
+    'micromamba',
+    'create',
+    '-y',
+    '-q',
+    '-p',
+    resolve(SEAWEED_DIR),
+    '-c',
+    'conda-forge',
+    'seaweedfs',
+  ]);
 }
 
 export function buildWhatIsStale() {

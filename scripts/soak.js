@@ -1,0 +1,19 @@
+import { runOrExit } from './setup/programs.js';
+import {
+  installChromium,
+  installClusterServers,
+  prepareToRun,
+} from './setup/steps.js';
+
+/** @param {string} command @param {Record<string, string>} env */
+function run(command, env) {
+  runOrExit(command.split(' '), { env: { ...process.env, ...env } });
+}
+
+prepareToRun();
+installChromium();
+installClusterServers();
+run('npm run export --workspace mobile', { EXPO_OFFLINE: '1' });
+run('npx vitest run server', { TEST_CLUSTER: '1' });
+run('npx vitest run', { SOAK: '1' });
+run('npx playwright test', { SOAK: '1' });
