@@ -1,9 +1,4 @@
-export {
-  channelsOf,
-  logoUrlOf,
-  presentListing,
-  type ListingRow,
-} from './present';
+export { channelsOf, logoUrlOf, presentListing } from './present';
 export { changeCompany, noCompanyRefusal } from './profile';
 export { registerCompanies } from './routes';
 export { gramsToFind, searchColumns } from './searchColumns';

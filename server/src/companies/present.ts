@@ -1,7 +1,7 @@
 import type { Channels, Company, Listing } from '@voicemail/contract';
 import type { CompanyRow } from './tables';
 
-export type ListingRow = Pick<
+type ListingRow = Pick<
   CompanyRow,
   'id' | 'slug' | 'name' | 'serviceType' | 'city' | 'state' | 'logoId'
 >;

@@ -3,7 +3,8 @@ import { searchKey } from '@voicemail/contract';
 import type { CompanyRow } from './tables';
 
 const LONGEST_GRAM = 3;
-const SORT_KEY_CHARACTERS = 200;
+/** A few ligatures unfold to many letters, and an index entry has a limit. */
+const KEY_CHARACTERS = 120;
 
 type SearchColumns = Pick<CompanyRow, 'nameKey' | 'nameGrams' | 'sortKey'>;
 
@@ -14,14 +15,13 @@ type SearchColumns = Pick<CompanyRow, 'nameKey' | 'nameGrams' | 'sortKey'>;
 export function searchColumns(
   company: Pick<CompanyRow, 'name' | 'serviceType'>
 ): SearchColumns {
-  const nameKey = searchKey(company.name);
+  const nameKey = boundedKey(company.name);
   const grams = [1, 2, LONGEST_GRAM].flatMap(size => hashRuns(nameKey, size));
-  // A tab sorts before every character of a key, which keeps a trade together.
-  const sortKey = `${searchKey(company.serviceType)}\t${nameKey}`;
   return {
     nameKey,
     nameGrams: [...new Set(grams)],
-    sortKey: Array.from(sortKey).slice(0, SORT_KEY_CHARACTERS).join(''),
+    // A tab sorts before every character of a key, which keeps a trade together.
+    sortKey: `${boundedKey(company.serviceType)}\t${nameKey}`,
   };
 }
 
@@ -36,4 +36,8 @@ function hashRuns(key: string, size: number): number[] {
     .slice(size - 1)
     .map((_, start) => characters.slice(start, start + size).join(''))
     .map(run => crc32(run) & 0x7fff);
+}
+
+function boundedKey(text: string): string {
+  return Array.from(searchKey(text)).slice(0, KEY_CHARACTERS).join('');
 }

@@ -54,7 +54,10 @@ export const companies = pgTable(
   table => {
     const findable = sql`${table.listed} and ${table.hasGreeting}`;
     return [
-      index('companies_in_order').on(table.sortKey, table.id).where(findable),
+      // With its last two columns, a search reads this index and not the table.
+      index('companies_in_order')
+        .on(table.sortKey, table.id, table.nameKey, table.openUntil)
+        .where(findable),
       index('companies_by_grams')
         .using('gin', table.nameGrams)
         .with({ fastupdate: false })

@@ -1,5 +1,5 @@
 import { DELETED_ACCOUNT_NAME } from '@voicemail/contract';
-import { and, eq, isNull, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
 import { lockAccount, type Acting } from '../accounts';
 import { users } from '../accounts/tables';
 import { searchColumns } from '../companies';
@@ -8,8 +8,9 @@ import { greetings } from '../greetings/tables';
 import { disconnect } from '../live';
 import type { Platform, Transaction } from '../platform';
 import { subscriptions } from '../subscriptions/tables';
-import { messages, threads, type ThreadRow } from '../threads/tables';
+import { threads } from '../threads/tables';
 import { eraseVideosOf } from '../videos';
+import { leaveThreads } from './leaveThreads';
 
 const BLANK_PROFILE = { name: DELETED_ACCOUNT_NAME, serviceType: '' };
 
@@ -76,36 +77,6 @@ async function eraseCompany(acting: Acting): Promise<void> {
     categoryName: null,
     categoryKey: null,
   });
-}
-
-/** The other party keeps a thread if they have a message of their own in it. */
-async function leaveThreads(
-  { tx, userId }: Acting,
-  whichThreads: SQL,
-  cleared: Partial<ThreadRow>
-): Promise<void> {
-  const left = await tx
-    .update(threads)
-    .set({ ...cleared, unreadForCaller: false, unreadForHolder: false })
-    .where(whichThreads)
-    .returning({ id: threads.id });
-  // One array parameter, since a busy inbox has more ids than a query can bind.
-  const leftIds = sql`any(${sql.param(left.map(({ id }) => id))}::uuid[])`;
-  await tx
-    .delete(messages)
-    .where(
-      and(eq(messages.senderUserId, userId), eq(messages.threadId, leftIds))
-    );
-  await tx
-    .delete(threads)
-    .where(
-      and(
-        eq(threads.id, leftIds),
-        notExists(
-          tx.select().from(messages).where(eq(messages.threadId, threads.id))
-        )
-      )
-    );
 }
 
 async function dropUnusedCompanyShells(tx: Transaction): Promise<void> {
