@@ -17,6 +17,8 @@ import { allowsUpload, uploadUrl, type Signed } from './signedUrls';
 import type { VideoRow } from './tables';
 import { receivePart } from './uploading';
 
+const RAW_BYTES = 'application/octet-stream';
+
 const tags = ['Videos'];
 const oneVideo = { tags, params: idParams, response: { 200: videoShape } };
 
@@ -41,9 +43,12 @@ async function requireUploadRight(
 }
 
 function addContentRoute(api: Api, platform: Platform): void {
-  // Whatever its label, the body is left as a stream.
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', (_request, _body, done) => done(null));
+  // Browsers label recordings `video/mp4;codecs=avc1,opus`, which Fastify
+  // refuses as malformed. No label is trusted, so all are treated alike.
+  api.addHook('onRequest', async ({ headers }) => {
+    headers['content-type'] = RAW_BYTES;
+  });
+  api.addContentTypeParser(RAW_BYTES, (_request, _body, done) => done(null));
 
   api.put(
     '/videos/:id/content',
