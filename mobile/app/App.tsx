@@ -8,6 +8,7 @@ import {
 import { watchLinks } from '../services/links/pendingLink';
 import { createQueryClient } from '../services/storage/queryCache';
 import { SessionProvider } from '../store/session';
+import { watchSpaceKey } from '../utils/spaceKey';
 import { AppColumn } from './components/common/AppColumn';
 import { ConfirmHost } from './components/common/ConfirmHost';
 import { CrashBoundary } from './components/common/CrashBoundary';
@@ -17,6 +18,7 @@ export function App(): ReactElement {
   // Serves Welcome only: each account brings a client of its own.
   const [signedOutClient] = useState(createQueryClient);
   useEffect(watchLinks, []);
+  useEffect(watchSpaceKey, []);
   useEffect(() => () => signedOutClient.clear(), [signedOutClient]);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

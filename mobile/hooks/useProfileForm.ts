@@ -1,6 +1,6 @@
 import { readDisplayName, type Role } from '@voicemail/contract';
-import { readUsPhone } from '@voicemail/contract/phone';
 import { type FormikProps, useFormik } from 'formik';
+import { refusedField } from '../utils/failures';
 import { fieldProblems } from '../utils/fieldProblems';
 import { useSession } from './useSession';
 import { useUpdateUser } from './useUpdateUser';
@@ -13,11 +13,15 @@ export interface ProfileValues {
 
 export interface ProfileForm {
   form: FormikProps<ProfileValues>;
-  /** Why the last save failed. What was typed stays in the form. */
+  /** Why the last save failed, if no field is to blame. */
   error: unknown;
+  /** Set until the number that the server refused is changed. */
+  phoneProblem?: string;
 }
 
-const RULES = { displayName: readDisplayName, phone: readUsPhone };
+// Only the server checks the phone. That rule's tables weigh 50 KB, and this
+// form stands between a company's link and its page.
+const RULES = { displayName: readDisplayName };
 
 /** With a `role`, the form asks for that too. */
 export function useProfileForm(options: {
@@ -25,7 +29,7 @@ export function useProfileForm(options: {
   onSaved: (saved: ProfileValues) => void;
 }): ProfileForm {
   const { user } = useSession();
-  const { mutateAsync, error } = useUpdateUser();
+  const { mutateAsync, error, variables } = useUpdateUser();
   const form = useFormik<ProfileValues>({
     initialValues: {
       displayName: user.displayName,
@@ -39,5 +43,11 @@ export function useProfileForm(options: {
         () => {}
       ),
   });
-  return { form, error };
+  const phoneProblem = refusedField(error, 'phone');
+  return {
+    form,
+    error: phoneProblem ? null : error,
+    phoneProblem:
+      variables?.phone === form.values.phone ? phoneProblem : undefined,
+  };
 }

@@ -23,3 +23,11 @@ export function describeFailure(error: unknown): string {
     ? error.message
     : 'Something went wrong. Please try again.';
 }
+
+/** What the server found wrong with a field, if that is why it refused. */
+export function refusedField(error: unknown, name: string): string | undefined {
+  const prefix = `${name}: `;
+  return isRefusal(error, 'invalid') && error.message.startsWith(prefix)
+    ? error.message.slice(prefix.length)
+    : undefined;
+}

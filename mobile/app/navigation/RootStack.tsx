@@ -7,7 +7,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import type { StackRoutes } from '../../constants/routes';
 import { useLook } from '../../hooks/useLook';
 import { usePushDelivery } from '../../hooks/usePushDelivery';
@@ -15,9 +15,10 @@ import type { Look } from '../../styles/look';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { ScreenNotices } from '../components/common/ScreenFrame';
 import { OutboxNotice } from '../components/outbox/OutboxNotice';
+import CompanyPageScreen from '../screens/CompanyPageScreen';
 import { HomeTabs } from './HomeTabs';
 import { LINKING } from './linking';
-import { SCREENS } from './screens';
+import { prepareForOffline, SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const NOTICES = <OutboxNotice />;
@@ -62,6 +63,7 @@ export function RootStack(): ReactElement {
     return { isShowing, show };
   }, [navigation]);
   usePushDelivery(isReady ? threads : null);
+  useEffect(prepareForOffline, []);
 
   return (
     <NavigationContainer
@@ -85,7 +87,7 @@ export function RootStack(): ReactElement {
         )}
       >
         <Stack.Screen name='Home' component={HomeTabs} />
-        <Stack.Screen name='CompanyPage' component={SCREENS.CompanyPage} />
+        <Stack.Screen name='CompanyPage' component={CompanyPageScreen} />
         <Stack.Screen name='Thread' component={SCREENS.Thread} />
         <Stack.Screen name='Plan' component={SCREENS.Plan} />
         <Stack.Screen

@@ -6,12 +6,12 @@ import { AccountProvider } from '../../store/sessionAccount';
 import { Button } from '../components/common/Button';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { EmptyView } from '../components/common/StateViews';
+import OnboardingScreen from '../screens/OnboardingScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { RootStack } from './RootStack';
-import { SCREENS } from './screens';
 
 function SignedIn(): ReactElement {
-  return useSession().user.phone ? <RootStack /> : <SCREENS.Onboarding />;
+  return useSession().user.phone ? <RootStack /> : <OnboardingScreen />;
 }
 
 /** Chooses between Welcome, Onboarding and the app itself. */

@@ -1,37 +1,33 @@
-import { screenLoader } from './screenLoader';
+import { lazyScreen } from './lazyScreen';
 
-const load = screenLoader(prepareForOffline);
+type LaterScreens = typeof import('./laterScreens');
+
+// Lets the first screen have the connection to itself.
+const HEAD_START_MS = 1_000;
+
+const loadLater = (): Promise<LaterScreens> => import('./laterScreens');
 
 export const SCREENS = {
-  Company: load(() => import('../screens/CompanyScreen')),
-  CompanyPage: load(() => import('../screens/CompanyPageScreen')),
-  Conversations: load(() => import('../screens/ConversationsScreen')),
-  Find: load(() => import('../screens/FindScreen')),
-  Greetings: load(() => import('../screens/GreetingsScreen')),
-  Onboarding: load(() => import('../screens/OnboardingScreen')),
-  Plan: load(() => import('../screens/PlanScreen')),
-  Recorder: load(() => import('../screens/RecorderScreen')),
-  Settings: load(() => import('../screens/SettingsScreen')),
-  Thread: load(() => import('../screens/ThreadScreen')),
+  Conversations: lazyScreen(async () => (await loadLater()).Conversations),
+  Find: lazyScreen(async () => (await loadLater()).Find),
+  Greetings: lazyScreen(async () => (await loadLater()).Greetings),
+  Plan: lazyScreen(async () => (await loadLater()).Plan),
+  Recorder: lazyScreen(async () => (await loadLater()).Recorder),
+  Settings: lazyScreen(async () => (await loadLater()).Settings),
+  Thread: lazyScreen(async () => (await loadLater()).Thread),
+  // Apart from the rest, since it alone needs the tables of phone numbers.
+  Company: lazyScreen(
+    async () => (await import('../screens/CompanyScreen')).default
+  ),
 };
 
-const HEAD_START_MS = 1_000;
-let isPrepared = false;
-
-/** Once a screen is up, fetches what a customer needs if the signal drops. */
-function prepareForOffline(): void {
-  if (isPrepared) return;
-  isPrepared = true;
+/** Fetches the rest of the app, so that it works when the signal drops. */
+export function prepareForOffline(): void {
   setTimeout(() => {
-    // An insecure origin has no service worker, and the app runs without it.
-    navigator.serviceWorker?.register('/sw.js').catch(() => {});
-    for (const screen of [
-      SCREENS.Recorder,
-      SCREENS.Thread,
-      SCREENS.CompanyPage,
-      SCREENS.Conversations,
-    ]) {
-      screen.preload();
-    }
+    // Offline both fail, and an insecure origin has no service worker.
+    void Promise.allSettled([
+      loadLater(),
+      navigator.serviceWorker?.register('/sw.js'),
+    ]);
   }, HEAD_START_MS);
 }

@@ -9,7 +9,7 @@ import { Notice } from '../components/common/Notice';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 
 export default function OnboardingScreen(): ReactElement {
-  const { form, error, signOut } = useOnboarding();
+  const { form, phoneProblem, error, signOut } = useOnboarding();
   return (
     <ScreenFrame
       scroll
@@ -28,7 +28,7 @@ export default function OnboardingScreen(): ReactElement {
         </>
       }
     >
-      <ProfileFields form={form} />
+      <ProfileFields form={form} phoneProblem={phoneProblem} />
       <RoleChoice
         role={form.values.role}
         onChange={form.handleChange('role')}

@@ -6,7 +6,8 @@ import { TextField } from '../common/TextField';
 
 export function ProfileFields({
   form,
-}: Pick<ProfileForm, 'form'>): ReactElement {
+  phoneProblem,
+}: Omit<ProfileForm, 'error'>): ReactElement {
   const phoneInput = useRef<TextInput>(null);
   // Errors wait for a submit: one that came on blur would move the next target.
   const errors = form.submitCount > 0 ? form.errors : {};
@@ -30,7 +31,7 @@ export function ProfileFields({
         returnKeyType='done'
         value={form.values.phone}
         onChangeText={form.handleChange('phone')}
-        error={errors.phone}
+        error={phoneProblem}
       />
     </>
   );

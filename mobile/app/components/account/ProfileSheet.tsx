@@ -19,7 +19,7 @@ export function ProfileSheet({
 }: {
   onClose: () => void;
 }): ReactElement {
-  const { form, error } = useProfileForm({ onSaved: onClose });
+  const { form, phoneProblem, error } = useProfileForm({ onSaved: onClose });
   const close = async (): Promise<void> => {
     if (!form.dirty || (await confirm(DISCARD))) onClose();
   };
@@ -36,7 +36,7 @@ export function ProfileSheet({
         />
       }
     >
-      <ProfileFields form={form} />
+      <ProfileFields form={form} phoneProblem={phoneProblem} />
       {!!error && <Notice tone='danger' message={describeFailure(error)} />}
     </Sheet>
   );

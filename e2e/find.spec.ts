@@ -1,0 +1,56 @@
+import { openBusiness, signIn } from '../testing/scenarios';
+import { tap, titled } from './support/account';
+import { expectAccessible } from './support/checks';
+import { expect, test } from './support/fixtures';
+
+test('the directory is grouped and paged, and search follows the typing', async ({
+  product,
+  openAs,
+}) => {
+  const numbered = Array.from({ length: 30 }, (_, index) => ({
+    name: `Roofer ${String(index + 1).padStart(2, '0')}`,
+  }));
+  const companies = [
+    ...numbered,
+    { name: 'Río’s <b>Pools</b>', serviceType: 'Pool service' },
+  ];
+  await Promise.all(
+    companies.map(company => openBusiness(product.url, { company }))
+  );
+  const page = await openAs(await signIn(product.url));
+  const row = (name: string) => page.getByRole('button', { name });
+  const search = page.getByLabel('Search by name');
+
+  await expect(row('Río’s <b>Pools</b>')).toBeVisible();
+  const tops = await Promise.all(
+    [
+      titled(page, 'Pool service'),
+      row('Río'),
+      titled(page, 'Roofing'),
+      row('Roofer 01'),
+      row('Roofer 02'),
+    ].map(async part => (await part.boundingBox())!.y)
+  );
+  expect(tops).toEqual([...tops].sort((a, b) => a - b));
+  await expectAccessible(page);
+
+  const nextPage = page.waitForRequest(/\/companies\?cursor=/);
+  await row('Roofer 02').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(row('Roofer 30')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await nextPage;
+
+  await search.pressSequentially("  RIO'S ");
+  await expect(row('Roofer')).toHaveCount(0);
+  await expect(row('Río’s')).toBeVisible();
+
+  await search.fill('100% & co');
+  await expect(titled(page, 'No matches')).toBeVisible();
+  await expect(page.getByText('No businesses yet')).toBeHidden();
+  await expectAccessible(page);
+  await tap(page, 'Show all businesses');
+  await row('Roofer 01').click();
+  await expect(page).toHaveURL('/c/roofer-01');
+});

@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+
+export const tab = (page: Page, name: string) =>
+  page.getByRole('tab', { name: new RegExp(`^${name}`) });
+
+export const titled = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+
+export const tap = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+export const welcome = (page: Page) => titled(page, 'Video Voicemail');
+
+export async function finishOnboarding(page: Page, phone = '415 555 0132') {
+  await page.getByLabel('Phone number').fill(phone);
+  await tap(page, 'Continue');
+  await expect(titled(page, 'About you')).toBeHidden();
+}
+
+/** From Welcome to the app, as a test user who has not signed in before. */
+export async function signUpAs(page: Page, who: 'Customer' | 'Business') {
+  await tap(page, `Continue as Test ${who}`);
+  await finishOnboarding(page);
+}
+
+/** Everything that the app keeps in the browser's key-value storage. */
+export const savedText = (page: Page) =>
+  page.evaluate(() => JSON.stringify(localStorage));
+
+/** Resolves once a start with no network would work. */
+export async function waitForAppShell(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+}
