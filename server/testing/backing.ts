@@ -15,6 +15,9 @@ export interface Backing {
 /** The TEST_* settings of a PostgreSQL and an S3 server that tests may fill. */
 export type Cluster = Env;
 
+/** Keeps a server on the embedded database and the disk, even when the suite runs on a cluster. */
+export const EMBEDDED: Env = { DATABASE_URL: undefined };
+
 export function testCluster(): Cluster | null {
   return process.env.TEST_DATABASE_URL ? process.env : null;
 }

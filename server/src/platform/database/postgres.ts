@@ -4,14 +4,36 @@ import pg from 'pg';
 import { MIGRATIONS_DIR } from '../../paths';
 import { OperatorError } from '../errors';
 import type { Logger } from '../log';
-import type { Connection } from './types';
+import type { Connection, Database } from './types';
+
+/** Drizzle's own version never returns a connection whose BEGIN failed, so outages would drain the pool. */
+function poolDatabase(pool: pg.Pool): Database {
+  const options = { casing: 'snake_case' } as const;
+  const db: Database = drizzle(pool, options);
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const lent: Database = drizzle(client, options);
+      return await lent.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
 
 export async function openPostgres(
   connectionString: string,
   log: Logger
 ): Promise<Connection> {
   const options = { connectionString, connectionTimeoutMillis: 10_000 };
-  const pool = new pg.Pool({ ...options, max: 10, keepAlive: true });
+  const pool = new pg.Pool({
+    ...options,
+    max: 10,
+    keepAlive: true,
+    // Frees the locks of a node that vanished in the middle of a transaction.
+    idle_in_transaction_session_timeout: 60_000,
+  });
   pool.on('error', err => log.warn({ err }, 'Lost a database connection'));
   // A lent connection's query reports its loss. Unheard, the event would end the process.
   pool.on('connect', client => client.on('error', () => {}));
@@ -22,7 +44,7 @@ export async function openPostgres(
   });
 
   return {
-    db: drizzle(pool, { casing: 'snake_case' }),
+    db: poolDatabase(pool),
     bossOptions: { ...options, max: 4 },
     async upgrade(work) {
       const client = await pool.connect();

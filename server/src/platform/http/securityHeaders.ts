@@ -32,8 +32,6 @@ export async function addSecurityHeaders(
         frameAncestors: ["'none'"],
       },
     },
-    // Google's sign-in popup returns to a page of ours, which needs its opener.
-    crossOriginOpenerPolicy: false,
     strictTransportSecurity: config.publicUrl?.startsWith('https:')
       ? { includeSubDomains: false }
       : false,
