@@ -44,9 +44,9 @@ export function judgeEnding({ status, complaints }: Ending): Error | null {
   if (trouble || NOT_RUNNABLE.has(status)) {
     return new Error(`ffmpeg cannot work: ${trouble ?? complaints}`);
   }
-  if (status === 0 && !UNFINISHED_WORK.test(complaints)) return null;
-  if (status !== 0 && !wasKilled(status) && BAD_INPUT.test(complaints)) {
-    return unreadableVideo();
+  if (!wasKilled(status) && !UNFINISHED_WORK.test(complaints)) {
+    if (status === 0) return null;
+    if (BAD_INPUT.test(complaints)) return unreadableVideo();
   }
   return new FfmpegFault(`ffmpeg ended with ${status}: ${complaints}`);
 }
