@@ -9,7 +9,9 @@ import {
   companyProblems,
   type CompanyValues,
   companyValues,
+  FIELD_LABELS,
   problemInRefusal,
+  summarizeProblems,
   type TextName,
 } from '../utils/companyFields';
 import { describeFailure } from '../utils/failures';
@@ -28,6 +30,7 @@ export interface CompanyForm {
   ) => void;
   /** The props that tie a text field to the form. */
   field: (name: TextName) => {
+    label: string;
     value: string;
     error: string | undefined;
     onChangeText: (typed: string) => void;
@@ -104,7 +107,7 @@ export function useCompanyForm(
   const values = { ...saved, ...edits };
   const problems = problemsOf(edits);
   const refusedField = refusal ? problemInRefusal(refusal) : null;
-  const isBlocked = submitCount > 0 && Object.keys(problems).length > 0;
+  const blocking = refusedField ?? (submitCount > 0 ? problems : {});
 
   const change: CompanyForm['change'] = (name, value) => {
     setRefusal(undefined);
@@ -115,6 +118,7 @@ export function useCompanyForm(
     values,
     change,
     field: name => ({
+      label: FIELD_LABELS[name],
       value: values[name],
       error:
         refusedField?.[name] ??
@@ -124,10 +128,7 @@ export function useCompanyForm(
     }),
     isChanged: Object.keys(edits).length > 0,
     isSaving: formik.isSubmitting,
-    failure:
-      isBlocked || refusedField
-        ? 'Not saved. Check the fields marked in red.'
-        : refusal,
+    failure: summarizeProblems(blocking) ?? refusal,
     save: () => void formik.submitForm(),
     discard: () => {
       setRefusal(undefined);

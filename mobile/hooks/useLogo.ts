@@ -28,6 +28,6 @@ export function useLogo(): LogoActions {
     },
     remove: () => mutate(api.deleteLogo),
     isBusy: isPending,
-    failure: error ? describeFailure(error) : undefined,
+    failure: error ? describeFailure(error).replace(/^logo: /, '') : undefined,
   };
 }

@@ -5,7 +5,7 @@ export const greetingsScreenStyles = themed(
     grow: { flex: 1 },
     content: { flexGrow: 1, gap: space.sm, padding: space.lg },
     apart: { marginTop: space.md },
-    usage: { gap: space.sm, marginBottom: space.sm },
+    usage: { gap: space.sm, marginBottom: space.sm, marginTop: space.xs },
     usageWords: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -48,9 +48,12 @@ export const greetingsScreenStyles = themed(
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
     },
-    // Runs to the sheet's edges, and sits close under its field.
-    suggestions: { marginHorizontal: -space.lg, marginTop: -space.md },
-    suggestionRow: { gap: space.sm, paddingHorizontal: space.lg },
+    suggestions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: space.sm,
+      marginTop: -space.md,
+    },
     pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     half: { flexGrow: 1 },
   })

@@ -30,6 +30,18 @@ const TEXT_RULES = {
 };
 
 export type TextName = keyof typeof TEXT_RULES;
+
+export const FIELD_LABELS: Record<TextName, string> = {
+  name: 'Company name',
+  serviceType: 'Service type',
+  city: 'City',
+  state: 'State',
+  slug: 'Direct link',
+  contactPhone: 'Business phone',
+  contactEmail: 'Email address',
+  smsNumber: 'SMS number',
+};
+
 export type Channel = keyof typeof CHANNEL_CONTACTS;
 export type CompanyValues = Record<TextName, string> &
   Record<Channel | 'listed', boolean>;
@@ -81,6 +93,18 @@ export function companyChanges(
       sms: sms && hasContact(values, 'sms'),
     },
   };
+}
+
+/** Names the fields, since they may be far from the Save button. */
+export function summarizeProblems(
+  problems: CompanyProblems
+): string | undefined {
+  const labels = Object.entries(FIELD_LABELS)
+    .filter(([name]) => name in problems)
+    .map(([, label]) => label);
+  return labels.length > 0
+    ? `Not saved. Check: ${labels.join(', ')}.`
+    : undefined;
 }
 
 /** The server names a refused field as "slug: That link is taken." */

@@ -16,7 +16,7 @@ export const PLAN_LIMITS: Record<Plan, string[]> = {
   ],
   tree: [
     `${LIMITS.treeBoxGreetings} greetings of up to ${CLIP_LENGTH} each`,
-    'Categories for customers to pick from',
+    'A category name for each',
     'Unlimited replies',
   ],
 };

@@ -53,7 +53,7 @@ export function CategoryCard({
         <View style={styles.grow}>
           <AppText variant='strong'>{categoryName}</AppText>
           {!isOpen && !!prompt && (
-            <AppText variant='detail' color='secondary' numberOfLines={1}>
+            <AppText variant='detail' color='secondary' numberOfLines={2}>
               {prompt}
             </AppText>
           )}

@@ -26,15 +26,14 @@ const CHANNELS: {
 export function ChannelFields({ form }: { form: CompanyForm }): ReactElement {
   return (
     <>
-      <PhoneField label='Business phone' {...form.field('contactPhone')} />
+      <PhoneField {...form.field('contactPhone')} />
       <TextField
-        label='Email address'
         inputMode='email'
         autoComplete='email'
         autoCapitalize='none'
         {...form.field('contactEmail')}
       />
-      <PhoneField label='SMS number' {...form.field('smsNumber')} />
+      <PhoneField {...form.field('smsNumber')} />
       <Card flush>
         {CHANNELS.map(({ channel, label, icon, needs }) => {
           const isPossible = hasContact(form.values, channel);

@@ -30,7 +30,6 @@ export function LinkFields({ company, form }: LinkFieldsProps): ReactElement {
   return (
     <>
       <TextField
-        label='Direct link'
         prefix={companyPath('')}
         autoCapitalize='none'
         autoCorrect={false}

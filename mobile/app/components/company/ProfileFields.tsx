@@ -15,26 +15,21 @@ export function ProfileFields({ form }: { form: CompanyForm }): ReactElement {
   const state = form.field('state');
   return (
     <>
-      <TextField
-        label='Company name'
-        autoCapitalize='words'
-        {...form.field('name')}
-      />
+      <TextField autoCapitalize='words' {...form.field('name')} />
       <ChoiceField
-        label='Service type'
+        label={trade.label}
         options={TRADES}
         value={trade.value}
         error={trade.error && 'Choose a service type.'}
         onChange={trade.onChangeText}
       />
       <TextField
-        label='City'
         autoCapitalize='words'
         textContentType='addressCity'
         {...form.field('city')}
       />
       <ChoiceField
-        label='State'
+        label={state.label}
         options={STATES}
         value={state.value}
         error={state.error}

@@ -52,6 +52,7 @@ export function Storefront({
       <GreetingStage
         greeting={greeting}
         label={`${category?.categoryName ?? page.name} greeting`}
+        windowShare={0.42}
         autoPlay={greeting.id === tappedId}
         reload={async () => (await reload())?.greetings}
       />
@@ -115,7 +116,12 @@ export function Storefront({
             key={greeting.id}
             greeting={greeting}
             onPress={() => toggle(greeting)}
-            onOpenedAt={y => scroller.current?.scrollTo({ y: y - space.sm })}
+            onOpenedAt={y =>
+              scroller.current?.scrollTo({
+                y: y - space.sm,
+                animated: tappedId !== undefined,
+              })
+            }
           >
             {greeting === category && stageFor(greeting)}
           </CategoryCard>

@@ -5,6 +5,7 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { GreetingBoard } from '../../../hooks/useGreetingSlots';
 import { useLook, useThemedStyles } from '../../../hooks/useLook';
+import { useRevealNewest } from '../../../hooks/useRevealNewest';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { Icon } from '../common/Icon';
 import { GreetingRow } from './GreetingRows';
@@ -18,7 +19,7 @@ export interface DraggableGreetingsProps {
 
 /** The scrolling page around greetings that can be dragged into a new order. */
 export default function DraggableGreetings({
-  board: { live, move, rollbacks },
+  board: { live, used, move, rollbacks },
   onOpen,
   above,
   below,
@@ -26,6 +27,7 @@ export default function DraggableGreetings({
   const { space } = useLook();
   const styles = useThemedStyles(greetingsScreenStyles);
   const scroller = useAnimatedRef<Animated.ScrollView>();
+  useRevealNewest(scroller, used);
 
   const movesOf = (
     id: string,

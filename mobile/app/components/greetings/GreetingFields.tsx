@@ -1,12 +1,15 @@
 import { LIMITS } from '@voicemail/contract';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import type { GreetingForm } from '../../../hooks/useGreetingForm';
 import { useThemedStyles } from '../../../hooks/useLook';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { unusedSuggestions } from '../../../utils/greetingWords';
 import { FilterPill } from '../common/FilterPill';
 import { TextField } from '../common/TextField';
+
+// Each one that gets used makes room for the next.
+const SUGGESTIONS_SHOWN = 6;
 
 interface GreetingFieldsProps {
   form: GreetingForm;
@@ -18,7 +21,10 @@ export function GreetingFields({
   serviceType,
 }: GreetingFieldsProps): ReactElement {
   const styles = useThemedStyles(greetingsScreenStyles);
-  const suggestions = unusedSuggestions(serviceType, takenNames);
+  const suggestions = unusedSuggestions(serviceType, takenNames).slice(
+    0,
+    SUGGESTIONS_SHOWN
+  );
   return (
     <>
       {needsName && (
@@ -33,13 +39,10 @@ export function GreetingFields({
         />
       )}
       {needsName && suggestions.length > 0 && (
-        <ScrollView
-          horizontal
+        <View
           role='group'
           aria-label='Suggested names'
-          keyboardShouldPersistTaps='handled'
           style={styles.suggestions}
-          contentContainerStyle={styles.suggestionRow}
         >
           {suggestions.map(name => (
             <FilterPill
@@ -48,7 +51,7 @@ export function GreetingFields({
               onPress={() => change('categoryName', name)}
             />
           ))}
-        </ScrollView>
+        </View>
       )}
       <TextField
         multiline

@@ -5,10 +5,11 @@ import {
   LIMITS,
   type Subscription,
 } from '@voicemail/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { GreetingBoard } from '../../../hooks/useGreetingSlots';
 import { useThemedStyles } from '../../../hooks/useLook';
+import { useRevealNewest } from '../../../hooks/useRevealNewest';
 import { useShareLinks } from '../../../hooks/useShareLinks';
 import { useStack } from '../../../hooks/useStack';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
@@ -34,13 +35,15 @@ interface GreetingListProps {
 export function GreetingList(props: GreetingListProps): ReactElement {
   const styles = useThemedStyles(greetingsScreenStyles);
   const { board, onOpen } = props;
+  const scroller = useRef<ScrollView>(null);
+  useRevealNewest(scroller, board.used);
   const above = <AboveGreetings {...props} />;
   const below = <BelowGreetings {...props} />;
   if (board.live.length > 1) {
     return <ReorderList {...{ board, onOpen, above, below }} />;
   }
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView ref={scroller} contentContainerStyle={styles.content}>
       {above}
       {board.live.map(slot => (
         <GreetingRow key={slot.greeting.id} slot={slot} onOpen={onOpen} />

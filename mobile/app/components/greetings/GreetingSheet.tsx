@@ -75,6 +75,7 @@ export function GreetingSheet({
         <GreetingStage
           greeting={greeting}
           label={categoryName ? `${categoryName} greeting` : 'your greeting'}
+          windowShare={0.28}
           reload={async () => (await refetch()).data}
         />
       </View>

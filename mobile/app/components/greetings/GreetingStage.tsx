@@ -7,13 +7,12 @@ import { Notice } from '../common/Notice';
 import { ClipPlayer } from '../player/ClipPlayer';
 import { frameShape } from '../player/playableClip';
 
-/** Leaves room for the prompt under a portrait video, on a small phone too. */
-const MOST_OF_THE_WINDOW = 0.42;
-
 interface GreetingStageProps {
   greeting: Greeting;
   label: string;
   autoPlay?: boolean;
+  /** How much of the window's height a portrait video may take. */
+  windowShare: number;
   /** Fetches the greetings again, for when this one's URLs have expired. */
   reload: () => Promise<Greeting[] | undefined>;
 }
@@ -23,6 +22,7 @@ export function GreetingStage({
   greeting: { id, video, prompt },
   label,
   autoPlay,
+  windowShare,
   reload,
 }: GreetingStageProps): ReactElement {
   const { size, space } = useLook();
@@ -30,8 +30,8 @@ export function GreetingStage({
   const window = useWindowDimensions();
   const width = Math.min(window.width, size.column) - 2 * space.lg;
   const height = Math.min(
-    width / frameShape(video, 0),
-    window.height * MOST_OF_THE_WINDOW
+    width / frameShape(video),
+    window.height * windowShare
   );
   return (
     <View style={styles.stage}>
