@@ -1,0 +1,207 @@
+import QRCode from 'qrcode';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { ApiClient } from '../../../../testing/apiClient';
+import { outcome, startProduct } from '../../../testing/product';
+
+const product = await startProduct();
+const anyone = new ApiClient(product.url);
+const open = (company = {}) =>
+  product.openBusiness({ company, categories: [] });
+
+describe('the profile', () => {
+  test('a new company needs four fields, and the refusal names the missing one', async () => {
+    const holder = await product.signIn();
+    const reply = await holder.call('PUT', '/me/company', {
+      name: 'Halfway Heating',
+      serviceType: 'Heating and cooling',
+      state: 'TX',
+    });
+    expect(reply.body).toMatchObject({
+      code: 'invalid',
+      message: expect.stringMatching(/^city: /),
+    });
+    expect(await outcome(holder.call('GET', '/me/company'))).toBe('not_found');
+  });
+
+  test('messy input is stored as clean input is', async () => {
+    const { company } = await open({
+      name: '  Ri\u0301o   Grande\u0000 Gutters ',
+      serviceType: ' ROOFING',
+      state: 'new mexico',
+      contactPhone: 'tel:+1-505-555-0101',
+      contactEmail: ' Office@Example.COM ',
+      smsNumber: '  ',
+    });
+    expect(company).toMatchObject({
+      name: 'Río Grande Gutters',
+      slug: 'rio-grande-gutters',
+      serviceType: 'Roofing',
+      state: 'NM',
+      contactPhone: '+15055550101',
+      contactEmail: 'office@example.com',
+      smsNumber: null,
+      listed: true,
+    });
+  });
+
+  test('a channel needs its contact field, and video is always on', async () => {
+    const { holder } = await open();
+    const save = (edits: object) => holder.call('PUT', '/me/company', edits);
+    const refused = await save({ city: 'Waco', channels: { sms: true } });
+    expect(refused.body).toMatchObject({
+      code: 'invalid',
+      message: expect.stringMatching(/^smsNumber: /),
+    });
+    expect((await holder.ok('GET', '/me/company')).city).toBe('Austin');
+
+    const on = await save({
+      smsNumber: '512 555 0100',
+      channels: { sms: true, video: false },
+    });
+    expect(on.body.channels).toMatchObject({ sms: true, video: true });
+    expect((await save({ city: 'Waco' })).body.channels.sms).toBe(true);
+    expect((await save({ smsNumber: '' })).body.channels.sms).toBe(false);
+  });
+
+  test('callers get the contact fields of channels that are on, and no others', async () => {
+    const { company } = await open({
+      contactPhone: '512 555 0100',
+      smsNumber: '512 555 0111',
+      contactEmail: 'office@example.com',
+      channels: { email: true },
+    });
+    const caller = await product.signIn();
+    const page = await caller.call('GET', `/companies/${company.slug}`);
+    expect(page.body.contactEmail).toBe('office@example.com');
+    expect(String(page.bytes)).not.toContain('+1512555');
+    expect(String(page.bytes)).not.toContain(company.ownerUserId);
+  });
+});
+
+describe('links', () => {
+  test('companies of one name, made side by side, each get their own', async () => {
+    const made = await Promise.all(
+      [1, 2, 3, 4].map(() => open({ name: 'Twin Oaks' }))
+    );
+    const slugs = made.map(({ company }) => company.slug);
+    expect(new Set(slugs).size).toBe(4);
+    expect(slugs).toEqual(
+      expect.arrayContaining(['twin-oaks', 'twin-oaks-austin'])
+    );
+  });
+
+  test.each([
+    ['屋根の修理', 'Roofing'],
+    ['Кровля', 'Кровельщик'],
+    ['A!', '屋根'],
+    ['ﷺ'.repeat(80), 'ﷺ'.repeat(60)],
+    ['W'.repeat(80), 'Other'],
+  ])('the name %s gives a link that works', async (name, serviceType) => {
+    const { holder, company } = await product.openBusiness({
+      company: { name, serviceType },
+    });
+    expect(company.slug).toMatch(/^[a-z0-9][a-z0-9-]{0,58}[a-z0-9]$/);
+    expect((await holder.ok('GET', `/companies/${company.slug}`)).name).toBe(
+      name
+    );
+  });
+
+  test('a rename keeps the link, and a replaced link leads on and stays taken', async () => {
+    const { holder } = await open({ name: 'Van Lettering' });
+    const rival = await open();
+    const save = (edits: object) => holder.ok('PUT', '/me/company', edits);
+    expect((await save({ name: 'Van Wraps' })).slug).toBe('van-lettering');
+    expect((await save({ slug: ' Van Wraps ' })).slug).toBe('van-wraps');
+
+    const page = await rival.holder.ok('GET', '/companies/VAN-Lettering');
+    expect(page).toMatchObject({ slug: 'van-wraps', isOwn: false });
+    const taken = await rival.holder.call('PUT', '/me/company', {
+      slug: 'van-lettering',
+    });
+    expect(taken.body).toMatchObject({
+      code: 'invalid',
+      message: expect.stringMatching(/^slug: /),
+    });
+    expect((await save({ slug: 'van-lettering' })).slug).toBe('van-lettering');
+  });
+
+  test.each(['nobody', '%00', '%25', "'%3B--", '%F0%9F%8F%A0'])(
+    'the link %s is not found',
+    async slug => {
+      const caller = await product.signIn();
+      expect((await caller.call('GET', `/companies/${slug}`)).body).toEqual({
+        code: 'not_found',
+        message: 'Company not found',
+      });
+    }
+  );
+
+  test('the QR code holds the whole link', async () => {
+    const { company } = await open();
+    const image = await anyone.call('GET', company.qrCodeUrl);
+    const link = `${product.url}/c/${company.slug}`;
+    expect(image.headers['content-type']).toBe('image/png');
+    expect(
+      image.bytes.equals(await QRCode.toBuffer(link, { width: 1024 }))
+    ).toBe(true);
+  });
+});
+
+describe('the logo', () => {
+  const sidewaysPhoto = () =>
+    sharp({
+      create: { width: 1200, height: 600, channels: 3, background: 'red' },
+    })
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD0: { Copyright: 'Taken at home' } })
+      .jpeg()
+      .toBuffer();
+
+  test('is served upright, small and without metadata', async () => {
+    const { holder } = await open();
+    const photo = await sidewaysPhoto();
+    const { logoUrl } = await holder.ok('PUT', '/me/company/logo', photo, {
+      'content-type': 'image/jpeg',
+    });
+    const { bytes } = await anyone.call('GET', logoUrl);
+    const { width, height, exif } = await sharp(bytes).metadata();
+    expect([width, height, exif]).toEqual([256, 512, undefined]);
+    expect(photo.includes('Taken at home')).toBe(true);
+    expect(bytes.includes('Taken at home')).toBe(false);
+  });
+
+  test('a replaced or removed one is no longer served', async () => {
+    const { holder } = await open();
+    const put = async () =>
+      holder.ok('PUT', '/me/company/logo', await sidewaysPhoto());
+    const [first, second] = [await put(), await put()];
+    expect(await outcome(anyone.call('GET', first.logoUrl))).toBe('not_found');
+    expect((await holder.ok('DELETE', '/me/company/logo')).logoUrl).toBeNull();
+    expect(await outcome(anyone.call('GET', second.logoUrl))).toBe('not_found');
+  });
+
+  test('anything but a picture of up to 10 MB is refused, and the old one stays', async () => {
+    const { holder } = await open();
+    const photo = await sidewaysPhoto();
+    const { logoUrl } = await holder.ok('PUT', '/me/company/logo', photo);
+    const drawing =
+      '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+    for (const body of [
+      Buffer.from('plain words'),
+      Buffer.from(drawing),
+      Buffer.alloc(0),
+      photo.subarray(0, photo.length / 2),
+      'logo.png',
+    ]) {
+      expect(await outcome(holder.call('PUT', '/me/company/logo', body))).toBe(
+        'invalid'
+      );
+    }
+    const tooLarge = await holder.call('PUT', '/me/company/logo', photo, {
+      'content-length': '10000001',
+    });
+    expect(tooLarge.body.message).toContain('10 MB');
+    expect((await holder.ok('GET', '/me/company')).logoUrl).toBe(logoUrl);
+  });
+});
