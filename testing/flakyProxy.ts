@@ -29,7 +29,9 @@ export type Fault =
   /** The connection is cut once this much of the body has gone through. */
   | { kind: 'cut'; afterBytes: number }
   /** Reading stops at this point, and nothing is closed. */
-  | { kind: 'stall'; afterBytes: number };
+  | { kind: 'stall'; afterBytes: number }
+  /** The rest is read and thrown away, so a client that leaves is noticed. */
+  | { kind: 'swallow'; afterBytes: number };
 
 export interface LinkOptions {
   /** Each way, shared by all connections. */
@@ -65,7 +67,7 @@ export function seededRandom(seed: number): () => number {
 export function seededFaults(
   seed: number,
   share: number
-): LinkOptions['fault'] {
+): (call: ProxiedCall) => Fault | undefined {
   const random = seededRandom(seed);
   return ({ method, bytes }) => {
     if (random() >= share) return undefined;
@@ -153,11 +155,11 @@ export async function startFlakyProxy(
       room -= slice.length;
       if (method === 'PUT') proxy.uploadedBytes += slice.length;
       await new Promise(written => outgoing.write(slice, written));
-      if (room > 0) continue;
+      if (room > 0 || fault?.kind === 'swallow') continue;
       if (fault?.kind === 'stall') await once(signal, 'abort');
       return socket.destroy();
     }
-    outgoing.end();
+    if (room > 0) outgoing.end();
   }
 
   const server = createServer({ requestTimeout: 0 }, (incoming, reply) => {

@@ -94,15 +94,12 @@ export class Outbox {
   redirect = async (id: string, threadId: string): Promise<void> => {
     const { target, state } = this.ledger.find(id) ?? {};
     if (target?.kind !== 'thread' || state?.status !== 'refused') return;
-    // All at once, so that no reply can start toward the old thread in between.
-    await Promise.all(
-      [{ id }, ...this.followers(id)].map(item =>
-        this.command(item.id, {
-          type: 'retarget',
-          target: { kind: 'reply', threadId },
-        })
-      )
-    );
+    for (const item of [{ id }, ...this.followers(id)]) {
+      await this.command(item.id, {
+        type: 'retarget',
+        target: { kind: 'reply', threadId },
+      });
+    }
   };
 
   /** Sends a refused greeting again under another name. */

@@ -28,7 +28,7 @@ export function needsAttention({ state }: OutboxItem): boolean {
 /** The items of one lane go in order. */
 function laneOf(item: OutboxItem): string {
   const { target } = item;
-  if (target.kind === 'replacement') return target.greetingId;
+  if (target.kind === 'replacement') return `greeting ${target.greetingId}`;
   return threadIdOf(item) ?? 'new greetings';
 }
 
@@ -48,14 +48,12 @@ export function blockerOf(
   items: readonly OutboxItem[]
 ): OutboxItem | undefined {
   const lane = laneOf(item);
-  return items.find(
-    other =>
-      other.createdAt < item.createdAt &&
-      laneOf(other) === lane &&
-      // A failed item steps aside, unless there is no thread without it.
-      (isUnderWay(other) ||
-        (other.target.kind === 'thread' && other.state.status !== 'sentAnyway'))
-  );
+  return items.find(other => {
+    if (other.createdAt >= item.createdAt) return false;
+    // A failed item steps aside, unless there is no thread without it.
+    if (other.id === lane) return other.state.status !== 'sentAnyway';
+    return isUnderWay(other) && laneOf(other) === lane;
+  });
 }
 
 export function retryTimeOf({ state }: OutboxItem): number | null {

@@ -1,0 +1,38 @@
+import { newItem } from '../machine';
+import type { OutboxItem, SendTarget } from '../types';
+
+export const COMPANY = {
+  id: 'company',
+  slug: 'ridgeline-roofing',
+  name: 'Ridgeline Roofing',
+  logoUrl: null,
+};
+
+export const NEW_THREAD: SendTarget = {
+  kind: 'thread',
+  company: COMPANY,
+  greetingId: null,
+  categoryName: 'Leak',
+};
+
+export const replyTo = (threadId: string) =>
+  ({ kind: 'reply', threadId }) as const;
+
+let count = 0;
+
+/** A queued 100-byte video, later than every item made before it. */
+export function videoItem(
+  target: SendTarget = NEW_THREAD,
+  changes: Partial<OutboxItem> = {}
+): OutboxItem {
+  const id = `item-${++count}`;
+  const clip = {
+    id,
+    mimeType: 'video/mp4',
+    sizeBytes: 100,
+    durationSec: 2,
+    thumbnail: null,
+  };
+  const content = { id, createdAt: count, videoId: `video-${count}`, clip };
+  return { ...newItem({ ...content, target, text: 'Attic' }), ...changes };
+}

@@ -1,0 +1,260 @@
+import { randomBytes } from 'node:crypto';
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { QueryClient } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { spawnServer } from '../../../../server/testing/spawnServer';
+import { generateClip } from '../../../../testing/clips';
+import { startFlakyProxy } from '../../../../testing/flakyProxy';
+import { openBusiness, signIn } from '../../../../testing/scenarios';
+import {
+  pathOf,
+  phoneDisk,
+  readRange,
+} from '../../../testing/fakes/fileSystem';
+import { phoneUploads } from '../../../testing/fakes/fileSystemLegacy';
+import { phoneNetwork, setAppState } from '../../../testing/phone';
+import { createApi } from '../../api';
+import { clipThumbnailUri, findVideoFile } from '../../media/clipFiles';
+import { openClipStore } from '../../media/clipStore';
+import { preparePart } from '../../media/partFiles';
+import { isOnline } from '../../network';
+import { eraseOutbox, openDeviceOutbox } from '../deviceOutbox';
+import { writePaddedClip } from './paddedClip';
+
+const MIB = 1024 * 1024;
+const isIos = Platform.OS === 'ios';
+const folder = fs.mkdtempSync(join(tmpdir(), 'voicemail-outbox-'));
+let world: Awaited<ReturnType<typeof setUpWorld>>;
+let stopApp = () => {};
+
+async function setUpWorld() {
+  const server = await spawnServer();
+  const proxy = await startFlakyProxy(server.url);
+  process.env.EXPO_PUBLIC_SERVER_URL = proxy.url;
+  const { company } = await openBusiness(server.url, { categories: [] });
+  const small = await generateClip();
+  const large = await writePaddedClip(join(folder, 'large.mp4'), 20 * MIB);
+  return { server, proxy, company, small, large };
+}
+
+beforeAll(async () => {
+  world = await setUpWorld();
+}, 120_000);
+afterAll(async () => {
+  await Promise.all([world.proxy.close(), world.server.stop()]);
+  fs.rmSync(folder, { recursive: true });
+});
+afterEach(() => {
+  stopApp();
+  phoneDisk.reset();
+  Object.assign(phoneUploads, { mostAtOnce: 0, gate: Promise.resolve() });
+  Object.assign(world.proxy, { link: {}, uploadedBytes: 0 });
+});
+
+async function setConnected(connected: boolean) {
+  phoneNetwork.setConnected(connected);
+  await waitFor(() => expect(isOnline()).toBe(connected));
+}
+
+function holdUploads() {
+  let release = () => {};
+  phoneUploads.gate = new Promise(resolve => (release = resolve));
+  return release;
+}
+
+async function openPhone() {
+  const account = await signIn(world.server.url);
+  const accountKey = account.user.id;
+  const takes = openClipStore(accountKey);
+  const launch = () => {
+    const outbox = openDeviceOutbox({
+      accountKey,
+      api: createApi({ token: account.token, onRefused: () => {} }),
+      queryClient: new QueryClient({
+        defaultOptions: { queries: { gcTime: Infinity } },
+      }),
+    });
+    stopApp = outbox.start();
+    return outbox;
+  };
+  const phone = {
+    accountKey,
+    takes,
+    outbox: launch(),
+    relaunch: () => void (phone.outbox = launch()),
+    items: () => phone.outbox.ledger.snapshot.items,
+    threads: async () => (await account.ok('GET', '/threads')).items,
+    async film(path: string) {
+      const take = await takes.beginTake({ mimeType: 'video/mp4', draft: {} });
+      await takes.addToTake(take.id, phoneDisk.putInCache(path, 'take.mov'));
+      const thumbnailUri = phoneDisk.putInCache(world.small, 'still.jpg');
+      take.release();
+      return takes.updateTake(take.id, { durationSec: 2, thumbnailUri });
+    },
+    async send(path: string) {
+      const { company } = world;
+      return phone.outbox.send({
+        takeId: (await phone.film(path)).id,
+        target: {
+          kind: 'thread',
+          company,
+          greetingId: null,
+          categoryName: null,
+        },
+      });
+    },
+    async expectDelivered(count = 1) {
+      await waitFor(async () => {
+        expect(await phone.threads()).toHaveLength(count);
+        expect(phone.items()).toEqual([]);
+      });
+      await waitFor(() => expect(phoneDisk.files()).toEqual([]));
+    },
+  };
+  return phone;
+}
+
+test('a large clip exhausts memory: parts are copied 1 MiB at a time', async () => {
+  const phone = await openPhone();
+  const release = holdUploads();
+  await phone.send(world.large);
+  await waitFor(() => expect(phoneUploads.running.size).toBe(isIos ? 3 : 1));
+  release();
+  await phone.expectDelivered();
+
+  expect(phoneUploads.mostAtOnce).toBe(isIos ? 3 : 1);
+  expect(phoneDisk).toMatchObject({ largestRead: MIB, openHandles: 0 });
+  expect(world.proxy.uploadedBytes).toBe(20 * MIB);
+});
+
+test('a part holds exactly its bytes, even with over 2 GiB still to come', async () => {
+  const phone = await openPhone();
+  const bytes = randomBytes(3 * MIB);
+  fs.writeFileSync(join(folder, 'noise'), bytes);
+  const { id, clip } = await phone.film(join(folder, 'noise'));
+  for (const sizeBytes of [bytes.length, 2.5 * 1024 * MIB]) {
+    fs.truncateSync(pathOf(findVideoFile(id)!.uri), sizeBytes);
+    const { signal } = new AbortController();
+    const part = await preparePart({ ...clip, sizeBytes }, [7, 2e6], signal);
+    const copied = readRange(pathOf(part.uri), 0, bytes.length);
+    expect(copied.equals(bytes.subarray(7, 2e6))).toBe(true);
+    part.remove();
+  }
+});
+
+test('a cut upload and a lost reply end in one message', async () => {
+  const phone = await openPhone();
+  const faults = [
+    { kind: 'cut', afterBytes: 5 * MIB },
+    { kind: 'dropReply' },
+  ] as const;
+  let uploads = 0;
+  world.proxy.link.fault = ({ method }) =>
+    method === 'PUT' ? faults[uploads++] : undefined;
+  await phone.send(world.large);
+  await phone.expectDelivered();
+  // iOS repeats a broken task by itself, from its first byte.
+  if (!isIos) expect(world.proxy.uploadedBytes).toBe(20 * MIB);
+});
+
+test('pocketed and ended by the system: iOS finishes alone, and Android on return', async () => {
+  const phone = await openPhone();
+  const release = holdUploads();
+  await phone.send(world.large);
+  await waitFor(() => expect(phoneUploads.running.size).toBe(isIos ? 3 : 1));
+  setAppState('background');
+  if (isIos) phoneUploads.orphanAll();
+  stopApp();
+  release();
+  await waitFor(() => expect(phoneUploads.running.size).toBe(0));
+  await waitFor(async () =>
+    expect(await phone.threads()).toHaveLength(isIos ? 1 : 0)
+  );
+
+  setAppState('active');
+  phone.relaunch();
+  await phone.expectDelivered();
+  expect(world.proxy.uploadedBytes).toBe(20 * MIB);
+});
+
+test('the queued file is gone: it survives a cleared cache and a moved folder', async () => {
+  const phone = await openPhone();
+  await setConnected(false);
+  const { clip } = await phone.send(world.small);
+  stopApp();
+  phoneDisk.clearCache();
+  phoneDisk.moveAppFolder();
+  expect(fs.existsSync(pathOf(clipThumbnailUri(clip)!))).toBe(true);
+
+  phone.relaunch();
+  await setConnected(true);
+  await phone.expectDelivered();
+});
+
+test('one upload blocks the rest: the two beside an unreadable one arrive', async () => {
+  const phone = await openPhone();
+  await setConnected(false);
+  await phone.send(world.small);
+  const middle = await phone.send(world.small);
+  await phone.send(world.small);
+  findVideoFile(middle.id)!.delete();
+  await setConnected(true);
+  await waitFor(() =>
+    expect(phone.items()).toMatchObject([
+      { id: middle.id, state: { refusal: { code: 'clip_unreadable' } } },
+    ])
+  );
+  await phone.outbox.cancel(middle.id);
+  await phone.expectDelivered(2);
+});
+
+test('leftovers fill the phone: five retakes, a cancel and a send leave no files', async () => {
+  const phone = await openPhone();
+  for (let retakes = 0; retakes < 5; retakes++) {
+    await phone.takes.discardTake((await phone.film(world.small)).id);
+  }
+  const release = holdUploads();
+  const canceled = await phone.send(world.large);
+  await waitFor(() => expect(phoneUploads.running.size).toBeGreaterThan(0));
+  await phone.outbox.cancel(canceled.id);
+  await waitFor(() => expect(phone.items()).toEqual([]));
+  release();
+  await phone.send(world.small);
+  await phone.expectDelivered();
+  expect(await phone.takes.listTakes()).toEqual([]);
+});
+
+test('with no room for a part, the clip is kept and goes once there is', async () => {
+  const phone = await openPhone();
+  phoneDisk.freeBytes = 1000;
+  const { id } = await phone.send(world.large);
+  await waitFor(() => expect(phone.items()[0].state.status).toBe('retrying'));
+  expect(phoneDisk.files().filter(name => name.includes('part'))).toEqual([]);
+  phoneDisk.freeBytes = 1e9;
+  await phone.outbox.retry(id);
+  await phone.expectDelivered();
+});
+
+test("a sent take is not offered again, and one account can't see or erase another's", async () => {
+  await setConnected(false);
+  const phone = await openPhone();
+  const kept = await phone.film(world.small);
+  const sent = await phone.send(world.small);
+  await phone.takes.discardTake(sent.id);
+  expect(await phone.takes.listTakes()).toEqual([kept]);
+  stopApp();
+
+  const neighbor = await openPhone();
+  await neighbor.outbox.ledger.reload();
+  expect([neighbor.items(), await neighbor.takes.listTakes()]).toEqual([
+    [],
+    [],
+  ]);
+  await eraseOutbox(neighbor.accountKey);
+  expect(phoneDisk.files()).toHaveLength(4);
+  await eraseOutbox(phone.accountKey);
+  expect(phoneDisk.files()).toEqual([]);
+});
