@@ -10,7 +10,6 @@ import { useUpdateThread } from './useUpdateThread';
  * list calls with the newest message on screen.
  */
 export function useReadMarker(
-  threadId: string,
   thread: Thread | null | undefined,
   isSuspended: boolean
 ): (seq: number) => void {
@@ -19,7 +18,7 @@ export function useReadMarker(
   const isFocused = useIsFocused();
   const isInFront = useSyncExternalStore(onForegroundChange, isForeground);
   const isOnline = useOnline();
-  const { mutate } = useUpdateThread(threadId);
+  const { mutate } = useUpdateThread();
   const canReport = isFocused && isInFront && isOnline && !isSuspended;
 
   // Once for each message, so that "unread" set on another device stays set.
@@ -28,7 +27,7 @@ export function useReadMarker(
     if (visibleSeq <= reportedSeq.current) return;
     reportedSeq.current = visibleSeq;
     mutate(
-      { read: true, upToSeq: visibleSeq },
+      { threadId: thread.id, read: true, upToSeq: visibleSeq },
       { onError: () => (reportedSeq.current = 0) }
     );
   }, [canReport, thread, visibleSeq, mutate]);

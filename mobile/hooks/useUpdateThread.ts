@@ -6,19 +6,23 @@ import { tell } from '../utils/confirm';
 import { describeFailure } from '../utils/failures';
 import { useSession } from './useSession';
 
-export function useUpdateThread(
-  threadId: string
-): UseMutationResult<Thread, Error, UpdateThreadBody> {
+type ThreadChange = UpdateThreadBody & { threadId: string };
+
+export function useUpdateThread(): UseMutationResult<
+  Thread,
+  Error,
+  ThreadChange
+> {
   const { api, queryClient } = useSession();
   return useMutation({
     // In order, so that "unread" is not overtaken by an earlier "read".
-    scope: { id: threadId },
-    mutationFn: body => api.updateThread(threadId, body),
+    scope: { id: 'threadChanges' },
+    mutationFn: ({ threadId, ...body }) => api.updateThread(threadId, body),
     onSuccess: thread => {
       cacheThread(queryClient, thread);
       // A message may have come since that reply, and a filter may now drop it.
       for (const queryKey of [
-        queryKeys.thread(threadId),
+        queryKeys.thread(thread.id),
         queryKeys.threadLists,
         queryKeys.inboxSummary,
       ]) {
@@ -32,10 +36,10 @@ export function useUpdateThread(
 export function useChangeThread(
   threadId: string
 ): (body: UpdateThreadBody) => Promise<boolean> {
-  const { mutateAsync } = useUpdateThread(threadId);
+  const { mutateAsync } = useUpdateThread();
   return async body => {
     try {
-      await mutateAsync(body);
+      await mutateAsync({ threadId, ...body });
       return true;
     } catch (error) {
       void tell({

@@ -35,11 +35,7 @@ function OneThread({
     useThread(threadId);
   const [isShowingOptions, setShowingOptions] = useState(false);
   const [isLeavingUnread, setLeavingUnread] = useState(false);
-  const noteSeen = useReadMarker(
-    threadId,
-    conversation?.thread,
-    isLeavingUnread
-  );
+  const noteSeen = useReadMarker(conversation?.thread, isLeavingUnread);
   const changeThread = useChangeThread(threadId);
 
   useEffect(() => {

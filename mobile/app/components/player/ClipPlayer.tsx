@@ -25,6 +25,8 @@ interface ClipPlayerProps {
   autoPlay?: boolean;
   /** Takes its parent's size in place of the clip's shape. */
   fill?: boolean;
+  /** Until it is played, the poster covers a frame of another shape. */
+  cropPoster?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Fetches the clip again, for when its signed URLs have expired. */
   renew?: () => Promise<PlayableClip | null | undefined>;
@@ -40,6 +42,7 @@ function SingleClipPlayer({
   label,
   autoPlay = false,
   fill = false,
+  cropPoster = false,
   style,
   renew,
 }: ClipPlayerProps): ReactElement {
@@ -89,7 +92,7 @@ function SingleClipPlayer({
           <View style={styles.shade} />
           <PosterImage
             url={clip.posterUrl}
-            contentFit='contain'
+            contentFit={cropPoster && !isActive ? 'cover' : 'contain'}
             onLoad={
               clip.width ? undefined : ({ source }) => setPosterSize(source)
             }

@@ -10,9 +10,12 @@ export function watchMediaElement(
   onPause: () => void
 ): () => void {
   const element = (frame as HTMLElement | null)?.querySelector('video');
-  element?.addEventListener('pause', onPause);
+  const notePause = (): void => {
+    if (!element?.error) onPause();
+  };
+  element?.addEventListener('pause', notePause);
   return () => {
-    element?.removeEventListener('pause', onPause);
+    element?.removeEventListener('pause', notePause);
     if (element && !element.isConnected) {
       element.removeAttribute('src');
       element.load();

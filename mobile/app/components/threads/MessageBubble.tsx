@@ -48,6 +48,7 @@ export const MessageBubble = memo(function MessageBubble({
       >
         {clip && (
           <ClipPlayer
+            cropPoster
             clip={clip}
             label={isOwn ? 'your video' : `video from ${otherName}`}
             renew={message && (() => renewVideo(message))}

@@ -1,17 +1,10 @@
 import {
   FlashList,
-  type FlashListRef,
   type ListRenderItem,
   type ViewToken,
 } from '@shopify/flash-list';
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
-import { View, type NativeScrollEvent } from 'react-native';
+import { useCallback, useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/useLook';
 import type { TimelineRow } from '../../../hooks/useThread';
 import type { ThreadHistory } from '../../../hooks/useThreadHistory';
@@ -22,6 +15,7 @@ import { Button } from '../common/Button';
 import { RoundButton } from '../common/RoundButton';
 import { Spinner } from '../common/Spinner';
 import { MessageBubble } from './MessageBubble';
+import { NEAR_BOTTOM, useFollowNewest } from './useFollowNewest';
 
 interface MessageListProps {
   rows: TimelineRow[];
@@ -32,8 +26,6 @@ interface MessageListProps {
   onSee(seq: number): void;
 }
 
-/** The share of the window within which the list follows new messages. */
-const NEAR_BOTTOM = 0.25;
 const STAY_IN_PLACE = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: NEAR_BOTTOM,
@@ -55,12 +47,8 @@ export function MessageList({
   onSee,
 }: MessageListProps): ReactElement {
   const styles = useThemedStyles(listStyles);
-  const list = useRef<FlashListRef<TimelineRow>>(null);
-  const [isAway, setAway] = useState(false);
-
-  const showNewest = useCallback(() => {
-    void list.current?.scrollToEnd({ animated: false });
-  }, []);
+  const { list, isAway, showNewest, keepUp, noteScroll } =
+    useFollowNewest<TimelineRow>();
 
   // Sending brings the user to what they sent, from wherever they were reading.
   const last = rows.at(-1);
@@ -104,14 +92,8 @@ export function MessageList({
     [onSee]
   );
 
-  function noteScroll(scroll: NativeScrollEvent): void {
-    const { height } = scroll.layoutMeasurement;
-    const below = scroll.contentSize.height - scroll.contentOffset.y - height;
-    setAway(below > height * NEAR_BOTTOM);
-  }
-
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={keepUp}>
       <FlashList
         ref={list}
         testID='messages'
@@ -123,7 +105,9 @@ export function MessageList({
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
         onViewableItemsChanged={noteVisible}
-        onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
+        onScroll={noteScroll}
+        onContentSizeChange={keepUp}
+        contentContainerStyle={styles.content}
         keyboardShouldPersistTaps='handled'
         ListHeaderComponent={
           <View style={styles.top}>
@@ -167,6 +151,7 @@ export function MessageList({
 
 const listStyles = themed(({ size, space }) => ({
   fill: { flex: 1 },
+  content: { paddingBottom: space.xs },
   // Always the same height, or the messages under it would shift.
   top: { height: size.target, alignItems: 'center', justifyContent: 'center' },
   day: { paddingVertical: space.sm, fontWeight: '600' },
