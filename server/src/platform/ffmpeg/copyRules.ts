@@ -9,7 +9,7 @@ import {
 } from './packets';
 import { isHdr } from './toneMap';
 
-export type SoundPlan = 'copy' | 'convert' | 'drop';
+export type SoundPlan = 'copy' | 'convert' | 'none';
 
 /** How to write a playable copy that leaves the picture as it is. */
 export interface CopyPlan {
@@ -71,7 +71,7 @@ export function planSound(
   sound: Track | null,
   measure?: TrackMeasure
 ): SoundPlan {
-  if (!sound || measure?.packets === 0) return 'drop';
+  if (!sound) return 'none';
   const fits =
     sound.codec_name === 'aac' &&
     AAC_PROFILE.test(sound.profile) &&

@@ -99,10 +99,11 @@ export async function readHeader(
   if (!picture?.codec_name || !picture.width || !picture.height) {
     throw unreadableVideo();
   }
-  if (Math.max(picture.width, picture.height) > LIMITS.clipSidePixels) {
+  const { width, height } = shownSize(picture);
+  if (Math.max(width, height, picture.width) > LIMITS.clipSidePixels) {
     throw new Refusal(
       'video_too_large',
-      `That video is ${picture.width}×${picture.height}. The limit is ${LIMITS.clipSidePixels} pixels a side.`
+      `That video is ${width}×${height}. The limit is ${LIMITS.clipSidePixels} pixels a side.`
     );
   }
   return { picture, sound: sound ?? null };

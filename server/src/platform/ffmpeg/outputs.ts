@@ -35,7 +35,7 @@ export function reducedSize({ width, height }: Size): Size {
 }
 
 function soundOptions({ sound }: ClipHeader, plan: SoundPlan): string[] {
-  if (plan === 'drop') return [];
+  if (plan === 'none') return [];
   if (plan === 'copy') return ['-c:a', 'copy'];
   const isMono = sound?.channels === 1;
   return [
@@ -52,7 +52,7 @@ function playableOutput(
   pictureOptions: string[]
 ): string[] {
   return [
-    ...mapTracks(plan.sound === 'drop' ? { ...header, sound: null } : header),
+    ...mapTracks(header),
     ...pictureOptions,
     ...(plan.cutAt === null ? [] : ['-t', plan.cutAt.toFixed(6)]),
     ...soundOptions(header, plan.sound),

@@ -1,6 +1,5 @@
-import { open, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@voicemail/contract';
 import {
   checkLength,
@@ -13,6 +12,7 @@ import {
   type CopyPlan,
 } from './copyRules';
 import { FfmpegFault, unreadableVideo } from './faults';
+import { whileFlushing } from './flushing';
 import { readHeader, shownSize, type ClipHeader, type Size } from './header';
 import {
   convertedOutput,
@@ -43,7 +43,6 @@ export interface ClipToConvert {
 
 /** Copying is bound by the disk, so it gets less time than a conversion. */
 const COPY_TIMEOUT_SECONDS = 300;
-const FLUSH_EVERY_MS = 15;
 
 async function measureClip(
   workspace: Workspace,
@@ -55,44 +54,6 @@ async function measureClip(
   const options = [...source, ...otherOutput, ...packetListing(header)];
   await runFfmpeg(workspace, options, read);
   return { picture, sound };
-}
-
-/** Flushes the file as it grows, so that the sync which stores it is short. */
-async function whileFlushing<Result>(
-  path: string,
-  write: () => Promise<Result>
-): Promise<Result> {
-  const file = await open(path, 'w');
-  let isWriting = true;
-  const flush = async (): Promise<void> => {
-    while (isWriting)
-      await Promise.all([file.datasync(), sleep(FLUSH_EVERY_MS)]);
-  };
-  const writing = write().finally(() => (isWriting = false));
-  try {
-    return (await Promise.all([writing, flush()]))[0];
-  } finally {
-    await Promise.allSettled([writing, file.close()]);
-  }
-}
-
-/** Copies on the header's word while measuring. Null if that went wrong. */
-async function measureWhileCopying(
-  workspace: Workspace,
-  source: Source,
-  header: ClipHeader,
-  plan: CopyPlan
-): Promise<ClipMeasure | null> {
-  const measure = (): Promise<ClipMeasure> =>
-    measureClip(workspace, source, header, copiedOutput(header, plan));
-  try {
-    return await (plan.indexBytes === null
-      ? measure()
-      : whileFlushing(join(workspace.folder, VIDEO_FILE), measure));
-  } catch (error) {
-    if (error instanceof FfmpegFault || error instanceof Refusal) return null;
-    throw error;
-  }
 }
 
 async function makePoster(
@@ -120,6 +81,71 @@ function playableFiles(
   };
 }
 
+/** Waits for both, so that neither outlives its folder. */
+async function sideBySide<Left, Right>(
+  left: Promise<Left>,
+  right: Promise<Right>
+): Promise<[Left, Right]> {
+  await Promise.allSettled([left, right]);
+  return Promise.all([left, right]);
+}
+
+/** A run that rests on a guess proves nothing by failing. */
+function nullIfItFailed(error: unknown): null {
+  if (error instanceof FfmpegFault || error instanceof Refusal) return null;
+  throw error;
+}
+
+/** Copies on the header's word while measuring. Null unless all of it worked. */
+async function tryInOnePass(
+  workspace: Workspace,
+  source: Source,
+  header: ClipHeader,
+  guess: CopyPlan
+): Promise<ClipMeasure | null> {
+  const copy = (): Promise<ClipMeasure> =>
+    measureClip(workspace, source, header, copiedOutput(header, guess));
+  const outcome = await sideBySide(
+    whileFlushing(join(workspace.folder, VIDEO_FILE), copy),
+    makePoster(
+      workspace,
+      source,
+      header.picture.index,
+      shownSize(header.picture)
+    )
+  ).catch(nullIfItFailed);
+  return outcome?.[0] ?? null;
+}
+
+async function copyTracks(
+  workspace: Workspace,
+  source: Source,
+  header: ClipHeader
+): Promise<PlayableFiles | ClipToConvert> {
+  const { picture, sound } = header;
+  const guess = guessCopyPlan(header);
+  const onePass =
+    guess && (await tryInOnePass(workspace, source, header, guess));
+  const measure = onePass ?? (await measureClip(workspace, source, header));
+  if (sound && measure.sound.packets === 0) {
+    // In a file that was cut short, the picture reads further without the sound.
+    return copyTracks(workspace, source, { picture, sound: null });
+  }
+  checkLength(measure);
+  if (!pictureFormatFits(picture) || !picturePacketsFit(measure.picture)) {
+    return { kind: 'needsConversion', header, measure };
+  }
+
+  const plan = measuredCopyPlan(header, measure);
+  if (!guess || !onePass || !guessHeld(guess, plan)) {
+    await sideBySide(
+      runFfmpeg(workspace, [...source, ...copiedOutput(header, plan)]),
+      makePoster(workspace, source, picture.index, shownSize(picture))
+    );
+  }
+  return playableFiles(workspace, shownSize(picture), measure);
+}
+
 /**
  * Measures a clip, and makes its playable copy and poster unless the picture
  * must be converted. The usual clip is read once. Throws a Refusal for a bad one.
@@ -128,43 +154,12 @@ export async function copyClip(
   job: Workspace,
   source: Source
 ): Promise<PlayableFiles | ClipToConvert> {
-  const workspace = {
-    ...job,
-    ffmpegTimeoutSeconds: Math.min(
-      job.ffmpegTimeoutSeconds,
-      COPY_TIMEOUT_SECONDS
-    ),
-  };
-  const header = await readHeader(workspace, source);
-  const shown = shownSize(header.picture);
-  const drawPoster = (): Promise<void> =>
-    makePoster(workspace, source, header.picture.index, shown);
-
-  const guess = guessCopyPlan(header);
-  const [firstPass, firstPoster] = await Promise.allSettled([
-    guess && measureWhileCopying(workspace, source, header, guess),
-    guess && drawPoster(),
-  ]);
-  if (firstPass.status === 'rejected') throw firstPass.reason;
-  const measure =
-    firstPass.value ?? (await measureClip(workspace, source, header));
-  checkLength(measure);
-  if (
-    !pictureFormatFits(header.picture) ||
-    !picturePacketsFit(measure.picture)
-  ) {
-    return { kind: 'needsConversion', header, measure };
-  }
-
-  const plan = measuredCopyPlan(header, measure);
-  const hasCopy = guess && firstPass.value && guessHeld(guess, plan);
-  const hasPoster = guess && firstPoster.status === 'fulfilled';
-  const rest = await Promise.allSettled([
-    hasCopy || runFfmpeg(workspace, [...source, ...copiedOutput(header, plan)]),
-    hasPoster || drawPoster(),
-  ]);
-  for (const run of rest) if (run.status === 'rejected') throw run.reason;
-  return playableFiles(workspace, shown, measure);
+  const ffmpegTimeoutSeconds = Math.min(
+    job.ffmpegTimeoutSeconds,
+    COPY_TIMEOUT_SECONDS
+  );
+  const workspace = { ...job, ffmpegTimeoutSeconds };
+  return copyTracks(workspace, source, await readHeader(workspace, source));
 }
 
 export async function convertClip(

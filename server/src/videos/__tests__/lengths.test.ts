@@ -92,4 +92,19 @@ describe('the length limit', () => {
     expect(seconds).toBeLessThan(12);
     expect((await upload.read()).durationSec).toBe(Math.round(seconds));
   });
+
+  it('measures all of the picture when the cut took all of the sound', async () => {
+    const file = await cook(
+      'mp4',
+      `${picture()} ${QUIET} -t 5 ${H264} -movflags frag_keyframe+empty_moov`
+    );
+    const upload = await Upload.send(
+      stage.sender,
+      file.subarray(0, file.length * 0.8)
+    );
+    const { codecs, seconds } = await probe(await upload.played());
+    expect(codecs).toEqual(['h264']);
+    expect(seconds).toBeGreaterThan(2);
+    expect((await upload.read()).durationSec).toBe(Math.round(seconds));
+  });
 });
