@@ -14,6 +14,7 @@ export interface SpawnedServer {
   dataDir: string;
   /** Its settings, for a command to run beside it. */
   env: Env;
+  pid(): number;
   output(): string;
   /** Signals the process, by default with SIGKILL, and waits for its exit code. */
   kill(signal?: NodeJS.Signals): Promise<number | null>;
@@ -45,6 +46,7 @@ export async function spawnServer({
     port,
     dataDir: backing.dataDir,
     env: backing.env,
+    pid: () => command.child.pid!,
     output: () => command.output(),
     kill,
     async restart(changes) {

@@ -1,6 +1,20 @@
 import { tryLock } from 'fs-native-extensions';
-import { mkdir, open, readdir } from 'node:fs/promises';
+import { mkdir, open, readdir, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { StorageOutage } from './errors';
+
+/** Uploads leave this much free, so that the embedded database can still write. */
+const RESERVED_BYTES = 128 * 1024 * 1024;
+
+export async function requireFreeSpace(
+  folder: string,
+  bytes = RESERVED_BYTES
+): Promise<void> {
+  const { bavail, bsize } = await statfs(folder);
+  if (bavail * bsize < bytes) {
+    throw new StorageOutage('The disk of DATA_DIR is full.');
+  }
+}
 
 export interface FileLock {
   release(): Promise<void>;

@@ -7,6 +7,7 @@ import { EMBEDDED } from '../../../testing/backing';
 import { ROOT } from '../../../testing/checkout';
 import { openEmbedded } from '../database/embedded';
 import type { Database } from '../database/types';
+import { isOutage } from '../errors';
 
 describe('the embedded database', () => {
   let server: TestServer;
@@ -69,6 +70,30 @@ describe('the embedded database', () => {
       db.transaction(() => db.transaction(async () => {}))
     ).rejects.toThrow('Inside a transaction');
     expect(await ask('1')).toBe(1);
+  });
+
+  it('starts again by itself after it could not write its log', async () => {
+    const { bus } = server.platform;
+    const heard: string[] = [];
+    bus.subscribe<string>('news', message => heard.push(message));
+    await db.execute(sql`INSERT INTO notes VALUES (-1, 'acknowledged')`);
+
+    const spy = vi.spyOn(fs, 'writeSync').mockImplementation(() => {
+      throw Object.assign(new Error('Disk full'), { code: 'ENOSPC' });
+    });
+    const failure = await db
+      .transaction(tx =>
+        tx.execute(sql`UPDATE notes SET body = 'refused' WHERE id = -1`)
+      )
+      .catch(error => error);
+    spy.mockRestore();
+
+    expect(isOutage(failure)).toBe(true);
+    expect(await ask('(SELECT body FROM notes WHERE id = -1)')).toBe(
+      'acknowledged'
+    );
+    await bus.publish(db, 'news', 'back');
+    await expect.poll(() => heard).toEqual(['back']);
   });
 
   it('is pinned to one release, since another may not open the folder', () => {

@@ -1,11 +1,11 @@
 import { open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { errorCode, MissingObject } from '../errors';
-import { makeDurableFolder, syncPath } from '../files';
+import { makeDurableFolder, requireFreeSpace, syncPath } from '../files';
 import type { Scratch } from '../scratch';
 import { checkedKey, checkedPrefix, isKey } from './keys';
 import type { Storage, StoredObject } from './types';
-import { requireFreeSpace, writeDurably } from './writeDurably';
+import { writeDurably } from './writeDurably';
 
 const READ_CHUNK_BYTES = 512 * 1024;
 

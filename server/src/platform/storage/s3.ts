@@ -4,13 +4,13 @@ import { dirname } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { S3Config } from '../config';
-import { describeError } from '../log';
 import { OperatorError } from '../errors';
+import { requireFreeSpace } from '../files';
+import { describeError } from '../log';
 import type { Scratch } from '../scratch';
 import { checkedKey, checkedPrefix, isKey } from './keys';
 import { callS3, type S3Call } from './s3Request';
 import type { Storage, StoredObject } from './types';
-import { requireFreeSpace } from './writeDurably';
 
 const LISTED_OBJECT = /<Key>(.*?)<\/Key>.*?<Size>(\d+)<\/Size>/gs;
 
