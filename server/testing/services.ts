@@ -23,7 +23,7 @@ export interface Service {
   discard(): Promise<void>;
 }
 
-async function freePorts(count: number): Promise<number[]> {
+export async function freePorts(count: number): Promise<number[]> {
   const servers = Array.from({ length: count }, () =>
     createServer().listen(0, '127.0.0.1')
   );
