@@ -1,52 +1,20 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { exportJWK, generateKeyPair, SignJWT } from 'jose';
-import { startTestServer } from '../server/testing';
 import { finishOnboarding, tap, welcome } from './support/account';
 import { chromiumLaunchOptions } from './support/chromium';
-import { expect, test as base } from './support/fixtures';
+import { expect } from './support/fixtures';
+import { googleIdToken, testWithGoogle as test } from './support/googleMode';
 
-const CLIENT_ID = 'web-client.apps.example';
-const keyPair = generateKeyPair('RS256');
-
-const test = base.extend({
-  // Google's page is answered by the test, and no other name resolves.
+// Google's page is answered by the test, and no other name resolves.
+test.use({
   launchOptions: chromiumLaunchOptions([
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   ]),
-
-  async product({}, provide) {
-    const key = {
-      ...(await exportJWK((await keyPair).publicKey)),
-      kid: 'one',
-      alg: 'RS256',
-    };
-    const keys = createServer((_, reply) =>
-      reply.end(JSON.stringify({ keys: [key] }))
-    );
-    await once(keys.listen(0, '127.0.0.1'), 'listening');
-    const product = await startTestServer({
-      env: { GOOGLE_CLIENT_IDS: CLIENT_ID },
-      googleKeysUrl: `http://127.0.0.1:${(keys.address() as AddressInfo).port}`,
-      webDir: process.env.WEB_DIR ?? 'dist/web',
-    });
-    await provide(product);
-    await product.stop();
-    keys.close();
-  },
 });
 
-async function idTokenFor(request: URLSearchParams): Promise<string> {
-  return new SignJWT({ name: 'Neighbor', nonce: request.get('nonce') })
-    .setProtectedHeader({ alg: 'RS256', kid: 'one' })
-    .setIssuer('https://accounts.google.com')
-    .setAudience(request.get('client_id')!)
-    .setSubject('1001')
-    .setIssuedAt()
-    .setExpirationTime('1h')
-    .sign((await keyPair).privateKey);
-}
+const idTokenFor = (request: URLSearchParams) =>
+  googleIdToken({
+    aud: request.get('client_id')!,
+    nonce: request.get('nonce'),
+  });
 
 test("Google sign-in returns to the link, and refuses an answer that it didn't ask for", async ({
   page,

@@ -1,3 +1,4 @@
+import { startTestServer } from '../server/testing';
 import { openBusiness, signIn, startThread } from '../testing/scenarios';
 import {
   finishOnboarding,
@@ -109,6 +110,48 @@ test('an expired sign-in returns to Welcome, and its unsent message goes after t
     .toMatchObject({
       items: [{ text: 'Above the porch' }, { text: 'Any news?' }],
     });
+});
+
+test('a server that is open to the network asks for its pairing code', async ({
+  page,
+}) => {
+  const server = await startTestServer({
+    lan: true,
+    webDir: process.env.WEB_DIR ?? 'dist/web',
+  });
+  try {
+    await page.goto(server.url);
+    await tap(page, 'Continue as Test Customer');
+    await expect(page.getByRole('alert')).toContainText('pairing code');
+    await page
+      .getByLabel('Pairing code')
+      .fill(` ${server.platform.config.pairingCode} `);
+    await tap(page, 'Continue as Test Customer');
+    await expect(titled(page, 'About you')).toBeVisible();
+  } finally {
+    await server.stop();
+  }
+});
+
+test("a sign-out with no network ends the same user's other tab, whichever signed in last", async ({
+  product,
+  openAs,
+}) => {
+  const page = await openAs(
+    await signIn(product.url, 'customer'),
+    '/app/settings'
+  );
+  const second = await page.context().newPage();
+  await second.goto('/app/settings');
+  await tap(second, /^Switch test account/);
+  await tap(second, 'Continue as Test Customer');
+  await expect(tab(second, 'Find')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await tap(page, 'Sign out');
+  await expect(welcome(page)).toBeVisible();
+  await expect(welcome(second)).toBeVisible();
+  expect(await savedText(page)).not.toMatch(/token|account\//);
 });
 
 test('a garbled address leads to Home', async ({ product, openAs }) => {

@@ -1,13 +1,15 @@
 import { expect, type Page } from '@playwright/test';
+import { button, tab as exactTab } from './locators';
 
+/** With or without an unread count after its name. */
 export const tab = (page: Page, name: string) =>
-  page.getByRole('tab', { name: new RegExp(`^${name}`) });
+  exactTab(page, new RegExp(`^${name}`));
 
 export const titled = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
 
 export const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+  button(page, name).click();
 
 export const welcome = (page: Page) => titled(page, 'Video Voicemail');
 

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -5,13 +6,14 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { type Listing, type Page, searchKey } from '@voicemail/contract';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { queryKeys } from '../services/api/queryKeys';
 import { type DirectoryRow, directoryRows } from '../utils/directoryRows';
 import { useOnline } from './useOnline';
 import { useSession } from './useSession';
 
 const TYPING_PAUSE_MS = 200;
+const FRESH_MS = 5_000;
 const SEARCH_KEEP_MS = 60_000;
 
 export interface Directory {
@@ -39,9 +41,20 @@ export function useDirectory(typed: string): Directory {
       api.listCompanies({ q: search || undefined, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
+    staleTime: FRESH_MS,
     placeholderData: isOnline ? keepPreviousData : undefined,
     ...(search && { gcTime: SEARCH_KEEP_MS }),
   });
+
+  // The tab stays mounted, and no live event tells of other people's companies.
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries(
+        { queryKey: queryKeys.directories, type: 'active', stale: true },
+        { cancelRefetch: false }
+      );
+    }, [queryClient])
+  );
 
   const { data, isPlaceholderData, fetchStatus, isError } = query;
   const isOutOfReach = isError || fetchStatus === 'paused';

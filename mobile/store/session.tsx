@@ -59,6 +59,11 @@ export function SessionProvider({
           account => dispatch({ type: 'restored', account }),
           () => dispatch({ type: 'restoreFailed' })
         );
+    } else if (state.phase === 'signedIn') {
+      const { account } = state;
+      return signInStore.onForgotten(account.signIn.user.id, () =>
+        dispatch({ type: 'departed', account, departure: 'refused' })
+      );
     } else if (state.phase === 'leaving') {
       const { account, departure } = state;
       void leaveAccount(account, departure).then(() =>

@@ -80,11 +80,17 @@ export function HomeTabs(): ReactElement | null {
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colors.secondary,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: 12,
+          lineHeight: 16,
+          fontWeight: '600',
+        },
         tabBarBadgeStyle: {
           color: colors.onAccent,
           fontWeight: '700',
           fontSize: 11,
+          fontFamily: 'System',
           end: -8,
         },
       }}

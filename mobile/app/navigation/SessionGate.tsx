@@ -5,7 +5,7 @@ import { useSessionControl } from '../../store/session';
 import { AccountProvider } from '../../store/sessionAccount';
 import { Button } from '../components/common/Button';
 import { ScreenFrame } from '../components/common/ScreenFrame';
-import { EmptyView } from '../components/common/StateViews';
+import { EmptyView, LoadingView } from '../components/common/StateViews';
 import OnboardingScreen from '../screens/OnboardingScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { RootStack } from './RootStack';
@@ -19,8 +19,9 @@ export function SessionGate(): ReactElement | null {
   const { state, restoreAgain } = useSessionControl();
   switch (state.phase) {
     case 'restoring':
-    case 'leaving':
       return null;
+    case 'leaving':
+      return <LoadingView label='Signing out…' />;
     case 'unreadable':
       return (
         <ScreenFrame scroll>

@@ -38,11 +38,7 @@ export default function FindScreen(): ReactElement {
           onChangeText={setTyped}
           trailing={
             typed !== '' && (
-              <RoundButton
-                icon='times-circle'
-                label='Clear search'
-                onPress={clear}
-              />
+              <RoundButton icon='times' label='Clear search' onPress={clear} />
             )
           }
         />

@@ -14,6 +14,7 @@ const STEPS: Record<Departure, (account: Account) => unknown[]> = {
     return STEPS.deleted(account);
   },
   deleted: account => [
+    signInStore.forget(account.signIn.user.id),
     ...STEPS.refused(account),
     forgetPendingLink(),
     eraseOutbox(account.accountKey),
@@ -21,7 +22,7 @@ const STEPS: Record<Departure, (account: Account) => unknown[]> = {
   ],
   // Unsent clips and drafts wait for the same user to sign in again.
   refused: account => [
-    signInStore.forget(account.signIn),
+    signInStore.forgetToken(account.signIn),
     account.savedCache.discard(),
     notifier.dismissAll(),
   ],

@@ -12,6 +12,11 @@ const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 const tokenKey = (): string => accountKeyOf('token');
 const userKey = (): string => accountKeyOf('user');
 
+async function forget(): Promise<void> {
+  await AsyncStorage.removeItem(userKey());
+  await SecureStore.deleteItemAsync(tokenKey(), KEYCHAIN);
+}
+
 export const signInStore: SignInStore = {
   load: async (): Promise<SignIn | null> => {
     const user = await AsyncStorage.getItem(userKey());
@@ -27,8 +32,7 @@ export const signInStore: SignInStore = {
     await AsyncStorage.setItem(userKey(), JSON.stringify(user));
   },
   updateUser: user => AsyncStorage.setItem(userKey(), JSON.stringify(user)),
-  forget: async () => {
-    await AsyncStorage.removeItem(userKey());
-    await SecureStore.deleteItemAsync(tokenKey(), KEYCHAIN);
-  },
+  forget,
+  forgetToken: forget,
+  onForgotten: () => () => {},
 };

@@ -31,10 +31,15 @@ export const signInStore: SignInStore = {
     const saved = read(user.id);
     if (saved) write({ ...saved, user });
   },
-  forget: async ({ token, user }) => {
-    // Another tab may since have signed this user in again.
-    if (read(user.id)?.token === token) {
-      localStorage.removeItem(signInKey(user.id));
-    }
+  forget: async userId => localStorage.removeItem(signInKey(userId)),
+  forgetToken: async ({ token, user }) => {
+    if (read(user.id)?.token === token) await signInStore.forget(user.id);
+  },
+  onForgotten: (userId, listener) => {
+    const check = ({ key, newValue }: StorageEvent): void => {
+      if (key === signInKey(userId) && newValue === null) listener();
+    };
+    window.addEventListener('storage', check);
+    return () => window.removeEventListener('storage', check);
   },
 };

@@ -1,4 +1,5 @@
 import type { SignIn, User } from '@voicemail/contract';
+import type { Unsubscribe } from '../../utils/signal';
 
 export interface SignInStore {
   /** Rejects when the store can't be read, which doesn't mean signed out. */
@@ -6,5 +7,9 @@ export interface SignInStore {
   save: (signIn: SignIn) => Promise<void>;
   /** Keeps the saved user current, for a start with no network. */
   updateUser: (user: User) => Promise<void>;
-  forget: (signIn: SignIn) => Promise<void>;
+  forget: (userId: string) => Promise<void>;
+  /** Like `forget`, but keeps a newer sign-in that another tab has made. */
+  forgetToken: (signIn: SignIn) => Promise<void>;
+  /** Reports that another tab has forgotten this user. */
+  onForgotten: (userId: string, listener: () => void) => Unsubscribe;
 }

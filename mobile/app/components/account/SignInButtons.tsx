@@ -45,9 +45,8 @@ export function SignInButtons(): ReactElement {
         <TextField
           label='Pairing code'
           hint='The server printed it when it started.'
-          autoCapitalize='characters'
+          inputMode='numeric'
           autoComplete='one-time-code'
-          autoCorrect={false}
           value={pairingCode}
           onChangeText={setPairingCode}
         />

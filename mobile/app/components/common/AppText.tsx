@@ -27,6 +27,8 @@ export function AppText({
       {...rest}
       style={[
         type[variant],
+        // On the web, one long word would otherwise widen the row that holds it.
+        { minWidth: 0 },
         { color: colors[color] },
         centered && { textAlign: 'center' },
         style,

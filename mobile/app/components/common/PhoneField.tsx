@@ -12,7 +12,6 @@ export function PhoneField({
     <TextField
       inputMode='tel'
       autoComplete='tel'
-      placeholder='(555) 555-0123'
       {...rest}
       value={maskPhone(value)}
       onChangeText={typed => onChangeText?.(maskPhone(typed))}
