@@ -19,6 +19,9 @@ export interface ProxiedCall {
   path: string;
   /** The length of the request's body. */
   bytes: number;
+  /** How much of that has crossed the link. */
+  carriedBytes: number;
+  isOpen: boolean;
 }
 
 export type Fault =
@@ -111,11 +114,9 @@ export async function startFlakyProxy(
 
   async function relay(incoming: IncomingMessage, reply: ServerResponse) {
     const { method = 'GET', url: path = '/', headers, socket } = incoming;
-    const call = {
-      method,
-      path,
-      bytes: Number(headers['content-length'] ?? 0),
-    };
+    const bytes = Number(headers['content-length'] ?? 0);
+    const call = { method, path, bytes, carriedBytes: 0, isOpen: true };
+    reply.on('close', () => (call.isOpen = false));
     proxy.calls.push(call);
     const fault = proxy.link.fault?.(call);
     if (fault?.kind === 'block') return socket.destroy();
@@ -153,6 +154,7 @@ export async function startFlakyProxy(
       signal.throwIfAborted();
       const slice = whole.subarray(0, room);
       room -= slice.length;
+      call.carriedBytes += slice.length;
       if (method === 'PUT') proxy.uploadedBytes += slice.length;
       await new Promise(written => outgoing.write(slice, written));
       if (room > 0 || fault?.kind === 'swallow') continue;
@@ -172,8 +174,14 @@ export async function startFlakyProxy(
   });
   // The live connection is cut with the rest, but is never slowed.
   server.on('upgrade', ({ url: path = '/', headers }, client) => {
-    const fault = proxy.link.fault?.({ method: 'GET', path, bytes: 0 });
-    if (fault) return client.destroy();
+    const call = {
+      method: 'GET',
+      path,
+      bytes: 0,
+      carriedBytes: 0,
+      isOpen: true,
+    };
+    if (proxy.link.fault?.(call)) return client.destroy();
     const upstream = connect(port, host);
     const lines = Object.entries(headers).map(pair => pair.join(': '));
     upstream.write([`GET ${path} HTTP/1.1`, ...lines, '', ''].join('\r\n'));

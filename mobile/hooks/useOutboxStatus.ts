@@ -1,5 +1,9 @@
 import { blockerOf, followersOf } from '../services/outbox/queue';
-import { describeSend, type StatusWords } from '../services/outbox/statusWords';
+import {
+  describeSend,
+  type SendSituation,
+  type StatusWords,
+} from '../services/outbox/statusWords';
 import { useAccountOutbox } from '../store/outbox';
 import { confirm, tell } from '../utils/confirm';
 import { useOnline } from './useOnline';
@@ -37,12 +41,14 @@ function remedyFor({ state, target }: OutboxItem): SendStatusView['remedy'] {
 
 function dropLabelFor(
   item: OutboxItem,
-  isOnline: boolean
+  { isOnline, blocker }: SendSituation
 ): SendStatusView['dropLabel'] {
   const { status } = item.state;
   if (needsAttention(item)) return 'Discard';
   if (status === 'canceling') return null;
-  return !item.clip && isOnline && status === 'sending' ? null : 'Cancel';
+  const isLeaving =
+    isOnline && (status === 'sending' || (status === 'queued' && !blocker));
+  return !item.clip && isLeaving ? null : 'Cancel';
 }
 
 function confirmDrop(item: OutboxItem, followers: number): Promise<boolean> {
@@ -69,7 +75,7 @@ export function useOutboxStatus(item: OutboxItem): SendStatusView {
   const isOnline = useOnline();
   const fraction = useSendProgress(item);
   const blocker = useOutboxValue(({ items }) => blockerOf(item, items));
-  const percent = Math.round(fraction * 100);
+  const situation = { isOnline, blocker, percent: Math.round(fraction * 100) };
   const { status } = item.state;
   const hasMeter =
     item.clip !== null &&
@@ -85,10 +91,10 @@ export function useOutboxStatus(item: OutboxItem): SendStatusView {
   };
 
   return {
-    ...describeSend(item, { isOnline, percent, blocker }),
+    ...describeSend(item, situation),
     fraction: hasMeter ? fraction : null,
     remedy: remedyFor(item),
-    dropLabel: dropLabelFor(item, isOnline),
+    dropLabel: dropLabelFor(item, situation),
     retry: () => runCommand(outbox.retry(item.id)),
     drop: () => runCommand(drop()),
   };

@@ -8,6 +8,12 @@ import { sleep, unlessAborted } from './waiting';
 /** `complete` holds each call for 10 s, unless the server is shutting down. */
 const LEAST_POLL_MS = 1_000;
 
+/** Just after a cut, the link or a pooled connection may still be dead. */
+const SECOND_CHANCE_MS = 250;
+
+/** Lets the server store the parts that a closed app or tab left hanging. */
+const SETTLE_MS = 1_000;
+
 /** How a send that names an erased video is refused. */
 const UNKNOWN_VIDEO: readonly RefusalCode[] = ['not_found', 'invalid'];
 
@@ -24,6 +30,8 @@ export interface Attempt extends UploadJob {
   item: OutboxItem;
   /** Whether an earlier attempt may have reached the server. */
   isRepeat: boolean;
+  /** Whether the last attempt ended with its app or tab. */
+  wasCutShort: boolean;
 }
 
 async function carry(attempt: Attempt): Promise<Delivery> {
@@ -32,11 +40,21 @@ async function carry(attempt: Attempt): Promise<Delivery> {
   const { clip, videoId } = item;
   const post = (): Promise<Delivery | null> =>
     unlessAborted(signal, () => postSend(api, item));
+  const postAgainIfResuming = async (
+    error: unknown
+  ): Promise<Delivery | null> => {
+    const isResuming = item.confirmedBytes > 0 && item.failures === 0;
+    if (!isResuming || isRefusal(error)) throw error;
+    await sleep(clock, SECOND_CHANCE_MS);
+    return post();
+  };
 
   // A repeat first asks how the send stands, since it may have been delivered.
-  let delivery = isRepeat || !clip ? await post() : null;
+  let delivery =
+    isRepeat || !clip ? await post().catch(postAgainIfResuming) : null;
   if (delivery) return delivery;
   if (!clip) throw new Unreachable();
+  if (attempt.wasCutShort) await sleep(clock, SETTLE_MS);
 
   const { durationSec, sizeBytes } = clip;
   const video = await unlessAborted(signal, () =>

@@ -41,7 +41,7 @@ export class Courier {
       outcome =
         item.state.status === 'canceling'
           ? await this.withdraw(item, signal)
-          : await this.deliver(item, before.announced, signal);
+          : await this.deliver(item, before, signal);
     } catch (error) {
       if (isRefusal(error, 'unauthorized')) result = 'signedOut';
       const isPause =
@@ -70,13 +70,14 @@ export class Courier {
 
   private async deliver(
     item: OutboxItem,
-    isRepeat: boolean,
+    before: OutboxItem,
     signal: AbortSignal
   ): Promise<SendEvent> {
     const { ports, ledger } = this;
     const delivery = await attemptSend({
       item,
-      isRepeat,
+      isRepeat: before.announced,
+      wasCutShort: before.state.status === 'sending',
       ports,
       signal,
       onProgress: bytes => this.showProgress(item.id, percentOf(bytes, item)),

@@ -3,6 +3,10 @@ import type { OutboxPorts } from './ports';
 const TICK_MS = 5_000;
 const QUIET_TICKS = 6;
 
+interface StallPorts extends Pick<OutboxPorts, 'clock' | 'device'> {
+  transport: { runsInBackground: boolean };
+}
+
 export interface StallWatch {
   sawProgress(): void;
   stop(): void;
@@ -13,7 +17,7 @@ export interface StallWatch {
  * reading the time, so that a spell of suspension is not taken for a stall.
  */
 export function watchForStall(
-  { clock, device, transport }: OutboxPorts,
+  { clock, device, transport }: StallPorts,
   onStall: () => void
 ): StallWatch {
   let quietTicks = 0;

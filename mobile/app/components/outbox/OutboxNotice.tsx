@@ -72,7 +72,7 @@ function Strips(): ReactElement | null {
         <Strip
           tone='danger'
           icon='exclamation-circle'
-          words={`${stuck} ${stuck === 1 ? 'send' : 'sends'} didn't go through`}
+          words={`${stuck} ${stuck === 1 ? 'item' : 'items'} couldn't be sent`}
         >
           <Button
             compact

@@ -5,12 +5,13 @@ import { useOutboxActions } from '../../../hooks/useOutbox';
 import { useRedirectChoices } from '../../../hooks/useOutboxRedirect';
 import { runCommand } from '../../../hooks/useOutboxStatus';
 import { themed } from '../../../styles/themed';
-import { formatLongDate } from '../../../utils/longDate';
+import { formatMoment } from '../../../utils/threadTimes';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { PendingView } from '../common/StateViews';
+import { ClipPoster } from '../player/ClipPoster';
 
 interface RedirectSheetProps {
   itemId: string;
@@ -52,7 +53,8 @@ export function RedirectSheet({
           chevron
           divider
           title={thread.categoryName ?? 'Conversation'}
-          subtitle={`Last message ${formatLongDate(thread.lastMessageAt)}`}
+          subtitle={`Last message: ${formatMoment(thread.lastMessageAt, new Date())}`}
+          leading={<ClipPoster url={thread.posterUrl} style={styles.poster} />}
           onPress={() => runCommand(choose(thread.id).then(onClose))}
         />
       )) ?? <PendingView query={threads} />}
@@ -61,5 +63,6 @@ export function RedirectSheet({
 }
 
 const redirectStyles = themed(({ space }) => ({
+  poster: { width: 48, height: 48 },
   lead: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 }));

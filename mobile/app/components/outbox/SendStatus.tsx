@@ -36,8 +36,11 @@ export function SendStatus({ item }: { item: OutboxItem }): ReactElement {
           color={isStuck ? 'danger' : 'accent'}
         />
       )}
-      <View style={styles.line}>
-        <View style={styles.words} role={isStuck ? 'alert' : undefined}>
+      <View style={remedy ? styles.stacked : styles.line}>
+        <View
+          style={!remedy && styles.words}
+          role={isStuck ? 'alert' : undefined}
+        >
           <AppText variant='label' color={isStuck ? 'danger' : 'secondary'}>
             {headline}
           </AppText>
@@ -47,7 +50,7 @@ export function SendStatus({ item }: { item: OutboxItem }): ReactElement {
           {remedy && (
             <Button
               compact
-              variant={isStuck ? 'primary' : 'plain'}
+              variant={isStuck ? 'primary' : 'secondary'}
               label={REMEDY_LABELS[remedy]}
               onPress={remedy === 'retry' ? retry : () => setSheetFor(item.id)}
             />
@@ -81,13 +84,9 @@ export function SendStatus({ item }: { item: OutboxItem }): ReactElement {
 }
 
 const statusStyles = themed(({ space }) => ({
-  status: { alignSelf: 'stretch', gap: space.xs },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    rowGap: space.xs,
-  },
-  words: { flexGrow: 1, flexShrink: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+  status: { alignSelf: 'stretch', gap: space.xs, paddingTop: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { gap: space.sm, paddingBottom: space.xs },
+  words: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
 }));

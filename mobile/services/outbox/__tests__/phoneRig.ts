@@ -1,0 +1,109 @@
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { QueryClient } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+import { spawnServer } from '../../../../server/testing/spawnServer';
+import { generateClip } from '../../../../testing/clips';
+import { startFlakyProxy } from '../../../../testing/flakyProxy';
+import { openBusiness, signIn } from '../../../../testing/scenarios';
+import { phoneDisk } from '../../../testing/fakes/fileSystem';
+import { phoneUploads } from '../../../testing/fakes/fileSystemLegacy';
+import { phoneNetwork } from '../../../testing/phone';
+import { createApi } from '../../api';
+import { openClipStore } from '../../media/clipStore';
+import { isOnline } from '../../network';
+import { openDeviceOutbox } from '../deviceOutbox';
+import { writePaddedClip } from './paddedClip';
+
+export const MIB = 1024 * 1024;
+export const folder = fs.mkdtempSync(join(tmpdir(), 'voicemail-outbox-'));
+export let world: Awaited<ReturnType<typeof setUpWorld>>;
+export let stopApp = () => {};
+
+async function setUpWorld() {
+  const server = await spawnServer();
+  const proxy = await startFlakyProxy(server.url);
+  process.env.EXPO_PUBLIC_SERVER_URL = proxy.url;
+  const { company } = await openBusiness(server.url, { categories: [] });
+  const small = await generateClip();
+  const large = await writePaddedClip(join(folder, 'large.mp4'), 20 * MIB);
+  return { server, proxy, company, small, large };
+}
+
+beforeAll(async () => {
+  world = await setUpWorld();
+}, 120_000);
+afterAll(async () => {
+  await Promise.all([world.proxy.close(), world.server.stop()]);
+  fs.rmSync(folder, { recursive: true });
+});
+afterEach(() => {
+  stopApp();
+  phoneDisk.reset();
+  Object.assign(phoneUploads, { mostAtOnce: 0, gate: Promise.resolve() });
+  Object.assign(world.proxy, { link: {}, uploadedBytes: 0 });
+});
+
+export async function setConnected(connected: boolean) {
+  phoneNetwork.setConnected(connected);
+  await waitFor(() => expect(isOnline()).toBe(connected));
+}
+
+export function holdUploads() {
+  let release = () => {};
+  phoneUploads.gate = new Promise(resolve => (release = resolve));
+  return release;
+}
+
+export async function openPhone() {
+  const account = await signIn(world.server.url);
+  const accountKey = account.user.id;
+  const takes = openClipStore(accountKey);
+  const launch = () => {
+    const outbox = openDeviceOutbox({
+      accountKey,
+      api: createApi({ token: account.token, onRefused: () => {} }),
+      queryClient: new QueryClient({
+        defaultOptions: { queries: { gcTime: Infinity } },
+      }),
+    });
+    stopApp = outbox.start();
+    return outbox;
+  };
+  const phone = {
+    accountKey,
+    takes,
+    outbox: launch(),
+    relaunch: () => void (phone.outbox = launch()),
+    items: () => phone.outbox.ledger.snapshot.items,
+    threads: async () => (await account.ok('GET', '/threads')).items,
+    async film(path: string) {
+      const take = await takes.beginTake({ mimeType: 'video/mp4', draft: {} });
+      await takes.addToTake(take.id, phoneDisk.putInCache(path, 'take.mov'));
+      const thumbnailUri = phoneDisk.putInCache(world.small, 'still.jpg');
+      take.release();
+      return takes.updateTake(take.id, { durationSec: 2, thumbnailUri });
+    },
+    async send(path: string) {
+      const { company } = world;
+      return phone.outbox.send({
+        takeId: (await phone.film(path)).id,
+        target: {
+          kind: 'thread',
+          company,
+          greetingId: null,
+          categoryName: null,
+        },
+      });
+    },
+    async expectDelivered(count = 1) {
+      await waitFor(async () => {
+        expect(await phone.threads()).toHaveLength(count);
+        expect(phone.items()).toEqual([]);
+      });
+      await waitFor(() => expect(phoneDisk.files()).toEqual([]));
+    },
+  };
+  return phone;
+}
