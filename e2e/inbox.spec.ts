@@ -7,7 +7,8 @@ import {
 } from '../testing/scenarios';
 import { expectAccessible } from './support/checks';
 import { expect, test } from './support/fixtures';
-import { bubble, button, textsInOrder } from './support/threads';
+import { button } from './support/locators';
+import { bubble, textsInOrder } from './support/threads';
 
 const rows = (page: Page) => page.getByTestId('conversation-row');
 const row = (page: Page, category: string) =>

@@ -4,7 +4,8 @@ import { generateClip } from '../testing/clips';
 import { sendText, uploadVideo } from '../testing/scenarios';
 import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
-import { bubble, button, startConversation } from './support/threads';
+import { button } from './support/locators';
+import { bubble, startConversation } from './support/threads';
 
 const PLAY_THEIRS = 'Play video from Test Customer';
 const longClip = () => generateClip({ seconds: 120, fps: 5 });

@@ -1,9 +1,9 @@
 import { sendText, signIn } from '../testing/scenarios';
 import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import {
   bubble,
-  button,
   messageBox,
   startConversation,
   typeAndSend,

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { sendText, type Account } from '../testing/scenarios';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import {
   bubble,
-  button,
   scrollList,
   startConversation,
   textsInOrder,

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { sendText } from '../../testing/scenarios';
 import { expectAccessible } from '../support/checks';
 import { expect, test } from '../support/fixtures';
+import { button } from '../support/locators';
 import {
   bubble,
-  button,
   messageBox,
   startConversation,
   typeAndSend,

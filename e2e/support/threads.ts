@@ -6,6 +6,7 @@ import {
   startThread,
   type BusinessOptions,
 } from '../../testing/scenarios';
+import { button, field } from './locators';
 
 /** A business, and one thread that a customer has started with it. */
 export async function startConversation(
@@ -18,12 +19,8 @@ export async function startConversation(
   return { ...business, caller, thread, path: threadPath(thread.id) };
 }
 
-export function button(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export function messageBox(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Message', exact: true });
+  return field(page, 'Message');
 }
 
 export function bubble(page: Page, text: string): Locator {

@@ -53,6 +53,15 @@ export function useThread(threadId: string): ThreadView {
   const thread = query.data;
   const { held } = history;
 
+  // A refusal shows that the thread has changed, perhaps with no event to say so.
+  const refusals = items.filter(
+    ({ state }) => state.status === 'refused'
+  ).length;
+  const { refetch } = query;
+  useEffect(() => {
+    if (enabled && refusals > 0) void refetch();
+  }, [enabled, refusals, refetch]);
+
   const hadOpener = useRef(false);
   useEffect(() => {
     hadOpener.current ||= isUnborn;
@@ -89,7 +98,7 @@ export function useThread(threadId: string): ThreadView {
       error: query.error ?? history.error,
       isFetching: !thread && query.isFetching,
       refetch() {
-        void query.refetch();
+        void refetch();
         void history.refetch();
       },
     },

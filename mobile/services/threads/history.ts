@@ -79,14 +79,7 @@ export function withOlder(
 export function withDelivered(held: History, message: Message): History {
   const isBeforeHeld = message.seq < (held.messages[0]?.seq ?? 0);
   if (isBeforeHeld) return held;
-  return {
-    ...held,
-    messages: inOrder(held.messages, [message]),
-    completeThrough:
-      message.seq === held.completeThrough + 1
-        ? message.seq
-        : held.completeThrough,
-  };
+  return { ...held, messages: inOrder(held.messages, [message]) };
 }
 
 /** Swaps in fresh copies, with newly signed URLs, of messages already held. */

@@ -1,8 +1,4 @@
-import {
-  FlashList,
-  type ListRenderItem,
-  type ViewToken,
-} from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/useLook';
@@ -22,7 +18,7 @@ interface MessageListProps {
   history: ThreadHistory;
   otherName: string;
   hasUnread: boolean;
-  /** Told of the newest message on screen. */
+  /** Told of the newest message, while the list is down at it. */
   onSee(seq: number): void;
 }
 
@@ -41,7 +37,7 @@ function cellTypeOf(row: TimelineRow): string {
 
 export function MessageList({
   rows,
-  history: { older, loadOlder, renewVideo },
+  history: { held, older, loadOlder, renewVideo },
   otherName,
   hasUnread,
   onSee,
@@ -49,6 +45,13 @@ export function MessageList({
   const styles = useThemedStyles(listStyles);
   const { list, isAway, showNewest, keepUp, noteScroll } =
     useFollowNewest<TimelineRow>();
+
+  // FlashList's own idea of what is visible is wrong until its first scroll,
+  // and a thread that fits the screen never scrolls.
+  const newestSeq = held?.messages.at(-1)?.seq ?? 0;
+  useEffect(() => {
+    if (!isAway) onSee(newestSeq);
+  }, [isAway, newestSeq, onSee]);
 
   // Sending brings the user to what they sent, from wherever they were reading.
   const last = rows.at(-1);
@@ -82,16 +85,6 @@ export function MessageList({
     [otherName, renewVideo, styles]
   );
 
-  const noteVisible = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
-      const seqs = viewableItems.map(({ item: row }) =>
-        row?.type === 'bubble' ? (row.message?.seq ?? 0) : 0
-      );
-      onSee(Math.max(0, ...seqs));
-    },
-    [onSee]
-  );
-
   return (
     <View style={styles.fill} onLayout={keepUp}>
       <FlashList
@@ -104,7 +97,6 @@ export function MessageList({
         maintainVisibleContentPosition={STAY_IN_PLACE}
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
-        onViewableItemsChanged={noteVisible}
         onScroll={noteScroll}
         onContentSizeChange={keepUp}
         contentContainerStyle={styles.content}
