@@ -50,6 +50,12 @@ function addContentRoute(api: Api, platform: Platform): void {
   });
   api.addContentTypeParser(RAW_BYTES, (_request, _body, done) => done(null));
 
+  // A part that was cut off is still being stored after its connection has gone.
+  const arriving = new Set<Promise<VideoRow>>();
+  api.addHook('onClose', async () => {
+    await Promise.allSettled(arriving);
+  });
+
   api.put(
     '/videos/:id/content',
     {
@@ -70,7 +76,9 @@ function addContentRoute(api: Api, platform: Platform): void {
           signedInUserId,
           query
         );
-        const after = await receivePart(platform, video, raw);
+        const part = receivePart(platform, video, raw);
+        arriving.add(part);
+        const after = await part.finally(() => arriving.delete(part));
         return presentVideo(platform, after, video.ownerUserId);
       } finally {
         // A body that is left half read would block its connection.

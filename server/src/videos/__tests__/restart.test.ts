@@ -1,8 +1,11 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, it, onTestFinished } from 'vitest';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { signIn } from '../../../../testing/scenarios';
-import { spawnServer } from '../../../testing';
+import { spawnServer, startTestServer } from '../../../testing';
+import { tempFolder } from '../../../testing/temporary';
+import { findVideo } from '../records';
 import { probe } from './inspect';
 import { clipToConvert } from './recipes';
 import { Upload } from './support';
@@ -34,4 +37,29 @@ it('keeps parts and finishes a conversion after kill -9, which ends ffmpeg too',
   await expect
     .poll(() => readdir(join(server.dataDir, 'scratch/0')))
     .toEqual([]);
+});
+
+it('stores a part that is cut off by a stop before closing its data', async () => {
+  const server = await startTestServer({ dataDir: tempFolder() });
+  const { storage } = server.platform;
+  const store = storage.put.bind(storage);
+  const put = vi.spyOn(storage, 'put').mockImplementation(async (key, body) => {
+    const size = await store(key, body);
+    // A slow disk, which the stop would otherwise overtake.
+    return sleep(1000, size);
+  });
+  const upload = await Upload.declare(
+    await signIn(server.url),
+    Buffer.alloc(100)
+  );
+  const request = upload.openPut({ 'content-length': 100 });
+  request.write(Buffer.alloc(40));
+  await expect.poll(() => put.mock.calls).toHaveLength(1);
+  request.socket!.end();
+  await server.stop();
+
+  const restarted = await startTestServer({ dataDir: server.dataDir });
+  onTestFinished(() => restarted.stop());
+  const video = await findVideo(restarted.platform.db, upload.id);
+  expect(video?.received).toEqual([[0, 40]]);
 });
