@@ -1,7 +1,9 @@
-import { sendText, signIn } from '../testing/scenarios';
+import { categoryPath } from '@voicemail/contract';
+import { openBusiness, sendText, signIn } from '../testing/scenarios';
 import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
-import { button } from './support/locators';
+import { button, shown } from './support/locators';
+import { recordTake, sendTake } from './support/recorder';
 import {
   bubble,
   messageBox,
@@ -129,4 +131,41 @@ test('a lapsed mailbox and a deleted account can be read but not answered', asyn
   await expect(bubble(inbox, 'We can come Tuesday')).toBeVisible();
   await expect(button(inbox, 'Text customer')).toHaveCount(0);
   await expect(messageBox(inbox)).toHaveCount(0);
+});
+
+test('a thread that is only in the outbox has a row, and takes a text', async ({
+  product,
+  openAs,
+}) => {
+  const { company, greetings } = await openBusiness(product.url);
+  const page = await openAs(
+    await signIn(product.url),
+    categoryPath(company.slug, greetings[0]!.id)
+  );
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  await page.route('**/videos', route => released.then(() => route.continue()));
+  await button(page, 'Record Video Reply').click();
+  await recordTake(page);
+  await sendTake(page, 'It drips');
+  await typeAndSend(page, 'Call after 5');
+  await expect(bubble(page, 'Call after 5')).toContainText(
+    'after your first video'
+  );
+
+  await button(page, 'Back').click();
+  const row = page.getByTestId('conversation-row').filter({ visible: true });
+  await expect(row).toHaveAccessibleName(
+    /Roof repair, Sending, You: Call after 5/
+  );
+  await row.click();
+  await button(page, 'Play your video').click();
+  expect((await expectVideoPlaying(page)).src).toMatch(/^blob:/);
+
+  const first = await bubble(page, 'It drips').elementHandle();
+  release();
+  await expect(shown(page, /· Sent$/)).toBeVisible();
+  await expect(page.getByTestId('send-status')).toHaveCount(0);
+  await expect(page.getByTestId('message')).toHaveCount(2);
+  expect(await first!.evaluate(({ isConnected }) => isConnected)).toBe(true);
 });

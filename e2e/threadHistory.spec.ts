@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
 import {
   bubble,
+  messageBox,
   scrollList,
   startConversation,
   textsInOrder,
@@ -39,6 +40,12 @@ test('paging back holds its place, and only what is seen is read', async ({
   const list = page.getByTestId('messages');
   await expect(bubble(page, 'Text 80')).toBeInViewport();
   await expect.poll(isUnread).toBe(false);
+
+  // A keyboard and a growing composer both take room from the list.
+  await page.setViewportSize({ width: 390, height: 450 });
+  await messageBox(page).fill('A\ndraft\nof\nfive\nlines');
+  await expect(bubble(page, 'Text 80')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 390, height: 844 });
 
   let release = () => {};
   const released = new Promise<void>(resolve => (release = resolve));
