@@ -7,6 +7,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
+import { PendingView } from '../common/StateViews';
 import { PlanLimits } from './PlanLimits';
 
 const PLANS: Plan[] = ['single', 'tree'];
@@ -26,11 +27,13 @@ export function PlanOffers({
   subscription,
   billing,
 }: PlanOffersProps): ReactElement | null {
-  const server = useServerInfo().data;
+  const query = useServerInfo();
+  const server = query.data;
   const [chosen, setChosen] = useState<Plan | null>(null);
   const paidUp = subscription?.status === 'active' ? subscription : null;
-  const isOperatorsJob = server?.testPurchases === false;
   if (paidUp?.pendingPlan) return null;
+  if (!server) return <PendingView query={query} />;
+  const isOperatorsJob = !server.testPurchases;
 
   function choose(plan: Plan): void {
     setChosen(plan);

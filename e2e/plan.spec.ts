@@ -1,0 +1,163 @@
+import type { SignIn } from '@voicemail/contract';
+import { ApiClient } from '../testing/apiClient';
+import { Account, openBusiness, signIn } from '../testing/scenarios';
+import { tab, tap } from './support/account';
+import {
+  buy,
+  expectGreetings,
+  greetingButton,
+  longDate,
+  savedGreetings,
+} from './support/business';
+import { expectAccessible } from './support/checks';
+import { expect, test } from './support/fixtures';
+import { button, shown } from './support/locators';
+import { googleIdToken, testWithGoogle } from './support/googleMode';
+
+const SUBSCRIPTION = '/me/company/subscription';
+
+test('purchase, change, cancel, grace and lapse', async ({
+  product,
+  openAs,
+}) => {
+  const { holder } = await openBusiness(product.url, { plan: null });
+  const page = await openAs(holder, '/app/plan');
+  const current = page.getByTestId('current-plan');
+  const sheet = page.getByRole('dialog', { name: 'Test purchase' });
+
+  await tap(page, 'Subscribe to Single Box');
+  await expect(sheet).toContainText(
+    /No payment is taken.*1 greeting.*3 replies/
+  );
+  await tap(page, 'Cancel');
+  await tap(page, 'Restore purchases');
+  await expect(
+    page.getByRole('dialog', { name: 'Nothing to restore' })
+  ).toBeVisible();
+  await tap(page, 'OK');
+  expect((await holder.call('GET', SUBSCRIPTION)).status).toBe(404);
+
+  await buy(page, 'Subscribe to Single Box');
+  await expect(current).toContainText('Single BoxActive');
+  const bought = await holder.ok('GET', SUBSCRIPTION);
+  const date = longDate(bought.currentPeriodEnd);
+  await expect(current).toContainText(`Renews on ${date}`);
+  await expectAccessible(page);
+
+  await buy(page, 'Change to Tree Box');
+  await tap(page, 'Keep Single Box');
+  await expect(button(page, 'Change to Tree Box')).toBeVisible();
+  await tap(page, 'Cancel plan');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Cancel plan' })
+    .click();
+  await expect(current).toContainText(`Ends on ${date}`);
+  await tap(page, 'Keep my plan');
+  await expect(current).toContainText(`Renews on ${date}`);
+  expect(await holder.ok('GET', SUBSCRIPTION)).toEqual(bought);
+
+  await holder.ok('PATCH', SUBSCRIPTION, { renewalFails: true });
+  product.clock.advanceDays(33);
+  const { graceEndsAt } = await holder.ok('GET', SUBSCRIPTION);
+  await page.goto('/app/inbox');
+  await expect(
+    shown(page, `Your mailbox closes on ${longDate(graceEndsAt)}`)
+  ).toBeVisible();
+  await tap(page, 'Renew your plan');
+  await expect(current).toContainText('Grace period');
+  await buy(page, 'Subscribe to Single Box');
+  await expect(current).toContainText('Single BoxActive');
+
+  await holder.ok('PATCH', SUBSCRIPTION, { renewalFails: true });
+  product.clock.advanceDays(40);
+  await page.goto('/app/greetings');
+  await expect(button(page, 'Add greeting')).toBeDisabled();
+  await tab(page, 'Company').click();
+  await expect(shown(page, 'your plan has ended')).toBeVisible();
+  await tap(page, /Plan\s*Single Box · Lapsed/);
+  await tap(page, 'Subscribe to Tree Box');
+  await expect(sheet).toContainText('Starts today');
+  await tap(page, 'Confirm test purchase');
+  await expect(current).toContainText('Tree BoxActive');
+});
+
+test('a downgrade hides greetings from every route, and an upgrade restores them', async ({
+  product,
+  openAs,
+}) => {
+  const { holder, company, greetings } = await openBusiness(product.url, {
+    categories: ['Roof repair', 'Gutters', 'Skylights'],
+  });
+  await holder.ok('POST', SUBSCRIPTION, { plan: 'single' });
+  product.clock.advanceDays(32);
+  const erasure = longDate((await savedGreetings(holder))[1]!.hiddenUntil!);
+
+  const page = await openAs(holder, '/app/greetings');
+  await expect(
+    button(page, `Gutters, 0:02, Erased on ${erasure}`)
+  ).toBeVisible();
+  await expectGreetings(page, ['Roof repair']);
+  await expect(shown(page, 'Plan limit reached (1)')).toBeVisible();
+
+  const customer = await openAs(
+    await signIn(product.url),
+    `/c/${company.slug}/${greetings[1]!.id}`
+  );
+  await expect(button(customer, /^Play /)).toHaveAccessibleName(
+    'Play Ridgeline Roofing greeting'
+  );
+  await expect(shown(customer, 'Gutters')).toBeHidden();
+
+  await greetingButton(page, 'Skylights').click();
+  await tap(page, /Show this one instead/);
+  await expectGreetings(page, ['Skylights']);
+
+  await tap(page, 'Plan: Single Box');
+  await buy(page, 'Change to Tree Box');
+  await expect(shown(page, 'Changing to Tree Box')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(shown(page, 'These come back with Tree Box on')).toBeVisible();
+
+  product.clock.advanceDays(32);
+  for (const viewer of [page, customer]) {
+    await viewer.reload();
+    await expectGreetings(viewer, ['Skylights', 'Roof repair', 'Gutters']);
+  }
+});
+
+testWithGoogle.describe('with test purchases off', () => {
+  testWithGoogle.use({
+    serverEnv: { OPERATOR_CONTACT: 'plans@operator.example' },
+  });
+
+  testWithGoogle(
+    "Subscribe gives the operator's address",
+    async ({ product, openAs }) => {
+      const { token, user } = await new ApiClient(product.url).ok<SignIn>(
+        'POST',
+        '/auth/google',
+        {
+          idToken: await googleIdToken(),
+        }
+      );
+      const holder = new Account(product.url, token, user);
+      await holder.ok('PUT', '/me', {
+        role: 'holder',
+        phone: '(512) 555-0147',
+      });
+      await holder.ok('PUT', '/me/company', {
+        name: 'Ridgeline Roofing',
+        serviceType: 'Roofing',
+        city: 'Austin',
+        state: 'TX',
+      });
+      const page = await openAs(holder, '/app/plan');
+      await tap(page, 'Subscribe to Tree Box');
+      await expect(
+        shown(page, 'Contact plans@operator.example to get Tree Box.')
+      ).toBeVisible();
+      await expect(page.getByRole('dialog')).toBeHidden();
+    }
+  );
+});
