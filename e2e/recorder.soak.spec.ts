@@ -2,6 +2,7 @@ import type { Message, Page as List, Thread } from '@voicemail/contract';
 import { openBusiness, signIn } from '../testing/scenarios';
 import { expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import { recorderPath, sendTake, startFilming } from './support/recorder';
 
 const RUNS = [
@@ -42,10 +43,8 @@ for (const { name, frozenMs, leastSeconds } of RUNS) {
     await sendTake(page);
 
     const inbox = await openAs(holder);
-    await inbox
-      .getByRole('button', { name: /Unread, Roof repair/ })
-      .click({ timeout: 300_000 });
-    await inbox.getByRole('button', { name: /^Play video/ }).click();
+    await button(inbox, /Unread, Roof repair/).click({ timeout: 300_000 });
+    await button(inbox, /^Play video/).click();
     await expectVideoPlaying(inbox);
 
     const [thread] = (await holder.ok<List<Thread>>('GET', '/threads')).items;

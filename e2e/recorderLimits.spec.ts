@@ -3,6 +3,7 @@ import { generateClip, generateFile } from '../testing/clips';
 import { openBusiness, signIn, startThread } from '../testing/scenarios';
 import { expectAccessible } from './support/checks';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import {
   pickGalleryFile,
   recorderPath,
@@ -29,7 +30,7 @@ test('It fails at 100%: a sixth open thread is refused before recording, and a t
   await startThread(caller, business);
   await expect(page.getByText(FIVE_OPEN)).toBeVisible();
   await expect(sendButton(page)).toBeDisabled();
-  await page.getByRole('button', { name: /The porch/ }).click();
+  await button(page, /The porch/).click();
   await sendTake(page, 'It got worse');
   await expect(page).toHaveURL(`/t/${first.id}`);
   await expect
@@ -61,7 +62,7 @@ test('a holder is offered the customer role, and can’t write to their own or a
   await expect(page.getByText('This is your own mailbox')).toBeVisible();
 
   await page.goto(pathTo(other));
-  await page.getByRole('button', { name: 'Switch to customer' }).click();
+  await button(page, 'Switch to customer').click();
   await expect(page.getByLabel('Start recording')).toBeEnabled();
   expect((await own.holder.ok<User>('GET', '/me')).role).toBe('caller');
 
@@ -69,7 +70,7 @@ test('a holder is offered the customer role, and can’t write to their own or a
   product.clock.advanceDays(40);
   await page.reload();
   await expect(page.getByText('not accepting messages')).toBeVisible();
-  await page.getByRole('button', { name: 'Find another business' }).click();
+  await button(page, 'Find another business').click();
   await expect(page).toHaveURL('/app/find');
 });
 

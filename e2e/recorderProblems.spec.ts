@@ -3,6 +3,7 @@ import { generateClip } from '../testing/clips';
 import { openBusiness, signIn } from '../testing/scenarios';
 import { expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import { recorderPath, sendTake, startFilming } from './support/recorder';
 
 /** Makes the next tries at the camera fail as a device would, or work again. */
@@ -35,8 +36,7 @@ test('each reason that a browser can’t film has its own message', async ({
     recorderPath({ purpose: 'thread', slug: company.slug }),
     { permissions: [] }
   );
-  const tryAgain = () =>
-    page.getByRole('button', { name: 'Try again' }).click();
+  const tryAgain = () => button(page, 'Try again').click();
   const expectTitle = (name: string) =>
     expect(page.getByRole('heading', { name })).toBeVisible();
 
@@ -126,7 +126,7 @@ test.describe('in the demo', () => {
       recorderPath({ purpose: 'thread', slug: company.slug }),
       { permissions: [] }
     );
-    await page.getByRole('button', { name: 'Use a sample clip' }).click();
+    await button(page, 'Use a sample clip').click();
     await sendTake(page);
     await expect
       .poll(() => holder.ok('GET', '/threads'))

@@ -3,6 +3,7 @@ import type { Page as List, Thread } from '@voicemail/contract';
 import { type Account, openBusiness, signIn } from '../testing/scenarios';
 import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import {
   noteField,
   recorderPath,
@@ -14,8 +15,7 @@ import {
 
 const UNSENT = 'You have a video that wasn’t sent';
 
-const tap = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+const tap = (page: Page, name: string) => button(page, name).click();
 
 async function threadsOf(account: Account) {
   return (await account.ok<List<Thread>>('GET', '/threads')).items;

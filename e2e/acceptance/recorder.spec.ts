@@ -2,6 +2,7 @@ import type { Message, Page as List, Thread } from '@voicemail/contract';
 import { addGreeting, openBusiness, signIn } from '../../testing/scenarios';
 import { expectVideoPlaying } from '../support/checks';
 import { expect, test } from '../support/fixtures';
+import { button } from '../support/locators';
 import {
   recorderPath,
   secondsFilmed,
@@ -31,7 +32,7 @@ test('acceptance 4: Length limit', async ({ product, openAs }) => {
   await page.clock.fastForward('01:30');
   await expect(page.getByText('stopped at the 5:00 limit')).toBeVisible();
   await expect(page.getByRole('timer')).toBeHidden();
-  await page.getByRole('button', { name: 'Play your video' }).click();
+  await button(page, 'Play your video').click();
   await expectVideoPlaying(page);
 
   const declared = page.waitForRequest('**/videos');
@@ -54,13 +55,13 @@ test('acceptance 6: Category reply', async ({ product, openAs }) => {
   await page.clock.install();
   await page.goto(`/c/${company.slug}`);
 
-  await page.getByRole('button', { name: /Roof repair/ }).click();
-  await page.getByRole('button', { name: 'Record Video Reply' }).click();
+  await button(page, /Roof repair/).click();
+  await button(page, 'Record Video Reply').click();
   await expect(page.getByText(`What to show us: ${prompt}`)).toBeVisible();
   await startFilming(page);
   await page.clock.fastForward('00:58');
   await expect.poll(() => secondsFilmed(page)).toBeGreaterThanOrEqual(60);
-  await page.getByRole('button', { name: 'Stop recording' }).click();
+  await button(page, 'Stop recording').click();
 
   await expect(
     page.getByText(
@@ -69,9 +70,9 @@ test('acceptance 6: Category reply', async ({ product, openAs }) => {
   ).toBeVisible();
   await page.getByRole('textbox').fill('It drips when it rains');
   // Two taps with no render between them.
-  await sendButton(page).evaluate((button: HTMLElement) => {
-    button.click();
-    button.click();
+  await sendButton(page).evaluate((send: HTMLElement) => {
+    send.click();
+    send.click();
   });
   await expect(page).toHaveURL(/\/t\//);
 

@@ -1,14 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { button, field } from './locators';
 
 /** "Send" for a message, and "Save greeting" for a greeting. */
 export const sendButton = (page: Page): Locator =>
   button(page, /^(Send|Save greeting)$/);
 
 export const noteField = (page: Page): Locator =>
-  page.getByRole('textbox', { name: 'Note (optional)' });
+  field(page, 'Note (optional)');
 
 export async function secondsFilmed(page: Page): Promise<number> {
   const [minutes, seconds] = (await page.getByRole('timer').innerText())

@@ -11,7 +11,6 @@ import {
   blockHolderReply,
   blockNewGreeting,
   blockNewThread,
-  blockWithoutPlan,
   COMPANY_GONE,
   GREETING_GONE,
   type SendBlock,
@@ -95,6 +94,5 @@ export function useGreetingOutlook(
     const block = query.isSuccess ? GREETING_GONE : null;
     return { destination: null, block, query };
   }
-  const block = plan === undefined ? null : blockWithoutPlan(plan);
-  return { destination: replacementDestination(greeting), block, query };
+  return { destination: replacementDestination(greeting), block: null, query };
 }

@@ -73,6 +73,12 @@ export const cameraStyles = themed(({ colors, radius, size, space }) => ({
     backgroundColor: colors.mediaScrim,
   },
   briefWords: { flex: 1, gap: 2 },
+  titleOnly: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingVertical: space.sm,
+  },
+  titleWords: { flexShrink: 1, alignItems: 'center' },
 
   shutter: {
     width: SHUTTER,

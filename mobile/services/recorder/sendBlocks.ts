@@ -114,22 +114,18 @@ export function blockHolderReply(
   };
 }
 
-export function blockWithoutPlan(plan: Subscription | null): SendBlock | null {
-  if (isPlanRunning(plan?.status)) return null;
-  return {
-    title: 'Greetings need a plan',
-    detail: 'Subscribe, and customers can watch your greeting and answer it.',
-    waysOn: [{ kind: 'plans' }],
-  };
-}
-
 /** `slotsUsed` counts queued greetings too. */
 export function blockNewGreeting(
   plan: Subscription | null,
   slotsUsed: number
 ): SendBlock | null {
-  const noPlan = blockWithoutPlan(plan);
-  if (noPlan || !plan) return noPlan;
+  if (!plan || !isPlanRunning(plan.status)) {
+    return {
+      title: 'Greetings need a plan',
+      detail: 'Subscribe, and customers can watch your greeting and answer it.',
+      waysOn: [{ kind: 'plans' }],
+    };
+  }
   const refusal = refuseAnotherGreeting(plan.plan, slotsUsed);
   if (!refusal) return null;
   return {

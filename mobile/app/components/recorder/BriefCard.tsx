@@ -6,17 +6,20 @@ import { cameraStyles } from '../../../styles/RecorderScreenStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-/** Who the video is for and what to film. A tap folds a prompt out of the way. */
+/** Who the video is for and what to film. A long prompt folds out of the way. */
 export function BriefCard({
   destination,
+  isFilming,
 }: {
   destination: Destination;
+  isFilming: boolean;
 }): ReactElement {
   const styles = useThemedStyles(cameraStyles);
-  const [isOpen, setOpen] = useState(true);
+  const [chosen, setOpen] = useState<boolean>();
+  const isOpen = chosen ?? !isFilming;
   const { categoryName, prompt, recipient } = destination;
   const words = (
-    <View style={styles.briefWords}>
+    <View style={prompt ? styles.briefWords : styles.titleWords}>
       <AppText
         level={1}
         variant={categoryName ? 'caption' : 'strong'}
@@ -26,18 +29,27 @@ export function BriefCard({
         {headlineOf(destination)}
       </AppText>
       {!!categoryName && (
-        <AppText variant='strong' color='onMedia' numberOfLines={2}>
+        <AppText
+          variant='strong'
+          color='onMedia'
+          numberOfLines={isOpen ? 2 : 1}
+        >
           {categoryName}
         </AppText>
       )}
-      {!!prompt && isOpen && (
-        <AppText variant='detail' color='onMedia'>
+      {!!prompt && (
+        <AppText
+          variant='detail'
+          color='onMedia'
+          numberOfLines={isOpen ? undefined : 2}
+        >
           {recipient ? 'What to show us' : 'Ask them to show'}: {prompt}
         </AppText>
       )}
     </View>
   );
-  if (!prompt) return <View style={styles.brief}>{words}</View>;
+  if (!prompt)
+    return <View style={[styles.brief, styles.titleOnly]}>{words}</View>;
   return (
     <Pressable
       role='button'

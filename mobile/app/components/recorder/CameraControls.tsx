@@ -75,7 +75,7 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
       </View>
 
       <View style={styles.middle}>
-        <BriefCard destination={destination} />
+        <BriefCard destination={destination} isFilming={isFilming} />
         {isFree && stage.failure ? (
           <Notice tone='danger' message={stage.failure} />
         ) : (

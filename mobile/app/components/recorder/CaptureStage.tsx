@@ -26,11 +26,10 @@ export function CaptureStage(props: CaptureStageProps): ReactElement {
   const { stage, session, outlook, onRedirect, onClose } = props;
   const { role } = useSession().user;
   // News that comes mid-recording must not take the camera away.
-  const [settled, setSettled] = useState(outlook.destination);
   const isBusy = stage.name === 'filming' || stage.name === 'importing';
-  if (isBusy && !settled && outlook.destination)
-    setSettled(outlook.destination);
-  const destination = outlook.destination ?? (isBusy ? settled : null);
+  const [firstKnown, setFirstKnown] = useState(outlook.destination);
+  if (outlook.destination && !firstKnown) setFirstKnown(outlook.destination);
+  const destination = outlook.destination ?? (isBusy ? firstKnown : null);
   const block = isBusy ? null : outlook.block;
   const frame = { destination, onClose };
 

@@ -26,7 +26,7 @@ const EXPLANATIONS: Partial<Record<TakeOrigin, string>> = {
   limit: 'Recording stopped at the 5:00 limit. Your video was kept.',
   interrupted: 'Recording was interrupted. What you filmed was kept.',
   diskFull: 'This device ran out of storage. What you filmed was kept.',
-  resumed: 'You recorded this earlier. It hasn’t been sent yet.',
+  resumed: 'This video is from earlier. It hasn’t been sent yet.',
 };
 
 interface ReviewStageProps {

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { openSettings } from 'expo-linking';
 
 export interface CameraSettings {
   directions: string;
@@ -7,5 +7,5 @@ export interface CameraSettings {
 
 export const CAMERA_SETTINGS: CameraSettings = {
   directions: 'Allow it in Settings, then come back.',
-  open: () => void Linking.openSettings(),
+  open: () => void openSettings(),
 };
