@@ -86,7 +86,7 @@ test('greetings keep their rules through edits, plan changes and passing time', 
     ),
     {
       seed: 3,
-      numRuns: Number(process.env.LINEUP_RUNS ?? 10),
+      numRuns: 10,
       endOnFailure: true,
     }
   );
