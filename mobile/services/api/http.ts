@@ -43,7 +43,10 @@ export function createSender(credentials?: Credentials): Send {
       const headers = request.data
         ? request.headers
         : { 'Content-Type': false };
-      return (await client.request({ ...request, headers })).data;
+      const { data } = await client.request({ ...request, headers });
+      // A Wi-Fi sign-in page answers 200 too, and must not be cached as a reply.
+      if (typeof data === 'string' && data !== '') throw new Unreachable();
+      return data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const { status = 0, data } = error.response ?? {};
