@@ -1,5 +1,6 @@
 import { categoryPath } from '@voicemail/contract';
 import { openBusiness, sendText, signIn } from '../testing/scenarios';
+import { holdRequests } from './support/business';
 import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
 import { button, shown } from './support/locators';
@@ -32,6 +33,7 @@ test('a text keeps its draft and its limit, and shows once on every device', asy
   await expect(messageBox(otherDevice)).toHaveValue('');
 
   await page.context().setOffline(true);
+  await expect(shown(page, "You're offline")).toBeVisible();
   await button(page, 'Send message').dblclick();
   await expect(bubble(page, text)).toContainText('Will send when online');
   await expect(messageBox(page)).toHaveValue('');
@@ -142,9 +144,7 @@ test('a thread that is only in the outbox has a row, and takes a text', async ({
     await signIn(product.url),
     categoryPath(company.slug, greetings[0]!.id)
   );
-  let release = () => {};
-  const released = new Promise<void>(resolve => (release = resolve));
-  await page.route('**/videos', route => released.then(() => route.continue()));
+  const release = await holdRequests(page, /\/videos$/);
   await button(page, 'Record Video Reply').click();
   await recordTake(page);
   await sendTake(page, 'It drips');
