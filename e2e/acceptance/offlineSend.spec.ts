@@ -1,8 +1,9 @@
 import { openBusiness, signIn } from '../../testing/scenarios';
-import { expectAccessible, expectVideoPlaying } from '../support/checks';
+import { waitForAppShell } from '../support/account';
+import { expectAccessible } from '../support/checks';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/locators';
-import { sendTake } from '../support/recorder';
+import { expectTakePlays, sendTake } from '../support/recorder';
 import {
   allMessages,
   filmReply,
@@ -15,8 +16,7 @@ test('acceptance 10: Offline send', async ({ product, openAs }) => {
   const business = await openBusiness(product.url, { plan: 'single' });
   const page = await openAs(await signIn(product.url), pageOf(business));
   await expect(button(page, 'Record Video Reply')).toBeVisible();
-  // The app fetches the rest of itself just after its first screen.
-  await page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
+  await waitForAppShell(page);
 
   await page.context().setOffline(true);
   await filmReply(page);
@@ -41,7 +41,6 @@ test('acceptance 10: Offline send', async ({ product, openAs }) => {
     { text: 'Dripping by the vent', video: { status: 'ready' } },
     { text: 'It started Tuesday' },
   ]);
-  await page.getByRole('button', { name: /^Play/ }).click();
-  await expectVideoPlaying(page);
+  await expectTakePlays(page, /^Play/);
   expect(await storedEntries(page)).toBe(0);
 });

@@ -1,9 +1,9 @@
 import type { Message, Page as List, Thread } from '@voicemail/contract';
 import { addGreeting, openBusiness, signIn } from '../../testing/scenarios';
-import { expectVideoPlaying } from '../support/checks';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/locators';
 import {
+  expectTakePlays,
   recorderPath,
   secondsFilmed,
   sendButton,
@@ -22,18 +22,18 @@ test('acceptance 4: Length limit', async ({ product, openAs }) => {
   await page.goto(recorderPath({ purpose: 'thread', slug: company.slug }));
   await expect(page.getByRole('timer')).toHaveText('5:00');
 
-  await startFilming(page, 3);
+  await startFilming(page);
   const warning = page.getByText('Almost out of time');
   await expect(warning).toBeHidden();
   await page.clock.fastForward('04:28');
   await expect(warning).toBeVisible();
 
-  // The timer now fires a minute late, as in a throttled tab.
+  // The timer now fires a minute late, as in a throttled tab, so only what was
+  // stored by then is kept.
   await page.clock.fastForward('01:30');
   await expect(page.getByText('stopped at the 5:00 limit')).toBeVisible();
   await expect(page.getByRole('timer')).toBeHidden();
-  await button(page, 'Play your video').click();
-  await expectVideoPlaying(page);
+  await expectTakePlays(page);
 
   const declared = page.waitForRequest('**/videos');
   await sendTake(page);

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { expectVideoPlaying } from './checks';
 import { button, field } from './locators';
 
 /** "Send" for a message, and "Save greeting" for a greeting. */
@@ -15,7 +16,25 @@ export async function secondsFilmed(page: Page): Promise<number> {
   return 300 - (minutes! * 60 + seconds!);
 }
 
-/** In an open Recorder, starts filming and waits until that much is filmed. */
+/** How many pieces of the take being filmed are in the browser's storage. */
+function piecesStored(page: Page): Promise<number> {
+  return page.evaluate(async () => {
+    const resultOf = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>(resolve => {
+        request.onsuccess = () => resolve(request.result);
+      });
+    const database = await resultOf(indexedDB.open('voicemail-clips'));
+    const table = (name: string) =>
+      database.transaction(name).objectStore(name);
+    const records = await resultOf(table('records').getAll());
+    const keys = await resultOf(table('chunks').getAllKeys());
+    database.close();
+    const filming = records.find(({ take }) => take && !take.draft.isFinished);
+    return keys.filter(key => (key as string[])[0] === filming?.take.id).length;
+  });
+}
+
+/** In an open Recorder, films for that long, and until some of it is stored. */
 export async function startFilming(page: Page, seconds = 2): Promise<void> {
   await button(page, 'Start recording').click();
   await expect
@@ -24,6 +43,11 @@ export async function startFilming(page: Page, seconds = 2): Promise<void> {
       intervals: [100],
     })
     .toBeGreaterThanOrEqual(seconds);
+  // The countdown says nothing of the encoder, which can be seconds behind it.
+  // Its first piece is only a header.
+  await expect
+    .poll(() => piecesStored(page), { intervals: [100] })
+    .toBeGreaterThanOrEqual(2);
 }
 
 /** Films in real time, and ends on the preview. */
@@ -31,6 +55,26 @@ export async function recordTake(page: Page, seconds = 2): Promise<void> {
   await startFilming(page, seconds);
   await button(page, 'Stop recording').click();
   await expect(sendButton(page)).toBeVisible();
+}
+
+/** A short take could otherwise end before a busy machine has seen it play. */
+export async function loopVideos(page: Page): Promise<void> {
+  await page.evaluate(() =>
+    document.addEventListener(
+      'playing',
+      ({ target }) => ((target as HTMLVideoElement).loop = true),
+      { capture: true }
+    )
+  );
+}
+
+export async function expectTakePlays(
+  page: Page,
+  playLabel: string | RegExp = 'Play your video'
+): Promise<void> {
+  await loopVideos(page);
+  await button(page, playLabel).click();
+  await expectVideoPlaying(page);
 }
 
 /** From the preview. It ends once the Recorder has gone. */
