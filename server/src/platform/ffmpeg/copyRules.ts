@@ -31,12 +31,14 @@ const FPS_TOLERANCE = 1.02;
 const PRIMING_PACKETS = 4;
 // Copies are cut between packets. A track that would lose more is converted.
 const EARLIEST_CUT = LIMITS.clipSeconds - 0.25;
+// A recorder that stops at the limit writes a little more, which is cut.
+const REFUSED_SECONDS = LIMITS.clipSeconds + 1;
+const USUAL_FPS = 30;
 
-/** A recorder that stops at the limit writes a little more, which is cut. */
 export function checkLength(measure: ClipMeasure): void {
   if (measure.picture.packets === 0) throw unreadableVideo();
   const seconds = measuredSeconds(measure);
-  if (seconds >= LIMITS.clipSeconds + 1) throw tooLongRefusal(seconds);
+  if (seconds >= REFUSED_SECONDS) throw tooLongRefusal(seconds);
 }
 
 export function keptSeconds(measure: ClipMeasure): number {
@@ -90,21 +92,34 @@ function estimateIndexBytes({ picture, sound }: ClipHeader): number | null {
   return 4096 + picture.nb_frames * perFrame + (sound?.nb_frames ?? 0) * 4;
 }
 
+/** Early enough, as a rule, that no packet which is kept runs past the limit. */
+function guessCut({ avg_frame_rate, has_b_frames }: Track): number {
+  // A reordered frame is decoded well before it is shown.
+  const frames = 1.5 + 2.5 * has_b_frames;
+  const seconds = frames / Math.min(avg_frame_rate, USUAL_FPS);
+  return Math.max(EARLIEST_CUT, LIMITS.clipSeconds - seconds);
+}
+
 /**
  * A plan to follow while the clip is still being measured, or null if the
  * header gives it little chance of being right.
  */
 export function guessCopyPlan(header: ClipHeader): CopyPlan | null {
   const { picture } = header;
-  const sound = planSound(header.sound);
+  const statedSeconds = Math.max(picture.duration, header.sound?.duration ?? 0);
   const isLikely =
     pictureFormatFits(picture) &&
-    sound !== 'convert' &&
     picture.bit_rate <= COPY_LIMITS.bitsPerSecond &&
-    Math.max(picture.duration, header.sound?.duration ?? 0) <= LAST_INSTANT;
-  return isLikely
-    ? { sound, cutAt: null, indexBytes: estimateIndexBytes(header) }
-    : null;
+    statedSeconds < REFUSED_SECONDS;
+  if (!isLikely) return null;
+
+  const sound = planSound(header.sound);
+  const isKnownToFit = statedSeconds > 0 && statedSeconds <= LAST_INSTANT;
+  return {
+    sound,
+    cutAt: isKnownToFit ? null : guessCut(picture),
+    indexBytes: sound === 'convert' ? null : estimateIndexBytes(header),
+  };
 }
 
 /** Stops short of the first copied packet that would run past the limit. */
@@ -127,6 +142,16 @@ export function measuredCopyPlan(
   return { sound, cutAt: planCut(measure, copied), indexBytes: null };
 }
 
-export function guessHeld(guess: CopyPlan, measured: CopyPlan): boolean {
-  return guess.sound === measured.sound && guess.cutAt === measured.cutAt;
+/** A guessed cut must take nothing from a clip that fits, and enough from one that doesn't. */
+export function guessHeld(
+  guess: CopyPlan,
+  measured: CopyPlan,
+  measure: ClipMeasure
+): boolean {
+  const guessedEnd = guess.cutAt ?? Infinity;
+  const cutHeld =
+    measured.cutAt === null
+      ? guessedEnd >= measuredSeconds(measure)
+      : guessedEnd <= measured.cutAt;
+  return cutHeld && guess.sound === measured.sound;
 }

@@ -137,7 +137,7 @@ async function copyTracks(
   }
 
   const plan = measuredCopyPlan(header, measure);
-  if (!guess || !onePass || !guessHeld(guess, plan)) {
+  if (!guess || !onePass || !guessHeld(guess, plan, measure)) {
     await sideBySide(
       runFfmpeg(workspace, [...source, ...copiedOutput(header, plan)]),
       makePoster(workspace, source, picture.index, shownSize(picture))

@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { probe } from './inspect';
+import { probe, trackHash } from './inspect';
 import { cook, H264, picture } from './recipes';
 import { setStage, Upload } from './support';
+import { unreliableFfmpeg } from './unreliableFfmpeg';
 
-const stage = setStage();
+const ffmpeg = unreliableFfmpeg();
+const stage = setStage({ env: { FFMPEG_PATH: ffmpeg.path } });
 
 const QUIET = '-f lavfi -i anullsrc=r=8000:cl=mono';
 
@@ -34,6 +36,34 @@ describe('the length limit', () => {
     expect((await upload.read()).durationSec).toBe(300);
     expect(played.seconds).toBeLessThanOrEqual(300);
     expect(Number(played.picture.duration)).toBeGreaterThan(299.7);
+  });
+
+  it.each([
+    ['a phone', '-f lavfi -i anullsrc=r=16000:cl=mono'],
+    [
+      'a browser',
+      '-f lavfi -i sine=d=2 -bf 0 -c:a libopus -strict -2 -movflags empty_moov',
+    ],
+  ])('measures and cuts a full take of %s in one pass', async (_, options) => {
+    const file = await cook(
+      'mp4',
+      `${picture('32x32')} ${options} -t 300.2 ${H264}`
+    );
+    ffmpeg.misbehave('-c*copy', 'true');
+    const upload = await Upload.send(stage.sender, file);
+    const { seconds } = await probe(await upload.played());
+    expect(seconds).toBeLessThanOrEqual(300);
+    expect(seconds).toBeGreaterThan(299.75);
+    expect(ffmpeg.victims()).toHaveLength(1);
+  });
+
+  it('keeps every frame of a clip that just fits, and states no length', async () => {
+    const file = await cook(
+      'mkv',
+      `${picture('32x32', 25)} -t 300 ${H264} -live 1`
+    );
+    const played = await (await Upload.send(stage.sender, file)).played();
+    expect(await trackHash(played, 'v')).toBe(await trackHash(file, 'v'));
   });
 
   it.each([
