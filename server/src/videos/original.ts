@@ -53,17 +53,18 @@ export async function openOriginal(
     return path ? [{ path, start, end }] : [];
   });
   if (onDisk.length > 0 && onDisk.length <= MOST_SLICES_IN_PLACE) {
-    return slicedSource(folder, onDisk);
+    return slicedSource(onDisk);
   }
 
+  const joined = join(folder, JOINED_FILE);
   await pipeline(
     async function* () {
       for (const { key, start, end } of slices) {
         yield* await storage.read(key, [start, end]);
       }
     },
-    createWriteStream(join(folder, JOINED_FILE)),
+    createWriteStream(joined),
     { signal }
   );
-  return fileSource(JOINED_FILE);
+  return fileSource(joined);
 }

@@ -5,6 +5,7 @@ import {
   convertClip,
   copyClip,
   FfmpegFault,
+  prepareForNextClip,
   type ClipToConvert,
   type PlayableFiles,
 } from '../platform/ffmpeg';
@@ -87,9 +88,11 @@ async function runVideoJob(
   });
   // Part of the job, so that it is done again after a crash.
   await tidyFiles(platform, job.storageKey);
+  prepareForNextClip(platform.config);
 }
 
 export function startProcessing(platform: Platform, hooks: VideoHooks): void {
+  prepareForNextClip(platform.config);
   const queues = [
     [COPY_QUEUE, COPIES_AT_ONCE],
     [CONVERT_QUEUE, CONVERSIONS_AT_ONCE],

@@ -1,7 +1,8 @@
 import { LIMITS, Refusal } from '@voicemail/contract';
 import { z } from 'zod';
 import { FfmpegFault, unreadableVideo } from './faults';
-import { runFfprobe, type Workspace } from './run';
+import { Prober } from './prober';
+import type { Workspace } from './run';
 import type { Source } from './source';
 
 /** Reads "30000/1001" or "4:3". What ffprobe doesn't know becomes 0. */
@@ -61,6 +62,10 @@ const ENTRIES = [
   'format_tags=major_brand',
 ].join(':');
 
+const prober = new Prober(['-show_entries', ENTRIES, '-of', 'json=compact=1']);
+
+export const prepareForNextClip = prober.standBy;
+
 // HEIC and AVIF photos are MP4 files that hold a one-frame video track.
 const PHOTO_BRANDS = new Set(['heic', 'heix', 'mif1', 'avif']);
 
@@ -76,10 +81,7 @@ export async function readHeader(
   workspace: Workspace,
   source: Source
 ): Promise<ClipHeader> {
-  const printed = await runFfprobe(workspace, [
-    ...source,
-    ...['-show_entries', ENTRIES, '-of', 'json=compact=1'],
-  ]);
+  const printed = await prober.probe(workspace, source);
   const { streams, format } = parseReport(printed);
   if (PHOTO_BRANDS.has(format.tags?.major_brand ?? '')) {
     throw new Refusal('not_a_video', 'That file is a photo, not a video.');

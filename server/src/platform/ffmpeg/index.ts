@@ -1,5 +1,6 @@
 export { checkFfmpeg } from './check';
 export { FfmpegFault } from './faults';
+export { prepareForNextClip } from './header';
 export {
   convertClip,
   copyClip,

@@ -51,8 +51,8 @@ async function measureClip(
   otherOutput: string[] = []
 ): Promise<ClipMeasure> {
   const { picture, sound, read } = new PacketTally();
-  const options = [...source, ...otherOutput, ...packetListing(header)];
-  await runFfmpeg(workspace, options, read);
+  const outputs = [...otherOutput, ...packetListing(header)];
+  await runFfmpeg(workspace, source, outputs, { onLine: read });
   return { picture, sound };
 }
 
@@ -62,7 +62,7 @@ async function makePoster(
   pictureIndex: number,
   shown: Size
 ): Promise<void> {
-  await runFfmpeg(workspace, [...source, ...posterOutput(pictureIndex, shown)]);
+  await runFfmpeg(workspace, source, posterOutput(pictureIndex, shown));
   const { size } = await stat(join(workspace.folder, POSTER_FILE));
   if (size === 0) throw unreadableVideo();
 }
@@ -139,7 +139,7 @@ async function copyTracks(
   const plan = measuredCopyPlan(header, measure);
   if (!guess || !onePass || !guessHeld(guess, plan, measure)) {
     await sideBySide(
-      runFfmpeg(workspace, [...source, ...copiedOutput(header, plan)]),
+      runFfmpeg(workspace, source, copiedOutput(header, plan)),
       makePoster(workspace, source, picture.index, shownSize(picture))
     );
   }
@@ -173,11 +173,15 @@ export async function convertClip(
   // Shrinking and encoding again hide what HEVC's deblocking would smooth.
   const skipsDeblocking =
     header.picture.codec_name === 'hevc' && shown.width >= size.width * 1.4;
-  await runFfmpeg(workspace, [
-    ...(skipsDeblocking ? ['-skip_loop_filter:v', 'all'] : []),
-    ...source,
-    ...convertedOutput(header, measure, toneMap),
-  ]);
-  await makePoster(workspace, fileSource(VIDEO_FILE), 0, size);
-  return playableFiles(workspace, size, measure);
+  await runFfmpeg(
+    workspace,
+    source,
+    convertedOutput(header, measure, toneMap),
+    {
+      inputOptions: skipsDeblocking ? ['-skip_loop_filter:v', 'all'] : [],
+    }
+  );
+  const files = playableFiles(workspace, size, measure);
+  await makePoster(workspace, fileSource(files.videoPath), 0, size);
+  return files;
 }

@@ -1,8 +1,6 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { resolve } from 'node:path';
-import { createInterface } from 'node:readline';
 import { FfmpegFault, judgeEnding } from './faults';
+import { SOURCE_OPTIONS, type Source } from './source';
+import { TetheredProgram } from './tethered';
 
 export interface FfmpegSettings {
   ffmpegPath: string;
@@ -10,86 +8,58 @@ export interface FfmpegSettings {
   ffmpegTimeoutSeconds: number;
 }
 
-/** What the runs of one job share. File names are relative to `folder`. */
+/** What the runs of one job share. Output names are relative to `folder`. */
 export interface Workspace extends FfmpegSettings {
   folder: string;
   signal: AbortSignal;
 }
 
-// The shell kills its process group when its stdin closes. That also happens
-// when this process is killed, which no handler of ours would live to see.
-const TETHER = `exec 3<&0 </dev/null
-{ read -r _ <&3; kill -s KILL 0; } &
-"$@"
-status=$?
-kill $!
-wait
-exit $status`;
+interface RunExtras {
+  inputOptions?: string[];
+  onLine?: (line: string) => void;
+}
 
-const COMPLAINT_CHARACTERS = 4000;
-
-async function runTethered(
-  workspace: Workspace,
-  program: string,
-  options: string[],
+/** Points a started program at a clip, and throws unless it succeeds in time. */
+export async function runToEnd(
+  { signal, ffmpegTimeoutSeconds }: Workspace,
+  program: TetheredProgram,
+  source: Source,
   onLine: (line: string) => void
 ): Promise<void> {
-  const { folder, signal, ffmpegTimeoutSeconds } = workspace;
-  signal.throwIfAborted();
-  const command = program.includes('/') ? resolve(program) : program;
-  const child = spawn('/bin/sh', ['-c', TETHER, 'sh', command, ...options], {
-    cwd: folder,
-    detached: true,
-  });
-  let complaints = '';
-  child.stderr.setEncoding('utf8').on('data', (text: string) => {
-    complaints = (complaints + text).slice(-COMPLAINT_CHARACTERS);
-  });
-  createInterface({ input: child.stdout }).on('line', onLine);
-
-  const kill = (): void => void child.stdin.destroy();
-  const timer = setTimeout(kill, ffmpegTimeoutSeconds * 1000);
-  signal.addEventListener('abort', kill);
+  const timer = setTimeout(program.kill, ffmpegTimeoutSeconds * 1000);
+  signal.addEventListener('abort', program.kill);
+  if (signal.aborted) program.kill();
   try {
-    const [status] = (await once(child, 'close')) as [number | null];
+    const status = await program.feed(source, onLine);
     signal.throwIfAborted();
     if (status === null) {
       throw new FfmpegFault(
         `ffmpeg was killed, or ran past ${ffmpegTimeoutSeconds} s.`
       );
     }
-    const failure = judgeEnding({ status, complaints });
+    const failure = judgeEnding({ status, complaints: program.complaints });
     if (failure) throw failure;
   } finally {
     clearTimeout(timer);
-    signal.removeEventListener('abort', kill);
+    signal.removeEventListener('abort', program.kill);
   }
 }
 
 export function runFfmpeg(
   workspace: Workspace,
-  options: string[],
-  onLine: (line: string) => void = () => undefined
+  source: Source,
+  outputOptions: string[],
+  { inputOptions = [], onLine = () => undefined }: RunExtras = {}
 ): Promise<void> {
-  return runTethered(
-    workspace,
+  const ffmpeg = new TetheredProgram(
     workspace.ffmpegPath,
-    ['-v', 'error', '-nostdin', '-y', ...options],
-    onLine
+    [
+      ...['-v', 'error', '-nostdin', '-y'],
+      ...inputOptions,
+      ...SOURCE_OPTIONS,
+      ...outputOptions,
+    ],
+    workspace.folder
   );
-}
-
-/** Resolves with what it printed. */
-export async function runFfprobe(
-  workspace: Workspace,
-  options: string[]
-): Promise<string> {
-  let printed = '';
-  await runTethered(
-    workspace,
-    workspace.ffprobePath,
-    ['-v', 'error', ...options],
-    line => (printed += line)
-  );
-  return printed;
+  return runToEnd(workspace, ffmpeg, source, onLine);
 }

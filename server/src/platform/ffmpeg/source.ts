@@ -1,6 +1,3 @@
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
 /** Bytes `[start, end)` of a local file. */
 export interface FileSlice {
   path: string;
@@ -8,31 +5,27 @@ export interface FileSlice {
   end: number;
 }
 
-/** The ffmpeg and ffprobe options that open one clip. */
-export type Source = readonly string[];
+/** Where one clip lies: a list of absolute paths, for ffmpeg's concatf protocol. */
+export type Source = string;
 
-const SLICE_LIST = 'slices.txt';
-
-// Other formats, such as playlists, can name further files and addresses.
-const FORMATS = ['-format_whitelist', 'mov,matroska'];
+/** The ffmpeg and ffprobe options that open the Source given on stdin. */
+export const SOURCE_OPTIONS = [
+  // Other formats, such as playlists, can name further files and addresses.
+  ...['-format_whitelist', 'mov,matroska'],
+  ...['-protocol_whitelist', 'concatf,pipe,subfile,file'],
+  ...['-i', 'concatf:pipe:0'],
+];
 
 export function fileSource(path: string): Source {
-  return [...FORMATS, '-protocol_whitelist', 'file', '-i', `file:${path}`];
+  return `file:${path.replace(/[\\'\s]/g, '\\$&')}`;
 }
 
 /** Reads the slices as one file, where they lie, so that nothing is copied. */
-export async function slicedSource(
-  folder: string,
-  slices: readonly FileSlice[]
-): Promise<Source> {
-  const lines = slices.map(
-    ({ path, start, end }) =>
-      `subfile,,start,${start},end,${end},,:file:${path.replace(/[\\'\s]/g, '\\$&')}`
-  );
-  await writeFile(join(folder, SLICE_LIST), lines.join('\n'));
-  return [
-    ...FORMATS,
-    ...['-protocol_whitelist', 'concatf,subfile,file'],
-    ...['-i', `concatf:${SLICE_LIST}`],
-  ];
+export function slicedSource(slices: readonly FileSlice[]): Source {
+  return slices
+    .map(
+      ({ path, start, end }) =>
+        `subfile,,start,${start},end,${end},,:${fileSource(path)}`
+    )
+    .join('\n');
 }

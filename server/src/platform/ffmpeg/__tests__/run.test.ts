@@ -1,16 +1,34 @@
-import { copyFile, mkdir, mkdtemp, rm, stat } from 'node:fs/promises';
+import {
+  copyFile,
+  mkdir,
+  mkdtemp,
+  readFile,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Refusal } from '@voicemail/contract';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { generateClip } from '../../../../../testing/clips';
 import { checkFfmpeg } from '../check';
 import { FfmpegFault, judgeEnding } from '../faults';
-import { readHeader } from '../header';
+import { prepareForNextClip, readHeader } from '../header';
 import { runFfmpeg, type Workspace } from '../run';
-import { slicedSource } from '../source';
+import { fileSource, slicedSource } from '../source';
 
-const ENDLESS = ['-re', '-f', 'lavfi', '-i', 'anullsrc', '-f', 'framecrc', '-'];
+async function runForever(place: Workspace, onLine?: () => void) {
+  await runFfmpeg(
+    place,
+    fileSource(await generateClip()),
+    ['-f', 'framecrc', '-'],
+    {
+      inputOptions: ['-re', '-stream_loop', '-1'],
+      onLine,
+    }
+  );
+}
 
 async function workspace(changes: Partial<Workspace> = {}): Promise<Workspace> {
   const folder = await mkdtemp(join(tmpdir(), 'ffmpeg-run-'));
@@ -28,15 +46,13 @@ async function workspace(changes: Partial<Workspace> = {}): Promise<Workspace> {
 describe('a run of ffmpeg', () => {
   it('is killed at its time limit', async () => {
     const limited = await workspace({ ffmpegTimeoutSeconds: 0.2 });
-    await expect(runFfmpeg(limited, ENDLESS)).rejects.toThrow(FfmpegFault);
+    await expect(runForever(limited)).rejects.toThrow(FfmpegFault);
   });
 
   it('is killed when its job is aborted', async () => {
     const job = new AbortController();
-    const running = runFfmpeg(
-      await workspace({ signal: job.signal }),
-      ENDLESS,
-      () => job.abort()
+    const running = runForever(await workspace({ signal: job.signal }), () =>
+      job.abort()
     );
     await expect(running).rejects.toMatchObject({ name: 'AbortError' });
   });
@@ -47,13 +63,38 @@ describe('a run of ffmpeg', () => {
     const path = join(folder, 'part');
     await mkdir(folder);
     await copyFile(await generateClip(), path);
-    const source = await slicedSource(folder, [
+    const source = slicedSource([
       { path, start: 0, end: 100 },
       { path, start: 100, end: (await stat(path)).size },
     ]);
-    const { picture } = await readHeader({ ...place, folder }, source);
+    const { picture } = await readHeader(place, source);
     expect(picture.width).toBe(180);
   });
+});
+
+it('uses the ffprobe that was started ahead, or another if that one has died', async () => {
+  const { folder } = await workspace();
+  const [ffprobePath, log] = [join(folder, 'ffprobe'), join(folder, 'log')];
+  const script = `#!/bin/sh\necho $$ $PPID >>'${log}'\nexec ffprobe "$@"\n`;
+  await writeFile(ffprobePath, script, { mode: 0o755 });
+  const place = await workspace({ ffprobePath });
+  const source = fileSource(await generateClip());
+  const starts = async () => (await readFile(log, 'utf8')).trim().split('\n');
+
+  prepareForNextClip(place);
+  prepareForNextClip(place);
+  expect((await readHeader(place, source)).picture.width).toBe(180);
+  expect(await starts()).toHaveLength(1);
+
+  prepareForNextClip(place);
+  await expect.poll(starts).toHaveLength(2);
+  const [ffprobe, shell] = (await starts())[1]!.split(' ').map(Number);
+  process.kill(ffprobe!, 'SIGKILL');
+  await vi.waitFor(
+    () => expect(() => process.kill(shell!, 0)).toThrow(),
+    30_000
+  );
+  expect((await readHeader(place, source)).picture.width).toBe(180);
 });
 
 it.each([
