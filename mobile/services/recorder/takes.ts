@@ -9,10 +9,13 @@ import {
 import { openClipPlayback } from '../media/clipFiles';
 import { readClipFacts } from '../media/clipFacts';
 import { openClipStore } from '../media/clipStore';
+import { createProcessLocks, withLock } from '../media/processLocks';
 import type { HeldTake, RecorderStore, RecorderTake, TakeDraft } from './types';
 
 /** Less than this is a file header with no picture after it. */
 const LEAST_FOOTAGE_BYTES = 4096;
+
+const turns = createProcessLocks();
 
 /** Emitted when this tab lets go of a take, or discards one. */
 export const takesChanged = createSignal();
@@ -85,7 +88,10 @@ async function adoptAbandonedFootage(store: RecorderStore): Promise<void> {
 export async function listUnsentTakes(
   store: RecorderStore
 ): Promise<RecorderTake[]> {
-  await adoptAbandonedFootage(store).catch(() => {});
+  // One at a time: a second mover would delete the file that the first put in.
+  await withLock(turns, 'adoption', () => adoptAbandonedFootage(store)).catch(
+    () => {}
+  );
   const unsent: RecorderTake[] = [];
   for (const take of await store.listTakes()) {
     if (take.draft.isFinished || take.clip.sizeBytes >= LEAST_FOOTAGE_BYTES) {

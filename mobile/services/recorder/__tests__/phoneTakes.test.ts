@@ -5,6 +5,7 @@ import { generateClip } from '../../../../testing/clips';
 import { CameraView, phoneCamera } from '../../../testing/fakes/camera';
 import { phoneDisk } from '../../../testing/fakes/fileSystem';
 import { phoneGallery } from '../../../testing/fakes/imagePicker';
+import * as thumbnails from '../../../testing/fakes/videoThumbnails';
 import { setAppState } from '../../../testing/phone';
 import {
   phoneCamcorder,
@@ -144,7 +145,21 @@ describe('the camera', () => {
     take.release();
 
     expect(await listUnsentTakes(openRecorderStore('neighbor'))).toEqual([]);
-    expect(await listUnsentTakes(store)).toMatchObject([{ id: take.id }]);
+    // At launch, the notice and the return to the front both look at once,
+    // and both get their frame before either has moved the file.
+    const frame = async () => {
+      await new Promise(resolve => setTimeout(resolve, 50));
+      return { uri: phoneDisk.putInCache(__filename, `${randomUUID()}.jpg`) };
+    };
+    const thumbnail = jest
+      .spyOn(thumbnails, 'getThumbnailAsync')
+      .mockImplementation(frame);
+    const lists = await Promise.all([store, store].map(listUnsentTakes));
+    thumbnail.mockRestore();
+    expect(lists).toMatchObject([[{ id: take.id }], [{ id: take.id }]]);
+    expect(phoneDisk.files()).toEqual([
+      expect.stringMatching(/^documents.*video/),
+    ]);
   });
 });
 
