@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useReducer, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCameraFeed } from '../../../hooks/useCameraFeed';
@@ -22,15 +22,31 @@ interface CameraStageProps {
   onClose: () => void;
 }
 
+interface LiveCameraProps extends CameraStageProps {
+  isFront: boolean;
+  onFlip: () => void;
+  onNothingFilmed: () => void;
+}
+
 /** Frees the camera when another screen covers it, once its recording is safe. */
 export function CameraStage(props: CameraStageProps): ReactElement | null {
   const isFocused = useIsFocused();
-  const { stage, session } = props;
+  const { stage, session, destination } = props;
+  // A business speaks to the camera; a customer points it at the problem.
+  const [isFront, setFront] = useState(destination.isFromHolder);
+  // After a recording that hung, iOS ignores every later one on the same view.
+  const [opening, reopen] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     if (!isFocused) session.stop('interrupted');
   }, [isFocused, session]);
   return isFocused || stage.name === 'filming' ? (
-    <LiveCamera {...props} />
+    <LiveCamera
+      key={opening}
+      {...props}
+      isFront={isFront}
+      onFlip={() => setFront(!isFront)}
+      onNothingFilmed={reopen}
+    />
   ) : null;
 }
 
@@ -39,11 +55,12 @@ function LiveCamera({
   session,
   destination,
   onClose,
-}: CameraStageProps): ReactElement {
+  isFront,
+  onFlip,
+  onNothingFilmed,
+}: LiveCameraProps): ReactElement {
   const styles = useThemedStyles(cameraStyles);
   const insets = useSafeAreaInsets();
-  // A business speaks to the camera; a customer points it at the problem.
-  const [isFront, setFront] = useState(destination.isFromHolder);
   const [torch, setTorch] = useState(false);
   const feed = useCameraFeed(isFront ? 'front' : 'back', torch);
   const outside = useOutsideClips(session, destination);
@@ -64,10 +81,15 @@ function LiveCamera({
   function flip(): void {
     // iOS would leave the switch on with the light off.
     setTorch(false);
-    setFront(!isFront);
+    onFlip();
   }
 
-  const camcorder = status.phase === 'ready' ? status.camcorder : null;
+  async function film(): Promise<void> {
+    if (status.phase !== 'ready') return;
+    await session.film(status.camcorder, destination);
+    if (session.getStage().name === 'framing') onNothingFilmed();
+  }
+
   return (
     <View
       role='main'
@@ -93,7 +115,7 @@ function LiveCamera({
         torch={feed.hasTorch ? { isOn: torch, set: setTorch } : null}
         onFlip={feed.canFlip ? flip : null}
         onPick={outside.pick}
-        onStart={camcorder && (() => session.film(camcorder, destination))}
+        onStart={status.phase === 'ready' ? film : null}
         onStop={() => session.stop('stopped')}
       />
     </View>

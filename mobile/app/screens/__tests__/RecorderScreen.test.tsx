@@ -42,6 +42,16 @@ test('Flipping the camera ends the recording with an error: nothing is lost, and
   await press(/^Roof repair/);
   await press('Record Video Reply');
 
+  // After a recording that hung, iOS's camera takes no other until it is reopened.
+  await startFilming();
+  const failedCamera = phoneCamera.view;
+  await act(() => phoneCamera.fail('nothing'));
+  await screen.findByText(/before anything could be saved/);
+  await waitFor(() =>
+    expect([null, failedCamera].includes(phoneCamera.view)).toBe(false)
+  );
+  phoneCamera.recordings = [];
+
   await press('Flashlight', 'switch');
   await waitFor(() =>
     expect(cameraProps()).toMatchObject({ facing: 'back', enableTorch: true })
