@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { mayArriveAnyway } from '../services/outbox/queue';
 import { useSessionControl } from '../store/session';
 import { confirm, tell } from '../utils/confirm';
 import { describeFailure } from '../utils/failures';
@@ -14,14 +15,17 @@ export interface LeaveAccount {
   isDeleting: boolean;
 }
 
-function confirmLosing(unsent: number): Promise<boolean> {
+function confirmLosing(unsent: number, mayArrive: boolean): Promise<boolean> {
   const [what, it] =
     unsent === 1
       ? ["1 video or message hasn't", 'it']
       : [`${unsent} videos or messages haven't`, 'them'];
+  const caveat = mayArrive
+    ? ' Anything that has already reached the server may still be delivered, even if you canceled it.'
+    : '';
   return confirm({
     title: 'Sign out and lose unsent work?',
-    message: `${what} been sent yet. Signing out deletes ${it} from this device.`,
+    message: `${what} been sent yet. Signing out deletes ${it} from this device.${caveat}`,
     confirmLabel: 'Delete and sign out',
     cancelLabel: 'Stay signed in',
     destructive: true,
@@ -41,7 +45,9 @@ function confirmDeletion(): Promise<boolean> {
 export function useLeaveAccount(): LeaveAccount {
   const { api } = useSession();
   const { leave } = useSessionControl();
-  const unsent = useOutboxItems().length + useUnsentTakes().takes.length;
+  const items = useOutboxItems();
+  const unsent = items.length + useUnsentTakes().takes.length;
+  const mayArrive = items.some(mayArriveAnyway);
   const deletion = useMutation({
     mutationFn: api.deleteMe,
     onSuccess: () => leave('deleted'),
@@ -53,7 +59,8 @@ export function useLeaveAccount(): LeaveAccount {
   });
   return {
     signOut: async () => {
-      if (unsent === 0 || (await confirmLosing(unsent))) leave('signedOut');
+      if (unsent === 0 || (await confirmLosing(unsent, mayArrive)))
+        leave('signedOut');
     },
     switchAccount: () => leave('switching'),
     deleteAccount: async () => {

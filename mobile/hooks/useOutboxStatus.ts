@@ -1,4 +1,8 @@
-import { blockerOf, followersOf } from '../services/outbox/queue';
+import {
+  blockerOf,
+  followersOf,
+  mayArriveAnyway,
+} from '../services/outbox/queue';
 import {
   describeSend,
   type SendSituation,
@@ -54,11 +58,13 @@ function dropLabelFor(
 function confirmDrop(item: OutboxItem, followers: number): Promise<boolean> {
   const noun = item.clip ? 'video' : 'message';
   const others = followers === 1 ? 'the message' : `the ${followers} messages`;
+  const fate = mayArriveAnyway(item)
+    ? "It won't be sent, unless all of it has already reached the server."
+    : "It won't be sent.";
+  const behind = followers ? `, along with ${others} waiting behind it` : '';
   return confirm({
     title: `Discard this ${noun}?`,
-    message: followers
-      ? `It will be deleted from this device, along with ${others} waiting behind it.`
-      : "It won't be sent, and it will be deleted from this device.",
+    message: `${fate} It will be deleted from this device${behind}.`,
     confirmLabel: `Discard ${noun}`,
     cancelLabel: 'Keep it',
     destructive: true,

@@ -15,7 +15,7 @@ import { cacheMessage, cacheStartedThread } from '../threads/threadCache';
 import { reachOtherTabs } from './otherTabs';
 import { Outbox } from './outbox';
 import { guardPage } from './pageGuard';
-import type { Delivery } from './types';
+import type { Delivery, OutboxItem } from './types';
 import { systemClock } from './waiting';
 
 type OutboxAccount = Pick<Account, 'accountKey' | 'api' | 'queryClient'>;
@@ -81,12 +81,14 @@ export function runDeviceOutbox(
   return () => stops.forEach(stop => stop());
 }
 
-/** Removes the account's unsent items and takes from this device. */
-export async function eraseOutbox(accountKey: string): Promise<void> {
+/** Removes the account's takes and items from this device, and returns the items. */
+export async function eraseOutbox(accountKey: string): Promise<OutboxItem[]> {
   const records = versionedRecords(openRecordTable(accountKey));
-  for (const { take, item } of (await records.load()).records) {
+  const stored = (await records.load()).records;
+  for (const { take, item } of stored) {
     const { id } = take ?? item;
     await clipFiles.remove(id);
     await records.change(id, () => undefined);
   }
+  return stored.flatMap(({ item }) => item ?? []);
 }

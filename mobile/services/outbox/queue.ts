@@ -72,6 +72,11 @@ export function isOnServer({ clip, confirmedBytes }: OutboxItem): boolean {
   return clip !== null && confirmedBytes >= clip.sizeBytes;
 }
 
+/** Whether the server may have all of it. Its last reply can be lost or late. */
+export function mayArriveAnyway({ announced, state }: OutboxItem): boolean {
+  return announced && state.status !== 'refused';
+}
+
 function takesUploadSlot(item: OutboxItem): boolean {
   return item.clip !== null && !isOnServer(item) && isUnderWay(item);
 }

@@ -1,5 +1,7 @@
 import { forgetPendingLink } from '../links/pendingLink';
 import { eraseOutbox } from '../outbox/deviceOutbox';
+import { withdrawSend } from '../outbox/serverCalls';
+import type { OutboxItem } from '../outbox/types';
 import { notifier } from '../push/notifier';
 import { clearAccountStorage } from '../storage/accountStorage';
 import type { Account } from './account';
@@ -7,19 +9,33 @@ import { signInStore } from './signInStore';
 
 export type Departure = 'signedOut' | 'deleted' | 'refused' | 'switching';
 
-const STEPS: Record<Departure, (account: Account) => unknown[]> = {
-  signedOut: account => {
-    // With no network, the device still forgets the token.
-    account.api.signOut().catch(() => {});
-    return STEPS.deleted(account);
-  },
-  deleted: account => [
+/** The sends go first, since withdrawing them takes the token. */
+async function tellServer(
+  { api }: Account,
+  dropped: Promise<OutboxItem[]>
+): Promise<void> {
+  const items = await dropped.catch(() => []);
+  await Promise.allSettled(items.map(item => withdrawSend(api, item)));
+  await api.signOut();
+}
+
+function forgetUser(account: Account): unknown[] {
+  return [
     signInStore.forget(account.signIn.user.id),
     ...STEPS.refused(account),
     forgetPendingLink(),
-    eraseOutbox(account.accountKey),
     clearAccountStorage(account.accountKey),
-  ],
+  ];
+}
+
+const STEPS: Record<Departure, (account: Account) => unknown[]> = {
+  signedOut: account => {
+    const dropped = eraseOutbox(account.accountKey);
+    // With no network, the device still forgets the user.
+    tellServer(account, dropped).catch(() => {});
+    return [dropped, ...forgetUser(account)];
+  },
+  deleted: account => [eraseOutbox(account.accountKey), ...forgetUser(account)],
   // Unsent clips and drafts wait for the same user to sign in again.
   refused: account => [
     signInStore.forgetToken(account.signIn),

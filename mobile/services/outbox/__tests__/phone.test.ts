@@ -3,6 +3,7 @@ import * as fs from 'node:fs';
 import { join } from 'node:path';
 import { waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { signIn } from '../../../../testing/scenarios';
 import {
   pathOf,
   phoneDisk,
@@ -12,6 +13,8 @@ import { phoneUploads } from '../../../testing/fakes/fileSystemLegacy';
 import { setAppState } from '../../../testing/phone';
 import { clipThumbnailUri, findVideoFile } from '../../media/clipFiles';
 import { preparePart } from '../../media/partFiles';
+import { openAccount } from '../../session/account';
+import { leaveAccount } from '../../session/leaveAccount';
 import { eraseOutbox } from '../deviceOutbox';
 import {
   folder,
@@ -144,6 +147,28 @@ test('with no room for a part, the clip is kept and goes once there is', async (
   phoneDisk.freeBytes = 1e9;
   await phone.outbox.retry(id);
   await phone.expectDelivered();
+});
+
+test('signing out withdraws a send whose cancel had not got through', async () => {
+  const phone = await openPhone('leaver');
+  holdUploads();
+  const { id, videoId } = await phone.send(world.small);
+  await waitFor(() => expect(phoneUploads.running.size).toBe(1));
+  await setConnected(false);
+  await phone.outbox.cancel(id);
+  stopApp();
+
+  await setConnected(true);
+  const { token, user } = phone.account;
+  const account = await openAccount({ token, user }, () => {});
+  await leaveAccount(account, 'signedOut');
+  account.queryClient.clear();
+  await waitFor(async () =>
+    expect((await phone.account.call('GET', '/me')).status).toBe(401)
+  );
+  const elsewhere = await signIn(world.server.url, 'leaver');
+  expect((await elsewhere.call('GET', `/videos/${videoId}`)).status).toBe(404);
+  expect(phoneDisk.files()).toEqual([]);
 });
 
 test("a sent take is not offered again, and one account can't see or erase another's", async () => {

@@ -13,6 +13,7 @@ import { phoneNetwork } from '../../../testing/phone';
 import { createApi } from '../../api';
 import { openClipStore } from '../../media/clipStore';
 import { isOnline } from '../../network';
+import { accountKeyOf } from '../../storage/accountStorage';
 import { openDeviceOutbox } from '../deviceOutbox';
 import { writePaddedClip } from './paddedClip';
 
@@ -56,9 +57,9 @@ export function holdUploads() {
   return release;
 }
 
-export async function openPhone() {
-  const account = await signIn(world.server.url);
-  const accountKey = account.user.id;
+export async function openPhone(userName?: string) {
+  const account = await signIn(world.server.url, userName);
+  const accountKey = accountKeyOf(account.user.id);
   const takes = openClipStore(accountKey);
   const launch = () => {
     const outbox = openDeviceOutbox({
@@ -72,6 +73,7 @@ export async function openPhone() {
     return outbox;
   };
   const phone = {
+    account,
     accountKey,
     takes,
     outbox: launch(),
