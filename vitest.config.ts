@@ -7,7 +7,7 @@ export default defineConfig({
   test: {
     include: isSoak
       ? [SOAK_TESTS]
-      : ['{contract,server}/**/*.test.ts', 'mobile/**/*.node.test.ts'],
+      : ['{contract,scripts,server}/**/*.test.ts', 'mobile/**/*.node.test.ts'],
     exclude: ['**/node_modules/**', ...(isSoak ? [] : [SOAK_TESTS])],
     globalSetup: 'server/testing/globalSetup.ts',
     testTimeout: isSoak ? 900_000 : 120_000,
