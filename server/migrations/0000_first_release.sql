@@ -1,4 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -188,7 +187,7 @@ CREATE INDEX "threads_by_company" ON "threads" USING btree ("company_id","last_m
 CREATE INDEX "threads_by_status" ON "threads" USING btree ("company_id","status","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_by_category" ON "threads" USING btree ("company_id","category_key","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_by_caller" ON "threads" USING btree ("caller_user_id","last_message_at","id");--> statement-breakpoint
-CREATE INDEX "threads_by_parties" ON "threads" USING btree ("caller_user_id","company_id","status");--> statement-breakpoint
+CREATE INDEX "threads_by_parties" ON "threads" USING btree ("caller_user_id","company_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_unread_for_holder" ON "threads" USING btree ("company_id") WHERE "threads"."unread_for_holder";--> statement-breakpoint
 CREATE INDEX "threads_unread_for_caller" ON "threads" USING btree ("caller_user_id") WHERE "threads"."unread_for_caller";--> statement-breakpoint
 CREATE INDEX "upload_parts_video_id_number_index" ON "upload_parts" USING btree ("video_id","number");--> statement-breakpoint

@@ -1,5 +1,5 @@
 export { channelsOf, logoUrlOf, presentListing } from './present';
 export { changeCompany, noCompanyRefusal } from './profile';
 export { registerCompanies } from './routes';
-export { gramsToFind, searchColumns } from './searchColumns';
+export { divideAt, gramsToFind, searchColumns } from './searchColumns';
 export { hasSlug, slugParams, unknownCompanyRefusal } from './slugs';

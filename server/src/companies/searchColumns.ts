@@ -5,24 +5,54 @@ import type { CompanyRow } from './tables';
 const LONGEST_GRAM = 3;
 /** A few ligatures unfold to many letters, and an index entry has a limit. */
 const KEY_CHARACTERS = 120;
+/** The directory has a section for each first letter of a service type. */
+const SECTION_STARTS = ['', ...'abcdefghijklmnopqrstuvwxyz'];
 
 type SearchColumns = Pick<CompanyRow, 'nameKey' | 'nameGrams' | 'sortKey'>;
 
 /**
  * A name is indexed by every run of one, two and three characters in it.
  * A trigram index can't serve the first two letters that people type.
+ * One more gram names the company's section.
  */
 export function searchColumns(
   company: Pick<CompanyRow, 'name' | 'serviceType'>
 ): SearchColumns {
   const nameKey = boundedKey(company.name);
   const grams = [1, 2, LONGEST_GRAM].flatMap(size => hashRuns(nameKey, size));
+  // A tab sorts before every character of a key, which keeps a trade together.
+  const sortKey = `${boundedKey(company.serviceType)}\t${nameKey}`;
   return {
     nameKey,
-    nameGrams: [...new Set(grams)],
-    // A tab sorts before every character of a key, which keeps a trade together.
-    sortKey: `${boundedKey(company.serviceType)}\t${nameKey}`,
+    nameGrams: [...new Set(grams), sectionGram(sectionOf(sortKey))],
+    sortKey,
   };
+}
+
+/**
+ * Divides the directory at the start of the section that holds `sortKey`.
+ * Every company before that start, and no other, has one of `gramsBefore`.
+ */
+export function divideAt(sortKey: string): {
+  start: string;
+  gramsBefore: number[];
+} {
+  const section = sectionOf(sortKey);
+  return {
+    start: SECTION_STARTS[section] ?? '',
+    gramsBefore: Array.from({ length: section }, (_, earlier) =>
+      sectionGram(earlier)
+    ),
+  };
+}
+
+function sectionOf(sortKey: string): number {
+  return SECTION_STARTS.findLastIndex(start => start <= sortKey);
+}
+
+/** Negative, so that it is never the hash of a run. */
+function sectionGram(section: number): number {
+  return -1 - section;
 }
 
 /** Every name that contains `key` has all of these among its grams. */

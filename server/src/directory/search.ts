@@ -1,5 +1,5 @@
 import { and, arrayContains, sql, type SQL } from 'drizzle-orm';
-import { gramsToFind } from '../companies';
+import { divideAt, gramsToFind } from '../companies';
 import { companies } from '../companies/tables';
 import type { Database } from '../platform';
 import { ROWS_PER_PAGE_QUERY } from '../platform/pages';
@@ -9,7 +9,11 @@ export interface SearchBudget {
   matchesSorted: number;
 }
 
-const USUAL_BUDGET: SearchBudget = { rowsReadFirst: 1500, matchesSorted: 8000 };
+const USUAL_BUDGET: SearchBudget = { rowsReadFirst: 1500, matchesSorted: 500 };
+
+const FIRST_PAGE = sql`order by sort_key, id limit ${ROWS_PER_PAGE_QUERY}`;
+
+type Match = Record<'id' | 'sort_key', string>;
 
 /**
  * The ids of a page of companies whose name contains `key`. The planner can't
@@ -23,29 +27,43 @@ export async function searchPageIds(
   { rowsReadFirst, matchesSorted }: SearchBudget = USUAL_BUDGET
 ): Promise<string[]> {
   const hasKey = sql`strpos(name_key, ${key}) > 0`;
-  const readIds = async (from: SQL): Promise<string[]> => {
-    const { rows } = await db.execute<{ id: string }>(
-      sql`select id from ${from} order by sort_key, id limit ${ROWS_PER_PAGE_QUERY}`
-    );
-    return rows.map(({ id }) => id);
-  };
-
-  const nearby = await readIds(sql`(
-    select id, sort_key, name_key from companies where ${findable}
-    order by sort_key, id limit ${rowsReadFirst}
-  ) as upcoming where ${hasKey}`);
-  if (nearby.length === ROWS_PER_PAGE_QUERY) return nearby;
-
   const hasGrams = arrayContains(companies.nameGrams, gramsToFind(key));
-  const { rows: byGrams } = await db.execute<{ id: string; total: number }>(sql`
-    with matches as materialized (
-      select id, sort_key from companies
-      where ${and(findable, hasGrams, hasKey)} limit ${matchesSorted}
-    )
-    select id, (select count(*)::int from matches) as total
-    from matches order by sort_key, id limit ${ROWS_PER_PAGE_QUERY}
-  `);
-  if (byGrams[0]?.total !== matchesSorted) return byGrams.map(({ id }) => id);
+  const matchesByGrams = sql`select id, sort_key from companies
+    where ${and(findable, hasGrams, hasKey)}`;
+  const readPage = async <Row extends Match>(query: SQL): Promise<Row[]> =>
+    (await db.execute(sql`${query} ${FIRST_PAGE}`)).rows as Row[];
 
-  return readIds(sql`companies where ${and(findable, hasKey)}`);
+  const nearby = await readPage(sql`
+    select id, sort_key from (
+      select id, sort_key, name_key from companies where ${findable}
+      order by sort_key, id limit ${rowsReadFirst}
+    ) as upcoming where ${hasKey}
+  `);
+  if (nearby.length === ROWS_PER_PAGE_QUERY) return idsOf(nearby);
+
+  const sample = await readPage<Match & { total: number }>(sql`
+    with matches as materialized (${matchesByGrams} limit ${matchesSorted})
+    select *, (select count(*)::int from matches) as total from matches
+  `);
+  const last = sample.at(-1);
+  if (!last || last.total < matchesSorted) return idsOf(sample);
+
+  // The page ends no later than the sample's does. Few matches come before that
+  // section, so the grams find those, and the section itself is read in order.
+  const { start, gramsBefore } = divideAt(last.sort_key);
+  return idsOf(
+    await readPage(sql`
+      with earlier as materialized (
+        ${matchesByGrams} and name_grams && ${sql.param(gramsBefore, companies.nameGrams)}
+      )
+      select * from earlier union all (
+        select id, sort_key from companies
+        where ${and(findable, hasKey)} and sort_key >= ${start} ${FIRST_PAGE}
+      )
+    `)
+  );
+}
+
+function idsOf(matches: Match[]): string[] {
+  return matches.map(({ id }) => id);
 }

@@ -95,6 +95,8 @@ async function decideUnread(
         ne(messages.senderUserId, userId)
       )
     )
+    // Without an order, the planner scans every thread's messages for the first.
+    .orderBy(messages.seq)
     .limit(1);
   return unseen.length > 0;
 }

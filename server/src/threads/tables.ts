@@ -45,7 +45,12 @@ export const threads = pgTable(
         id
       ),
       index('threads_by_caller').on(callerUserId, lastMessageAt, id),
-      index('threads_by_parties').on(callerUserId, companyId, table.status),
+      index('threads_by_parties').on(
+        callerUserId,
+        companyId,
+        lastMessageAt,
+        id
+      ),
       index('threads_unread_for_holder')
         .on(companyId)
         .where(sql`${table.unreadForHolder}`),

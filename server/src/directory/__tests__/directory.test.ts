@@ -110,7 +110,8 @@ describe('search', () => {
   test('gives the same page by each of its three ways', async () => {
     const word = (maxLength: number) =>
       fc.string({ unit: fc.constantFrom(...'jkvv'), minLength: 1, maxLength });
-    const profile = fc.record({ name: word(8), serviceType: word(2) });
+    const serviceType = fc.oneof(word(2), fc.constantFrom('24h', 'z', '屋根'));
+    const profile = fc.record({ name: word(8), serviceType });
     await insertListed(fc.sample(profile, { seed: 4, numRuns: 300 }));
     const everyone = await db
       .select()
