@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
-import { queryKeys } from '../services/api/queryKeys';
 import { threadIdOf } from '../services/outbox/queue';
 import {
   describeConversation,
@@ -8,6 +7,7 @@ import {
 } from '../services/threads/conversations';
 import { withOnlySender } from '../services/threads/history';
 import { changeHistory } from '../services/threads/threadCache';
+import { threadQuery } from '../services/threads/threadLists';
 import {
   buildTimeline,
   repliesLeftAfterQueue,
@@ -44,14 +44,10 @@ export function useThread(threadId: string): ThreadView {
   const isUnborn = items.some(({ target }) => target.kind === 'thread');
   const enabled = isOutboxReady && !isUnborn;
 
-  const query = useQuery({
-    queryKey: queryKeys.thread(threadId),
-    queryFn: () => api.getThread(threadId),
-    enabled,
-  });
+  const query = useQuery({ ...threadQuery(api, threadId), enabled });
   const history = useThreadHistory(threadId, enabled);
   const thread = query.data;
-  const { held } = history;
+  const { held, refetch: refetchHistory } = history;
 
   // A refusal shows that the thread has changed, perhaps with no event to say so.
   const refusals = items.filter(
@@ -79,7 +75,8 @@ export function useThread(threadId: string): ThreadView {
   useEffect(() => {
     if (!isOtherPartyDeleted) return;
     changeHistory(queryClient, threadId, now => withOnlySender(now, user.id));
-  }, [isOtherPartyDeleted, queryClient, threadId, user.id]);
+    void refetchHistory();
+  }, [isOtherPartyDeleted, queryClient, refetchHistory, threadId, user.id]);
 
   const rows = useMemo(
     () => (held || isUnborn ? buildTimeline(held, items, user.id) : null),
@@ -99,7 +96,7 @@ export function useThread(threadId: string): ThreadView {
       isFetching: !thread && query.isFetching,
       refetch() {
         void refetch();
-        void history.refetch();
+        void refetchHistory();
       },
     },
   };

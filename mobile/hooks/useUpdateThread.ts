@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Thread, UpdateThreadBody } from '@voicemail/contract';
 import { queryKeys } from '../services/api/queryKeys';
-import { cacheThread } from '../services/threads/threadCache';
+import { cacheThread, followThread } from '../services/threads/threadLists';
 import { tell } from '../utils/confirm';
 import { describeFailure } from '../utils/failures';
 import { useSession } from './useSession';
@@ -20,14 +20,9 @@ export function useUpdateThread(): UseMutationResult<
     mutationFn: ({ threadId, ...body }) => api.updateThread(threadId, body),
     onSuccess: thread => {
       cacheThread(queryClient, thread);
-      // A message may have come since that reply, and a filter may now drop it.
-      for (const queryKey of [
-        queryKeys.thread(thread.id),
-        queryKeys.threadLists,
-        queryKeys.inboxSummary,
-      ]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      // A message may have come since that reply.
+      void followThread(queryClient, api, thread.id);
+      void queryClient.invalidateQueries({ queryKey: queryKeys.inboxSummary });
     },
   });
 }

@@ -9,6 +9,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import type { StackRoutes } from '../../constants/routes';
+import { useLiveThreads } from '../../hooks/useLiveThreads';
 import { useLook } from '../../hooks/useLook';
 import { usePushDelivery } from '../../hooks/usePushDelivery';
 import type { Look } from '../../styles/look';
@@ -63,6 +64,7 @@ export function RootStack(): ReactElement {
     return { isShowing, show };
   }, [navigation]);
   usePushDelivery(isReady ? threads : null);
+  useLiveThreads();
   useEffect(prepareForOffline, []);
 
   return (

@@ -1,6 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { LiveEvent } from '@voicemail/contract';
 import { queryKeys } from '../api/queryKeys';
+import { refetchAfterChange } from '../api/refetching';
 
 const EVERY_QUERY: QueryKey = [];
 
@@ -9,14 +10,11 @@ function keysChangedBy(event: LiveEvent): QueryKey[] {
     case 'ready':
     case 'account':
       return [EVERY_QUERY];
+    // The thread itself, and its row in each list, are left to `followThread`.
     case 'message':
+      return [queryKeys.messages(event.threadId), queryKeys.inboxSummary];
     case 'thread':
-      return [
-        queryKeys.thread(event.threadId),
-        queryKeys.messages(event.threadId),
-        queryKeys.threadLists,
-        queryKeys.inboxSummary,
-      ];
+      return [queryKeys.inboxSummary];
     case 'greetings':
       return [queryKeys.greetings, queryKeys.companyPages];
     default:
@@ -24,22 +22,11 @@ function keysChangedBy(event: LiveEvent): QueryKey[] {
   }
 }
 
-async function refresh(client: QueryClient, queryKey: QueryKey): Promise<void> {
-  // A fetch under way may predate the event, so it is followed by another.
-  // Cancelling it instead would starve a list during a burst of events.
-  const joinRunning = { cancelRefetch: false };
-  if (client.isFetching({ queryKey })) {
-    await client.refetchQueries(
-      { queryKey, fetchStatus: 'fetching' },
-      joinRunning
-    );
-  }
-  await client.invalidateQueries({ queryKey }, joinRunning);
-}
-
 export async function refreshQueries(
   client: QueryClient,
   event: LiveEvent
 ): Promise<void> {
-  await Promise.all(keysChangedBy(event).map(key => refresh(client, key)));
+  await Promise.all(
+    keysChangedBy(event).map(key => refetchAfterChange(client, key))
+  );
 }

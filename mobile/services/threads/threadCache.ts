@@ -1,9 +1,5 @@
-import type {
-  InfiniteData,
-  QueryClient,
-  UseQueryOptions,
-} from '@tanstack/react-query';
-import type { Message, Page, Thread } from '@voicemail/contract';
+import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import type { Message, Thread } from '@voicemail/contract';
 import type { Api } from '../api';
 import { queryKeys } from '../api/queryKeys';
 import {
@@ -14,6 +10,7 @@ import {
   type FetchPage,
   type History,
 } from './history';
+import { cacheThread, followThread } from './threadLists';
 
 export function pagesOf(api: Api, threadId: string): FetchPage {
   return beforeSeq => api.listMessages(threadId, { beforeSeq });
@@ -63,22 +60,6 @@ export function trimUnwatchedHistory(
   if (watchers === 0) changeHistory(client, threadId, trimHistory);
 }
 
-/** Shows a thread's new state at once, in its screen and in every list. */
-export function cacheThread(client: QueryClient, thread: Thread): void {
-  client.setQueryData(queryKeys.thread(thread.id), thread);
-  client.setQueriesData<InfiniteData<Page<Thread>>>(
-    { queryKey: queryKeys.threadLists },
-    list =>
-      list && {
-        ...list,
-        pages: list.pages.map(page => ({
-          ...page,
-          items: page.items.map(row => (row.id === thread.id ? thread : row)),
-        })),
-      }
-  );
-}
-
 /** Call it before the send leaves the outbox, so that its bubble never blinks. */
 export function cacheMessage(client: QueryClient, message: Message): void {
   changeHistory(client, message.threadId, held => withDelivered(held, message));
@@ -90,15 +71,13 @@ export async function cacheStartedThread(
   api: Api,
   thread: Thread
 ): Promise<void> {
-  await Promise.all([
-    client.prefetchQuery({
-      ...historyQuery(client, api, thread.id),
-      networkMode: 'always',
-    }),
-    client.invalidateQueries({ queryKey: queryKeys.threadLists }),
-  ]);
-  client.setQueryData<Thread>(
-    queryKeys.thread(thread.id),
-    held => held ?? thread
+  await client.prefetchQuery({
+    ...historyQuery(client, api, thread.id),
+    networkMode: 'always',
+  });
+  cacheThread(
+    client,
+    client.getQueryData(queryKeys.thread(thread.id)) ?? thread
   );
+  void followThread(client, api, thread.id);
 }

@@ -6,7 +6,7 @@ import { refreshQueries } from '../refreshQueries';
 test('a burst of events during a first load is followed by one more fetch', async () => {
   const client = new QueryClient();
   const replies: ((value: string) => void)[] = [];
-  const queryKey = queryKeys.thread('one');
+  const queryKey = queryKeys.inboxSummary;
   const stop = new QueryObserver(client, {
     queryKey,
     queryFn: () => new Promise<string>(reply => replies.push(reply)),
