@@ -10,11 +10,10 @@ import {
   type CompanyValues,
   companyValues,
   FIELD_LABELS,
-  problemInRefusal,
   summarizeProblems,
   type TextName,
 } from '../utils/companyFields';
-import { describeFailure } from '../utils/failures';
+import { describeFailure, refusedFields } from '../utils/failures';
 import { haptics } from '../utils/haptics';
 import { useSession } from './useSession';
 
@@ -61,7 +60,7 @@ export function useCompanyForm(
   onCreated: () => void
 ): CompanyForm {
   const { api, queryClient, accountKey } = useSession();
-  const [refusal, setRefusal] = useState<string>();
+  const [saveError, setSaveError] = useState<unknown>();
   const [isDraftRead, setDraftRead] = useState(false);
   const saved = companyValues(company);
   const problemsOf = (edits: Edits): CompanyProblems =>
@@ -73,7 +72,7 @@ export function useCompanyForm(
     validateOnBlur: false,
     validateOnChange: false,
     onSubmit: async (sent, { resetForm }) => {
-      setRefusal(undefined);
+      setSaveError(undefined);
       try {
         const result = await api.saveOwnCompany(companyChanges(saved, sent));
         await queryClient.cancelQueries({ queryKey: queryKeys.ownCompany });
@@ -82,7 +81,7 @@ export function useCompanyForm(
         haptics.success();
         if (!company) onCreated();
       } catch (error) {
-        setRefusal(describeFailure(error));
+        setSaveError(error);
       }
     },
   });
@@ -106,11 +105,11 @@ export function useCompanyForm(
 
   const values = { ...saved, ...edits };
   const problems = problemsOf(edits);
-  const refusedField = refusal ? problemInRefusal(refusal) : null;
-  const blocking = refusedField ?? (submitCount > 0 ? problems : {});
+  const refused = refusedFields(saveError);
+  const blocking = { ...(submitCount > 0 && problems), ...refused };
 
   const change: CompanyForm['change'] = (name, value) => {
-    setRefusal(undefined);
+    setSaveError(undefined);
     void formik.setFieldValue(name, value === saved[name] ? undefined : value);
   };
 
@@ -121,17 +120,19 @@ export function useCompanyForm(
       label: FIELD_LABELS[name],
       value: values[name],
       error:
-        refusedField?.[name] ??
+        refused[name] ??
         (touched[name] || submitCount > 0 ? problems[name] : undefined),
       onChangeText: typed => change(name, typed),
       onBlur: () => void formik.setFieldTouched(name),
     }),
     isChanged: Object.keys(edits).length > 0,
     isSaving: formik.isSubmitting,
-    failure: summarizeProblems(blocking) ?? refusal,
+    failure:
+      summarizeProblems(blocking) ??
+      (saveError ? describeFailure(saveError) : undefined),
     save: () => void formik.submitForm(),
     discard: () => {
-      setRefusal(undefined);
+      setSaveError(undefined);
       formik.resetForm({ values: {} });
     },
   };

@@ -1,6 +1,6 @@
 import { readDisplayName, type Role } from '@voicemail/contract';
 import { type FormikProps, useFormik } from 'formik';
-import { refusedField } from '../utils/failures';
+import { refusedFields } from '../utils/failures';
 import { fieldProblems } from '../utils/fieldProblems';
 import { useSession } from './useSession';
 import { useUpdateUser } from './useUpdateUser';
@@ -43,7 +43,7 @@ export function useProfileForm(options: {
         () => {}
       ),
   });
-  const phoneProblem = refusedField(error, 'phone');
+  const phoneProblem = refusedFields(error).phone;
   return {
     form,
     error: phoneProblem ? null : error,

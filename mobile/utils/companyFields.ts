@@ -106,9 +106,3 @@ export function summarizeProblems(
     ? `Not saved. Check: ${labels.join(', ')}.`
     : undefined;
 }
-
-/** The server names a refused field as "slug: That link is taken." */
-export function problemInRefusal(message: string): CompanyProblems | null {
-  const [, name = '', problem] = /^(\w+): (.+)$/.exec(message) ?? [];
-  return name in TEXT_RULES ? { [name]: problem } : null;
-}

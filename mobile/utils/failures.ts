@@ -24,10 +24,9 @@ export function describeFailure(error: unknown): string {
     : 'Something went wrong. Please try again.';
 }
 
-/** What the server found wrong with a field, if that is why it refused. */
-export function refusedField(error: unknown, name: string): string | undefined {
-  const prefix = `${name}: `;
-  return isRefusal(error, 'invalid') && error.message.startsWith(prefix)
-    ? error.message.slice(prefix.length)
-    : undefined;
+/** The field that the server refused, which it names as "slug: That link is taken." */
+export function refusedFields(error: unknown): Partial<Record<string, string>> {
+  const [, name, problem] =
+    (isRefusal(error, 'invalid') && /^(\w+): (.+)$/.exec(error.message)) || [];
+  return name ? { [name]: problem } : {};
 }

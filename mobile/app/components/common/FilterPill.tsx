@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useThemedStyles } from '../../../hooks/useLook';
 import { themed } from '../../../styles/themed';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { Pill } from './Pill';
 
 interface FilterPillProps {
   label: string;
@@ -20,7 +20,6 @@ export function FilterPill({
   icon,
 }: FilterPillProps): ReactElement {
   const styles = useThemedStyles(pillStyles);
-  const ink = selected ? 'onAccent' : 'text';
   return (
     <Pressable
       role={selected === undefined ? 'button' : 'radio'}
@@ -29,38 +28,23 @@ export function FilterPill({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={13} color={ink} />}
-        <AppText
-          variant='label'
-          color={ink}
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
-      </View>
+      <Pill
+        size='large'
+        label={label}
+        icon={icon}
+        ink={selected ? 'onAccent' : 'text'}
+        ground={selected ? 'accent' : 'fill'}
+      />
     </Pressable>
   );
 }
 
-const pillStyles = themed(({ colors, radius, size, space }) => ({
+const pillStyles = themed(({ radius, size }) => ({
   target: {
     minHeight: size.target,
     maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  pill: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.full,
-    backgroundColor: colors.fill,
-  },
-  label: { flexShrink: 1 },
-  selected: { backgroundColor: colors.accent },
   pressed: { opacity: 0.7 },
 }));
