@@ -151,6 +151,7 @@ test('on a small phone, the list scrolls under a greeting dragged to its edge', 
   const page = await openAs(holder, '/app/greetings', {
     viewport: { width: 320, height: 568 },
   });
+  await expectGreetings(page, ['Leak', ...jobs]);
   await expect(greetingButton(page, 'Job 7')).not.toBeInViewport();
 
   const from = await lift(page, mouse(page), 'Leak');

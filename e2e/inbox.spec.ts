@@ -60,7 +60,10 @@ test('the Inbox follows new threads, reading, closing and its filters', async ({
   });
 
   await test.step('a long press closes it, and the filters find it', async () => {
-    await row(page, 'Roof repair').click({ delay: 1500 });
+    await row(page, 'Roof repair').hover();
+    await page.mouse.down();
+    await expect(button(page, 'Close conversation')).toBeVisible();
+    await page.mouse.up();
     await button(page, 'Close conversation').click();
     await expect(row(page, 'Roof repair')).toContainText('Closed');
     await radio(page, 'Open').click();

@@ -44,6 +44,12 @@ test('purchase, change, cancel, grace and lapse', async ({
   await expect(current).toContainText(`Renews on ${date}`);
   await expectAccessible(page);
 
+  await tap(page, 'Restore purchases');
+  await expect(
+    page.getByRole('dialog', { name: 'Purchase restored' })
+  ).toContainText('Single Box: Active');
+  await tap(page, 'OK');
+
   await buy(page, 'Change to Tree Box');
   await tap(page, 'Keep Single Box');
   await expect(button(page, 'Change to Tree Box')).toBeVisible();
