@@ -8,6 +8,18 @@ export const PHONE = {
   permissions: ['camera', 'microphone'],
 } satisfies BrowserContextOptions;
 
+// This list replaces Playwright's own, so it repeats what matters of that one.
+const FEATURES_OFF = [
+  // The address bar's pages, which cost a second of processor time per window.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup',
+  // These call the browser's makers, or the local network.
+  'OptimizationHints,NetworkTimeServiceQuerying,PreconnectToSearch,AimEnabled',
+  'MediaRouter,LensOverlay',
+  // These get in the way of automation.
+  'PaintHolding,AvoidUnnecessaryBeforeUnloadCheckSync,HttpsUpgrades',
+  'DestroyProfileOnBrowserClose,SuppressFullscreenFromUnfocusedView',
+];
+
 /** The installed Chromium, with a fake camera and microphone. */
 export function chromiumLaunchOptions(
   extraArguments: string[] = []
@@ -18,6 +30,7 @@ export function chromiumLaunchOptions(
       '--use-fake-device-for-media-stream',
       '--disable-gpu',
       '--disable-quic',
+      `--disable-features=${FEATURES_OFF.join()}`,
       ...extraArguments,
     ],
   };
