@@ -38,6 +38,8 @@ export async function expectAccessible(page: Page): Promise<void> {
     await expect(async () => {
       const { violations } = await new AxeBuilder({ page })
         .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+        // The app has no frames, and this saves opening a page for each run.
+        .setLegacyMode()
         // Users' own recordings come with no captions.
         .disableRules('video-caption')
         .analyze();
