@@ -7,8 +7,8 @@ import { themed } from '../../../styles/themed';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Meter } from '../common/Meter';
-import { RedirectSheet } from './RedirectSheet';
-import { RenameSendSheet } from './RenameSendSheet';
+import { Sheet } from '../common/Sheet';
+import { remedySheetOf } from './remedySheet';
 
 const REMEDY_LABELS = {
   retry: 'Retry',
@@ -16,16 +16,26 @@ const REMEDY_LABELS = {
   rename: 'Rename',
 };
 
+interface SendStatusProps {
+  item: OutboxItem;
+  /** For a parent that is a sheet, and shows the remedy's form in its own place. */
+  onOpenRemedy?: () => void;
+}
+
 /** How one unsent item stands, with the actions on it. It fills its parent's width. */
-export function SendStatus({ item }: { item: OutboxItem }): ReactElement {
+export function SendStatus({
+  item,
+  onOpenRemedy,
+}: SendStatusProps): ReactElement {
   const styles = useThemedStyles(statusStyles);
   const { headline, detail, fraction, remedy, dropLabel, retry, drop } =
     useOutboxStatus(item);
   // An id rather than a flag, since a list may hand this cell another item.
   const [sheetFor, setSheetFor] = useState<string | null>(null);
-  const closeSheet = (): void => setSheetFor(null);
+  const sheet =
+    sheetFor === item.id && remedySheetOf(item, () => setSheetFor(null));
+  const openRemedy = onOpenRemedy ?? (() => setSheetFor(item.id));
   const isStuck = needsAttention(item);
-  const { target } = item;
 
   return (
     <View style={styles.status} testID='send-status'>
@@ -52,7 +62,7 @@ export function SendStatus({ item }: { item: OutboxItem }): ReactElement {
               compact
               variant={isStuck ? 'primary' : 'secondary'}
               label={REMEDY_LABELS[remedy]}
-              onPress={remedy === 'retry' ? retry : () => setSheetFor(item.id)}
+              onPress={remedy === 'retry' ? retry : openRemedy}
             />
           )}
           {dropLabel && (
@@ -65,20 +75,7 @@ export function SendStatus({ item }: { item: OutboxItem }): ReactElement {
           )}
         </View>
       </View>
-      {sheetFor === item.id && target.kind === 'thread' && (
-        <RedirectSheet
-          itemId={item.id}
-          company={target.company}
-          onClose={closeSheet}
-        />
-      )}
-      {sheetFor === item.id && target.kind === 'greeting' && (
-        <RenameSendSheet
-          itemId={item.id}
-          refusedName={target.categoryName ?? ''}
-          onClose={closeSheet}
-        />
-      )}
+      {sheet && <Sheet {...sheet} />}
     </View>
   );
 }

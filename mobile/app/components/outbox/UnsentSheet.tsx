@@ -1,11 +1,12 @@
 import { formatClock } from '@voicemail/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/useLook';
 import { useOutboxItems, type OutboxItem } from '../../../hooks/useOutbox';
 import { themed } from '../../../styles/themed';
 import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
+import { remedySheetOf } from './remedySheet';
 import { SendStatus } from './SendStatus';
 
 function titleOf({ target, clip }: OutboxItem): string {
@@ -36,6 +37,11 @@ export function UnsentSheet({
 }): ReactElement {
   const styles = useThemedStyles(unsentStyles);
   const items = useOutboxItems();
+  const [mendingId, setMendingId] = useState<string | null>(null);
+  const mending = items.find(({ id }) => id === mendingId);
+  const remedy = mending && remedySheetOf(mending, () => setMendingId(null));
+  // The same sheet with other content: a second modal would sit on this one.
+  if (remedy) return <Sheet {...remedy} />;
   return (
     <Sheet visible title='Not sent yet' onClose={onClose}>
       {items.map(item => (
@@ -46,7 +52,7 @@ export function UnsentSheet({
               {summaryOf(item)}
             </AppText>
           )}
-          <SendStatus item={item} />
+          <SendStatus item={item} onOpenRemedy={() => setMendingId(item.id)} />
         </View>
       ))}
       {items.length === 0 && (

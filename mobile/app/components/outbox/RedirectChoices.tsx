@@ -9,39 +9,26 @@ import { formatMoment } from '../../../utils/threadTimes';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
-import { Sheet } from '../common/Sheet';
 import { PendingView } from '../common/StateViews';
 import { ClipPoster } from '../player/ClipPoster';
 
-interface RedirectSheetProps {
+interface RedirectChoicesProps {
   itemId: string;
   company: { id: string; name: string };
-  onClose: () => void;
+  onDone: () => void;
 }
 
 /** The way on for a video that would have started one conversation too many. */
-export function RedirectSheet({
+export function RedirectChoices({
   itemId,
   company,
-  onClose,
-}: RedirectSheetProps): ReactElement {
+  onDone,
+}: RedirectChoicesProps): ReactElement {
   const styles = useThemedStyles(redirectStyles);
   const { retry } = useOutboxActions();
   const { threads, choose } = useRedirectChoices(itemId, company.id);
   return (
-    <Sheet
-      visible
-      flush
-      title='Add to a conversation'
-      onClose={onClose}
-      footer={
-        <Button
-          variant='secondary'
-          label='Retry as a new conversation'
-          onPress={() => runCommand(retry(itemId).then(onClose))}
-        />
-      }
-    >
+    <>
       <View style={styles.lead}>
         <AppText color='secondary'>
           {`Choose one of your open conversations with ${company.name}.`}
@@ -55,14 +42,21 @@ export function RedirectSheet({
           title={thread.categoryName ?? 'Conversation'}
           subtitle={`Last message: ${formatMoment(thread.lastMessageAt, new Date())}`}
           leading={<ClipPoster url={thread.posterUrl} style={styles.poster} />}
-          onPress={() => runCommand(choose(thread.id).then(onClose))}
+          onPress={() => runCommand(choose(thread.id).then(onDone))}
         />
       )) ?? <PendingView query={threads} />}
-    </Sheet>
+      <Button
+        variant='secondary'
+        label='Retry as a new conversation'
+        onPress={() => runCommand(retry(itemId).then(onDone))}
+        style={styles.retry}
+      />
+    </>
   );
 }
 
 const redirectStyles = themed(({ space }) => ({
   poster: { width: 48, height: 48 },
+  retry: { margin: space.lg, marginBottom: space.sm },
   lead: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 }));

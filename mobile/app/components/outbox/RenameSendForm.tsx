@@ -3,21 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { useOutboxActions } from '../../../hooks/useOutbox';
 import { runCommand } from '../../../hooks/useOutboxStatus';
 import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
 
-interface RenameSendSheetProps {
+interface RenameSendFormProps {
   itemId: string;
   refusedName: string;
-  onClose: () => void;
+  onDone: () => void;
 }
 
 // No formik here: a company's page loads this, and has to stay light.
-export function RenameSendSheet({
+export function RenameSendForm({
   itemId,
   refusedName,
-  onClose,
-}: RenameSendSheetProps): ReactElement {
+  onDone,
+}: RenameSendFormProps): ReactElement {
   const { rename } = useOutboxActions();
   const [typed, setTyped] = useState(refusedName);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -25,15 +24,10 @@ export function RenameSendSheet({
 
   const submit = (): void => {
     setWasSubmitted(true);
-    if (value !== undefined) runCommand(rename(itemId, value).then(onClose));
+    if (value !== undefined) runCommand(rename(itemId, value).then(onDone));
   };
   return (
-    <Sheet
-      visible
-      title='Rename this greeting'
-      onClose={onClose}
-      footer={<Button label='Save and send' onPress={submit} />}
-    >
+    <>
       <TextField
         autoFocus
         label='Category name'
@@ -44,6 +38,7 @@ export function RenameSendSheet({
         characterLimit={LIMITS.categoryCharacters}
         error={wasSubmitted ? problem : undefined}
       />
-    </Sheet>
+      <Button label='Save and send' onPress={submit} />
+    </>
   );
 }

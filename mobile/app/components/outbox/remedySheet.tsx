@@ -1,0 +1,30 @@
+import type { ComponentProps } from 'react';
+import type { OutboxItem } from '../../../hooks/useOutbox';
+import type { Sheet } from '../common/Sheet';
+import { RedirectChoices } from './RedirectChoices';
+import { RenameSendForm } from './RenameSendForm';
+
+/** What a sheet shows to mend a refused new thread or greeting. */
+export function remedySheetOf(
+  { id, target }: OutboxItem,
+  onClose: () => void
+): ComponentProps<typeof Sheet> | null {
+  const sheet = { visible: true, onClose };
+  const form = { itemId: id, onDone: onClose };
+  if (target.kind === 'thread') {
+    return {
+      ...sheet,
+      flush: true,
+      title: 'Add to a conversation',
+      children: <RedirectChoices {...form} company={target.company} />,
+    };
+  }
+  if (target.kind !== 'greeting') return null;
+  return {
+    ...sheet,
+    title: 'Rename this greeting',
+    children: (
+      <RenameSendForm {...form} refusedName={target.categoryName ?? ''} />
+    ),
+  };
+}
