@@ -12,6 +12,7 @@ import {
 } from '../services/outbox/deviceOutbox';
 import type { Outbox } from '../services/outbox/outbox';
 import { useSession } from './sessionAccount';
+import { useProvided } from './useProvided';
 
 const OutboxContext = createContext<Outbox | null>(null);
 
@@ -21,9 +22,7 @@ export function useHasOutbox(): boolean {
 }
 
 export function useAccountOutbox(): Outbox {
-  const outbox = useContext(OutboxContext);
-  if (!outbox) throw new Error('The outbox needs a signed-in account.');
-  return outbox;
+  return useProvided(OutboxContext, 'a signed-in account');
 }
 
 /** Sends for as long as the account is signed in, whichever screen is open. */

@@ -4,7 +4,6 @@ import {
   type Dispatch,
   type ReactElement,
   type ReactNode,
-  useContext,
   useEffect,
   useMemo,
   useReducer,
@@ -18,6 +17,7 @@ import {
   sessionReducer,
   type SessionState,
 } from './sessionState';
+import { useProvided } from './useProvided';
 
 export interface SessionControl {
   state: SessionState;
@@ -29,9 +29,7 @@ export interface SessionControl {
 const ControlContext = createContext<SessionControl | null>(null);
 
 export function useSessionControl(): SessionControl {
-  const control = useContext(ControlContext);
-  if (!control) throw new Error('useSessionControl needs a SessionProvider.');
-  return control;
+  return useProvided(ControlContext, 'a SessionProvider');
 }
 
 function open(

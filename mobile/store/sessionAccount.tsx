@@ -4,7 +4,6 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
-  useContext,
   useEffect,
   useMemo,
 } from 'react';
@@ -12,6 +11,7 @@ import { queryKeys } from '../services/api/queryKeys';
 import { refreshQueries } from '../services/live';
 import type { Account } from '../services/session/account';
 import { signInStore } from '../services/session/signInStore';
+import { useProvided } from './useProvided';
 
 export interface Session extends Pick<
   Account,
@@ -24,9 +24,7 @@ const SessionContext = createContext<Session | null>(null);
 
 /** The signed-in account. Only `user` changes while its screens are mounted. */
 export function useSession(): Session {
-  const session = useContext(SessionContext);
-  if (!session) throw new Error('useSession needs a signed-in account.');
-  return session;
+  return useProvided(SessionContext, 'a signed-in account');
 }
 
 export function AccountProvider({
