@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { bytesInRanges } from '@voicemail/contract';
+import type { FlakyProxy } from '../testing/flakyProxy';
 import {
   addGreeting,
   openBusiness,
@@ -25,16 +27,28 @@ const NOTE = 'Dripping by the vent';
 const status = (page: Page) =>
   page.getByTestId('send-status').filter({ visible: true });
 
+async function sendAndStall(page: Page, network: FlakyProxy, note?: string) {
+  stallUploads(network, STALL_BYTES);
+  await sendTake(page, note);
+  await expect.poll(() => network.uploadedBytes).toBe(STALL_BYTES);
+}
+
 test('an upload survives a reload and a closed tab, and two tabs send it once', async ({
   product,
   network,
   openBehindProxy,
 }) => {
   const business = await openBusiness(product.url, { plan: 'single' });
-  const first = await openBehindProxy(
-    await signIn(product.url),
-    pageOf(business)
-  );
+  const caller = await signIn(product.url);
+  const first = await openBehindProxy(caller, pageOf(business));
+  // The app gives the server a second to store a cut part. A busy one needs more.
+  await first.context().route('/videos', async route => {
+    const path = `/videos/${route.request().postDataJSON().id}`;
+    const bytesStored = async () =>
+      bytesInRanges((await caller.call('GET', path)).body.received ?? []);
+    await expect.poll(bytesStored).toBe(network.uploadedBytes);
+    await route.continue();
+  });
   await first.evaluate(() => {
     const note = (name: string) => async () =>
       sessionStorage.setItem(name, 'yes');
@@ -43,15 +57,12 @@ test('an upload survives a reload and a closed tab, and two tabs send it once', 
   });
   await filmReply(first);
   await first.evaluate(() => sessionStorage.removeItem('wakeLock'));
-  stallUploads(network, STALL_BYTES);
-  await sendTake(first, NOTE);
-  await expect.poll(() => network.uploadedBytes).toBe(STALL_BYTES);
+  await sendAndStall(first, network, NOTE);
   await expect(status(first)).toContainText(/Sending \d+%/);
   expect(await first.evaluate(() => ({ ...sessionStorage }))).toMatchObject({
     persist: 'yes',
     wakeLock: 'yes',
   });
-  await expectAccessible(first);
 
   await first.reload();
   await expect.poll(() => network.uploadedBytes).toBe(2 * STALL_BYTES);
@@ -92,13 +103,16 @@ test('Cancel asks first, and stops the upload in the other tab', async ({
   const caller = await signIn(product.url);
   const first = await openBehindProxy(caller, pageOf(business));
   await filmReply(first);
-  stallUploads(network, STALL_BYTES);
-  await sendTake(first, NOTE);
-  await expect.poll(() => network.uploadedBytes).toBe(STALL_BYTES);
+  await sendAndStall(first, network, NOTE);
+  await expect(status(first)).toContainText(/Sending \d+%/);
+  await expectAccessible(first);
 
   const second = await first.context().newPage();
   await second.goto(first.url());
   await button(second, 'Cancel').click();
+  await expect(second.getByRole('dialog')).toContainText(
+    'unless all of it has already reached the server'
+  );
   await button(second, 'Keep it').click();
   await button(second, 'Cancel').click();
   await button(second, 'Discard video').click();
@@ -119,9 +133,7 @@ test('a refused new thread says why, and joins an open one', async ({
   const caller = await signIn(product.url);
   const page = await openBehindProxy(caller, pageOf(business));
   await filmReply(page);
-  stallUploads(network, STALL_BYTES);
-  await sendTake(page, NOTE);
-  await expect.poll(() => network.uploadedBytes).toBe(STALL_BYTES);
+  await sendAndStall(page, network, NOTE);
   await Promise.all([1, 2, 3, 4, 5].map(() => startThread(caller, business)));
   network.link.fault = undefined;
   network.cutAll();
@@ -152,9 +164,7 @@ test('a refused greeting is listed as unsent, and goes once it is renamed', asyn
   await page.getByRole('textbox', { name: 'Category name' }).fill('Leak');
   await button(page, 'Record').click();
   await recordTake(page);
-  stallUploads(network, STALL_BYTES);
-  await sendTake(page);
-  await expect.poll(() => network.uploadedBytes).toBe(STALL_BYTES);
+  await sendAndStall(page, network);
   await addGreeting(holder, { categoryName: 'leak' });
   network.link.fault = undefined;
   network.cutAll();
@@ -163,11 +173,7 @@ test('a refused greeting is listed as unsent, and goes once it is renamed', asyn
   const unsent = page.getByRole('dialog', { name: 'Not sent yet' });
   await expect(unsent).toContainText('Greeting: Leak');
   await expectAccessible(page);
-  await button(page, 'Close').click();
-  await page
-    .getByTestId('queued-greeting')
-    .getByRole('button', { name: 'Rename' })
-    .click();
+  await unsent.getByRole('button', { name: 'Rename' }).click();
   const name = page.getByRole('textbox', { name: 'Category name' });
   await name.fill(' ');
   await button(page, 'Save and send').click();
@@ -175,6 +181,8 @@ test('a refused greeting is listed as unsent, and goes once it is renamed', asyn
   await expectAccessible(page);
   await name.fill('Attic leak');
   await button(page, 'Save and send').click();
+  await expect(unsent).toContainText('Nothing is waiting to be sent.');
+  await button(page, 'Close').click();
   await expect(page.getByTestId('greeting')).toHaveCount(3);
   await expect(
     page.getByTestId('greeting').filter({ hasText: 'Attic leak' })

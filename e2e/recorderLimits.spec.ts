@@ -62,6 +62,8 @@ test('a holder is offered the customer role, and can’t write to their own or a
   await expect(page.getByText('This is your own mailbox')).toBeVisible();
 
   await page.goto(pathTo(other));
+  await expect(page.getByText('Writing as a customer?')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Switch to customer').click();
   await expect(page.getByLabel('Start recording')).toBeEnabled();
   expect((await own.holder.ok<User>('GET', '/me')).role).toBe('caller');
@@ -117,4 +119,10 @@ test('a holder replies from the gallery, and what the server would refuse never 
     )
     .toMatchObject({ items: [{}, { video: { durationSec: 2 } }] });
   expect(declared.map(Math.round)).toEqual([2]);
+
+  await page.goto(
+    recorderPath({ purpose: 'reply', threadId, source: 'gallery' })
+  );
+  await expect(page.getByText('Choose a video')).toBeVisible();
+  await expectAccessible(page);
 });

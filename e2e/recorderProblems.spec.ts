@@ -1,10 +1,23 @@
-import type { Page } from '@playwright/test';
+import type { BrowserContextOptions, Page } from '@playwright/test';
 import { generateClip } from '../testing/clips';
-import { openBusiness, signIn } from '../testing/scenarios';
-import { expectVideoPlaying } from './support/checks';
-import { expect, test } from './support/fixtures';
+import { type Account, openBusiness, signIn } from '../testing/scenarios';
+import { expect, test as base } from './support/fixtures';
 import { button } from './support/locators';
-import { recorderPath, sendTake, startFilming } from './support/recorder';
+import { expectTakePlays, recorderPath, sendTake } from './support/recorder';
+
+const test = base.extend<{
+  /** As a new customer of a new business. */
+  openRecorder(
+    options?: BrowserContextOptions
+  ): Promise<{ page: Page; holder: Account }>;
+}>({
+  openRecorder: ({ product: { url }, openAs }, provide) =>
+    provide(async options => {
+      const { company, holder } = await openBusiness(url, { categories: [] });
+      const path = recorderPath({ purpose: 'thread', slug: company.slug });
+      return { page: await openAs(await signIn(url), path, options), holder };
+    }),
+});
 
 /** Makes the next tries at the camera fail as a device would, or work again. */
 function breakCamera(
@@ -27,15 +40,9 @@ function breakCamera(
 }
 
 test('each reason that a browser can’t film has its own message', async ({
-  product,
-  openAs,
+  openRecorder,
 }) => {
-  const { company } = await openBusiness(product.url, { categories: [] });
-  const page = await openAs(
-    await signIn(product.url),
-    recorderPath({ purpose: 'thread', slug: company.slug }),
-    { permissions: [] }
-  );
+  const { page } = await openRecorder({ permissions: [] });
   const tryAgain = () => button(page, 'Try again').click();
   const expectTitle = (name: string) =>
     expect(page.getByRole('heading', { name })).toBeVisible();
@@ -75,14 +82,9 @@ test('each reason that a browser can’t film has its own message', async ({
 });
 
 test('a full disk is said before filming, and keeps what fitted when it fills up midway', async ({
-  product,
-  openAs,
+  openRecorder,
 }) => {
-  const { company } = await openBusiness(product.url, { categories: [] });
-  const page = await openAs(
-    await signIn(product.url),
-    recorderPath({ purpose: 'thread', slug: company.slug })
-  );
+  const { page } = await openRecorder();
   const setFreeBytes = (quota: number) =>
     page.evaluate(quota => {
       navigator.storage.estimate = async () => ({ quota, usage: 0 });
@@ -102,10 +104,9 @@ test('a full disk is said before filming, and keeps what fitted when it fills up
       return add.call(this, value, key);
     };
   });
-  await startFilming(page, 1);
+  await page.getByLabel('Start recording').click();
   await expect(page.getByText('ran out of storage')).toBeVisible();
-  await page.getByLabel('Play your video').click();
-  await expectVideoPlaying(page);
+  await expectTakePlays(page);
 });
 
 test.describe('in the demo', () => {
@@ -115,17 +116,9 @@ test.describe('in the demo', () => {
   });
 
   test('someone with no camera sends the sample clip', async ({
-    product,
-    openAs,
+    openRecorder,
   }) => {
-    const { company, holder } = await openBusiness(product.url, {
-      categories: [],
-    });
-    const page = await openAs(
-      await signIn(product.url),
-      recorderPath({ purpose: 'thread', slug: company.slug }),
-      { permissions: [] }
-    );
+    const { page, holder } = await openRecorder({ permissions: [] });
     await button(page, 'Use a sample clip').click();
     await sendTake(page);
     await expect

@@ -1,10 +1,11 @@
-import type { Page } from '@playwright/test';
 import type { Page as List, Thread } from '@voicemail/contract';
 import { type Account, openBusiness, signIn } from '../testing/scenarios';
+import { tap } from './support/account';
 import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
-import { button } from './support/locators';
 import {
+  expectTakePlays,
+  loopVideos,
   noteField,
   recorderPath,
   recordTake,
@@ -12,29 +13,12 @@ import {
   sendTake,
   startFilming,
 } from './support/recorder';
+import { storedEntries } from './support/slowLink';
 
 const UNSENT = 'You have a video that wasn’t sent';
 
-const tap = (page: Page, name: string) => button(page, name).click();
-
 async function threadsOf(account: Account) {
   return (await account.ok<List<Thread>>('GET', '/threads')).items;
-}
-
-function countStoredPieces(page: Page) {
-  return page.evaluate(
-    () =>
-      new Promise(resolve => {
-        const opening = indexedDB.open('voicemail-clips');
-        opening.onsuccess = () => {
-          const counting = opening.result
-            .transaction('chunks')
-            .objectStore('chunks')
-            .count();
-          counting.onsuccess = () => resolve(counting.result);
-        };
-      })
-  );
 }
 
 test('a take and its note survive a reload, and go only when the user says so', async ({
@@ -53,6 +37,7 @@ test('a take and its note survive a reload, and go only when the user says so', 
   );
   await expect(page.getByLabel('Start recording')).toBeEnabled();
   await expectAccessible(page);
+  await loopVideos(page);
   await recordTake(page);
   await expectVideoPlaying(page);
 
@@ -71,7 +56,7 @@ test('a take and its note survive a reload, and go only when the user says so', 
   await tap(page, 'Retake');
   await tap(page, 'Discard');
   await expect(page.getByRole('timer')).toHaveText('5:00');
-  expect(await countStoredPieces(page)).toBe(0);
+  expect(await storedEntries(page)).toBe(0);
   await recordTake(page);
   await expect(noteField(page)).toHaveValue('Over the kitchen');
 
@@ -91,7 +76,7 @@ test('a take and its note survive a reload, and go only when the user says so', 
         lastMessage: { text: 'Over the kitchen' },
       },
     ]);
-  await expect.poll(() => countStoredPieces(page)).toBe(0);
+  await expect.poll(() => storedEntries(page)).toBe(0);
 });
 
 test('a take cut off by a closed tab is offered, but not while it is being filmed', async ({
@@ -104,7 +89,7 @@ test('a take cut off by a closed tab is offered, but not while it is being filme
     caller,
     recorderPath({ purpose: 'thread', slug: company.slug })
   );
-  await startFilming(filming, 4);
+  await startFilming(filming);
 
   // A second Recorder opens on the camera only once it has looked for takes.
   const other = await filming.context().newPage();
@@ -113,11 +98,14 @@ test('a take cut off by a closed tab is offered, but not while it is being filme
   await expect(filming.getByLabel('Stop recording')).toBeEnabled();
 
   await filming.close();
+  // The browser frees a closed tab's locks in its own time.
+  await expect
+    .poll(() => other.evaluate(() => navigator.locks.query()))
+    .toMatchObject({ held: [] });
   await other.goto('/');
   await expect(other.getByText(UNSENT)).toBeVisible();
   await tap(other, 'Review video');
-  await tap(other, 'Play your video');
-  await expectVideoPlaying(other);
+  await expectTakePlays(other);
   await sendTake(other);
   await expect.poll(() => threadsOf(caller)).toHaveLength(1);
 });
@@ -155,13 +143,12 @@ test('in a browser, hiding the page, losing the camera or going back keeps what 
       lens!.dispatchEvent(new Event('ended'));
     });
   await expect(interrupted).toBeVisible();
-  await tap(page, 'Play your video');
-  await expectVideoPlaying(page);
+  await expectTakePlays(page);
 
   await page.goBack();
   await expect(page.getByText('Leave without sending?')).toBeVisible();
   await tap(page, 'Discard video');
   await expect(page.getByLabel('Record Video Reply')).toBeVisible();
   await expect(page).toHaveURL(/\/c\//);
-  await expect.poll(() => countStoredPieces(page)).toBe(0);
+  await expect.poll(() => storedEntries(page)).toBe(0);
 });

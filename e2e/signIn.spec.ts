@@ -1,11 +1,12 @@
 import { startTestServer } from '../server/testing';
-import { openBusiness, signIn, startThread } from '../testing/scenarios';
+import { signIn } from '../testing/scenarios';
 import {
   finishOnboarding,
   savedText,
   signUpAs,
   tab,
   tap,
+  testCustomerWithThread,
   titled,
   welcome,
 } from './support/account';
@@ -86,11 +87,9 @@ test('an expired sign-in returns to Welcome, and its unsent message goes after t
   product,
   openAs,
 }) => {
-  const business = await openBusiness(product.url);
-  const customer = await signIn(product.url, 'customer');
-  const thread = await startThread(customer, business, {
-    text: 'Above the porch',
-  });
+  const { business, customer, thread } = await testCustomerWithThread(
+    product.url
+  );
   const page = await openAs(customer, `/t/${thread.id}`);
   await expect.poll(() => savedText(page)).toContain('Above the porch');
   await page.context().setOffline(true);

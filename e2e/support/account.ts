@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { openBusiness, signIn, startThread } from '../../testing/scenarios';
 import { button, tab as exactTab } from './locators';
 
 /** With or without an unread count after its name. */
@@ -23,6 +24,16 @@ export async function finishOnboarding(page: Page, phone = '415 555 0132') {
 export async function signUpAs(page: Page, who: 'Customer' | 'Business') {
   await tap(page, `Continue as Test ${who}`);
   await finishOnboarding(page);
+}
+
+/** The test customer, with a thread whose one message is "Above the porch". */
+export async function testCustomerWithThread(serverUrl: string) {
+  const business = await openBusiness(serverUrl);
+  const customer = await signIn(serverUrl, 'customer');
+  const thread = await startThread(customer, business, {
+    text: 'Above the porch',
+  });
+  return { business, customer, thread };
 }
 
 /** Everything that the app keeps in the browser's key-value storage. */

@@ -51,6 +51,18 @@ test('a cut upload resumes at once, and sends no byte twice', async () => {
   expect(rig.proxy.uploadedBytes).toBe(20 * MIB);
 });
 
+test('after a restart in mid-upload, the server gets a second to store the cut part', async () => {
+  const rig = await openRig(world.server);
+  rig.proxy.link.fault = onceOn(isUpload, { kind: 'stall', afterBytes: 9000 });
+  await rig.app.sendFile(clip, newThreadWith(world.business));
+  await expect.poll(() => rig.proxy.uploadedBytes).toBe(9000);
+  const calledAt: number[] = [];
+  rig.proxy.link.fault = () => void calledAt.push(Date.now());
+  rig.restart();
+  await rig.app.emptied();
+  expect(calledAt[1] - calledAt[0]).toBeGreaterThan(950);
+});
+
 test('the upload freezes for ever: it times out, then resumes', async () => {
   const rig = await openRig(world.server);
   rig.proxy.link.fault = onceOn(isUpload, { kind: 'stall', afterBytes: 9000 });
