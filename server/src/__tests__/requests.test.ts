@@ -79,6 +79,21 @@ describe('a request', () => {
     });
   });
 
+  // axios, curl and Python all label an empty POST as a form.
+  it.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'with no body may be labelled %s',
+    async type => {
+      const id = randomUUID();
+      await user.ok('POST', '/videos', { id, sizeBytes: 10 });
+      const call = (method: string, path: string) =>
+        user.call(method, path, undefined, { 'content-type': type });
+      expect((await call('POST', `/videos/${id}/complete`)).body.code).toBe(
+        'upload_incomplete'
+      );
+      expect((await call('DELETE', `/videos/${id}`)).status).toBe(204);
+    }
+  );
+
   it.each([
     ['/no-such-path', 404, 'not_found'],
     ['/companies/%E0%A4%A', 400, 'invalid'],

@@ -39,8 +39,14 @@ declare module 'fastify' {
   }
 }
 
-/** Many clients label every request as JSON, those with no body too. */
-function acceptEmptyJson(api: Api): void {
+/** Many clients label a request with no body too: as JSON, or as a form. */
+function acceptEmptyBodies(api: Api): void {
+  api.addHook('onRequest', async ({ headers }) => {
+    const { 'content-length': length = '0' } = headers;
+    if (length === '0' && !headers['transfer-encoding']) {
+      delete headers['content-type'];
+    }
+  });
   const parse = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();
   api.addContentTypeParser<string>(
@@ -101,7 +107,7 @@ export async function createApi(platform: Platform): Promise<Api> {
       'Request'
     );
   });
-  acceptEmptyJson(api);
+  acceptEmptyBodies(api);
   answerFailures(api);
   await api.register(websocket, { options: { maxPayload: 4096 } });
   dropStalledTransfers(api);
