@@ -4,16 +4,15 @@ import {
   idParams,
   saveCompanyBody,
 } from '@voicemail/contract/shapes';
-import QRCode from 'qrcode';
 import { actAs } from '../accounts';
 import type { Api, Platform } from '../platform';
 import { readLogo, reencodeLogo, setLogo } from './logo';
 import { presentCompany } from './present';
 import { requireOwnCompany, saveCompany } from './profile';
+import { drawQrCode } from './qrCode';
 import { hasSlug, slugParams, unknownCompanyRefusal } from './slugs';
 import { companies } from './tables';
 
-const QR_CODE_PIXELS = 1024;
 const response = { 200: companyShape };
 
 export async function registerCompanies(
@@ -58,8 +57,7 @@ export async function registerCompanies(
         .where(hasSlug(params.slug));
       if (!company?.slug) throw unknownCompanyRefusal();
       const link = publicOrigin + companyPath(company.slug);
-      const image = await QRCode.toBuffer(link, { width: QR_CODE_PIXELS });
-      return reply.type('image/png').send(image);
+      return reply.type('image/png').send(await drawQrCode(link));
     }
   );
 

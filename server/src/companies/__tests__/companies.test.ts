@@ -142,9 +142,10 @@ describe('links', () => {
     const image = await anyone.call('GET', company.qrCodeUrl);
     const link = `${product.url}/c/${company.slug}`;
     expect(image.headers['content-type']).toBe('image/png');
-    expect(
-      image.bytes.equals(await QRCode.toBuffer(link, { width: 1024 }))
-    ).toBe(true);
+    const pixels = (png: Buffer) =>
+      sharp(png).extractChannel(0).raw().toBuffer();
+    const expected = await pixels(await QRCode.toBuffer(link, { scale: 24 }));
+    expect((await pixels(image.bytes)).equals(expected)).toBe(true);
   });
 });
 
