@@ -62,6 +62,18 @@ describe('the embedded database', () => {
     expect(await checkpoint()).not.toBe(before);
   });
 
+  it('analyzes a table only once much of it has changed, since requests wait', async () => {
+    const analysesAfter = async (statement: string) => {
+      await db.execute(sql.raw(statement));
+      await server.runSweeps();
+      return ask(`pg_stat_get_analyze_count('tally'::regclass)::int`);
+    };
+    const create = 'CREATE TABLE tally AS SELECT generate_series(1, 1000) AS n';
+    expect(await analysesAfter(create)).toBe(1);
+    expect(await analysesAfter('DELETE FROM tally WHERE n <= 10')).toBe(1);
+    expect(await analysesAfter('DELETE FROM tally WHERE n <= 200')).toBe(2);
+  });
+
   it('refuses a query that goes around its transaction, instead of hanging', async () => {
     await expect(db.transaction(() => ask('1'))).rejects.toMatchObject({
       cause: { message: expect.stringContaining('Inside a transaction') },
