@@ -1,5 +1,5 @@
 import { DELETED_ACCOUNT_NAME } from '@voicemail/contract';
-import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 import { lockAccount, type Acting } from '../accounts';
 import { users } from '../accounts/tables';
 import { searchColumns } from '../companies';
@@ -28,19 +28,21 @@ export function eraseAccount(
     await lockAccount(tx, userId);
     const acting = { platform, tx, userId };
 
-    await eraseCompany(acting);
-    await leaveThreads(acting, eq(threads.callerUserId, userId), {
-      callerUserId: null,
-    });
+    const shellIds = [
+      ...(await eraseCompany(acting)),
+      ...(await leaveThreads(acting, eq(threads.callerUserId, userId), {
+        callerUserId: null,
+      })),
+    ];
     await eraseVideosOf(platform, tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
-    await dropUnusedCompanyShells(tx);
+    await dropUnusedCompanyShells(tx, shellIds);
     await disconnect(platform, tx, userId, null);
   });
 }
 
-/** Leaves a nameless shell for the threads that callers keep. */
-async function eraseCompany(acting: Acting): Promise<void> {
+/** Leaves a nameless shell for the threads that callers keep, and gives its id. */
+async function eraseCompany(acting: Acting): Promise<string[]> {
   const { tx, userId } = acting;
   const [company] = await tx
     .update(companies)
@@ -64,7 +66,7 @@ async function eraseCompany(acting: Acting): Promise<void> {
     })
     .where(eq(companies.ownerUserId, userId))
     .returning({ id: companies.id });
-  if (!company) return;
+  if (!company) return [];
   for (const table of [greetings, subscriptions, logos]) {
     await tx.delete(table).where(eq(table.companyId, company.id));
   }
@@ -77,14 +79,18 @@ async function eraseCompany(acting: Acting): Promise<void> {
     categoryName: null,
     categoryKey: null,
   });
+  return [company.id];
 }
 
-async function dropUnusedCompanyShells(tx: Transaction): Promise<void> {
+async function dropUnusedCompanyShells(
+  tx: Transaction,
+  ids: string[]
+): Promise<void> {
   await tx
     .delete(companies)
     .where(
       and(
-        isNull(companies.ownerUserId),
+        inArray(companies.id, ids),
         notExists(
           tx.select().from(threads).where(eq(threads.companyId, companies.id))
         )

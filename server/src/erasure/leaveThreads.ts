@@ -7,15 +7,19 @@ import { messages, threads, type ThreadRow } from '../threads/tables';
 /** Older threads are unlikely to be on a screen, and show it when opened. */
 const MOST_THREADS_ANNOUNCED = 100;
 
-/** The other party keeps a thread if they have a message of their own in it. */
+/**
+ * The other party keeps a thread if they have a message of their own in it.
+ * Gives the ids of the threads' companies that have no owner.
+ */
 export async function leaveThreads(
   { platform, tx, userId }: Acting,
   whichThreads: SQL,
   cleared: Partial<ThreadRow>
-): Promise<void> {
+): Promise<string[]> {
   const left = await tx
     .select({
       id: threads.id,
+      companyId: threads.companyId,
       caller: threads.callerUserId,
       holder: companies.ownerUserId,
     })
@@ -54,4 +58,6 @@ export async function leaveThreads(
     if (other)
       await publish(platform, tx, other, { type: 'thread', threadId: id });
   }
+  const orphaned = left.filter(({ holder }) => holder === null);
+  return [...new Set(orphaned.map(({ companyId }) => companyId))];
 }
