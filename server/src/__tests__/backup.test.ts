@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   cpSync,
   readdirSync,
@@ -14,9 +15,11 @@ import { EMBEDDED } from '../../testing/backing';
 import { makeTempFolder } from '../../testing/checkout';
 import { expectSampleData } from '../../testing/expectSampleData';
 import { forThisTest, tempFolder } from '../../testing/temporary';
+import { runOperation } from '../cli/operations';
 import { backUp } from '../platform/backup/backUp';
 import { restore } from '../platform/backup/restore';
 import { SECRET_CHANGED } from '../platform/signer';
+import { createMemoryStorage } from '../platform/storage/memory';
 import { installation } from '../platform/tables';
 import { videos } from '../videos';
 
@@ -70,8 +73,19 @@ it.each<[string, (folder: string) => void]>([
   expect(await target.platform.db.select().from(videos)).toEqual([]);
 });
 
+async function describeSchema({ platform: { db } }: TestServer) {
+  const { rows } = await db.execute(
+    sql`SELECT indexdef FROM pg_indexes WHERE schemaname = 'public' UNION ALL
+        SELECT pg_get_constraintdef(oid) FROM pg_constraint
+        WHERE connamespace = 'public'::regnamespace ORDER BY 1`
+  );
+  return rows;
+}
+
 it('restores whole into a running server, sign-ins and signed URLs included', async () => {
+  const schema = await describeSchema(target);
   await restore(target.platform, backup);
+  expect(await describeSchema(target)).toEqual(schema);
 
   const { items } = await caller.ok(
     'GET',
@@ -88,6 +102,16 @@ it('restores whole into a running server, sign-ins and signed URLs included', as
     video => video.declaredSeq
   );
   expect(new Set(numbers).size).toBe(4);
+});
+
+it("won't back up a database without its videos", async () => {
+  const storage = createMemoryStorage();
+  await expect(
+    runOperation(
+      { ...source.platform, storage },
+      { command: 'backup', folder: tempFolder() }
+    )
+  ).rejects.toThrow(/holds none of the database's newest videos.*DATA_DIR/);
 });
 
 it('overwrites neither a folder nor a database', async () => {

@@ -4,6 +4,7 @@ import { backUp } from '../platform/backup/backUp';
 import { summarize } from '../platform/backup/layout';
 import { restore } from '../platform/backup/restore';
 import { setPlanByOperator } from '../subscriptions';
+import { requireMatchingStorage } from './matchingStorage';
 
 /** Plain JSON, since it may be handed to a running server. */
 export type Operation =
@@ -17,6 +18,7 @@ export async function runOperation(
 ): Promise<string> {
   switch (operation.command) {
     case 'backup': {
+      await requireMatchingStorage(platform);
       const manifest = await backUp(platform, operation.folder);
       return `Backed up ${summarize(manifest)} to ${operation.folder}.`;
     }

@@ -8,6 +8,7 @@ import { makeDurableFolder, syncPath, syncTree } from '../files';
 import type { Platform } from '../open';
 import type { Storage } from '../storage/types';
 import { dumpTables } from './dumpTables';
+import { eachObject } from './eachObject';
 import { manifestPath, objectsPath, type Manifest } from './layout';
 
 /** A folder that follows the storage. An object never changes, so each is copied once. */
@@ -22,10 +23,10 @@ class ObjectMirror {
   /** Resolves with the keys that the storage has now. */
   async copyNew(): Promise<Set<string>> {
     const listed = new Set<string>();
-    for await (const { key, size } of this.storage.list('')) {
+    await eachObject(this.storage, async ({ key, size }) => {
       listed.add(key);
       if (!this.sizes.has(key)) await this.copy(key, size);
-    }
+    });
     return listed;
   }
 

@@ -21,7 +21,7 @@ async function dumpTable(
   let count = 0;
   await mkdir(dirname(path), { recursive: true });
   await tx.execute(
-    sql`DECLARE dump CURSOR FOR SELECT to_jsonb(whole_row)::text AS line FROM ${sql.identifier(table)} whole_row`
+    sql`DECLARE dump CURSOR FOR SELECT to_json(whole_row)::text AS line FROM ${sql.identifier(table)} whole_row`
   );
   await pipeline(async function* () {
     for (;;) {

@@ -4,6 +4,7 @@ import type { Database } from '../database/types';
 import { OperatorError } from '../errors';
 import { installation } from '../tables';
 import { listTables } from './dumpTables';
+import { inBulk } from './inBulk';
 import { tablePath, type Manifest } from './layout';
 
 const BATCH_CHARACTERS = 1_000_000;
@@ -52,26 +53,11 @@ async function loadTable(
   for await (const lines of readBatches(path)) {
     await tx.execute(
       sql`INSERT INTO ${target} (${columns}) OVERRIDING SYSTEM VALUE
-          SELECT ${columns} FROM jsonb_populate_recordset(NULL::${target}, ${`[${lines.join()}]`}::text::jsonb)`
+          SELECT ${columns} FROM json_populate_recordset(NULL::${target}, ${`[${lines.join()}]`}::text::json)`
     );
     count += lines.length;
   }
   return count;
-}
-
-/** Lifts the foreign keys while `load` runs, so that the order of tables doesn't matter. */
-async function withoutForeignKeys(
-  tx: Database,
-  load: () => Promise<void>
-): Promise<void> {
-  const { rows: keys } = await tx.execute<{ drop: string; add: string }>(
-    sql`SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS drop,
-               format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) AS add
-        FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace`
-  );
-  for (const key of keys) await tx.execute(sql.raw(key.drop));
-  await load();
-  for (const key of keys) await tx.execute(sql.raw(key.add));
 }
 
 export async function loadTables(
@@ -79,7 +65,7 @@ export async function loadTables(
   folder: string,
   { tables, sequences }: Manifest
 ): Promise<void> {
-  await withoutForeignKeys(tx, async () => {
+  await inBulk(tx, async () => {
     // Lifting the keys locked the tables, so no one can sign in after this check.
     await requireEmptyDatabase(tx);
     await tx.delete(installation);
@@ -91,6 +77,10 @@ export async function loadTables(
       );
     }
   });
+  // Or the first requests would be planned for empty tables.
+  for (const table of Object.keys(tables)) {
+    await tx.execute(sql`ANALYZE ${sql.identifier(table)}`);
+  }
   for (const { name, value } of sequences) {
     await tx.execute(
       sql`SELECT setval(quote_ident(${name})::regclass, ${value}::text::bigint)`

@@ -5,6 +5,7 @@ import type { Platform } from '../open';
 import { SECRET_CHANGED } from '../signer';
 import { openDiskStorage } from '../storage/disk';
 import type { Storage } from '../storage/types';
+import { eachObject } from './eachObject';
 import {
   manifestPath,
   manifestShape,
@@ -59,9 +60,9 @@ export async function restore(
   const source = await openDiskStorage(objectsPath(folder), scratch);
   await requireAllObjects(source, manifest);
 
-  for await (const { key } of source.list('')) {
-    await storage.put(key, await source.read(key));
-  }
+  await eachObject(source, async ({ key }) =>
+    storage.put(key, await source.read(key))
+  );
   for (const queue of new Set(manifest.jobs.map(job => job.queue))) {
     await jobs.prepareQueue(queue);
   }
