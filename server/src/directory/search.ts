@@ -9,7 +9,7 @@ export interface SearchBudget {
   matchesSorted: number;
 }
 
-const USUAL_BUDGET: SearchBudget = { rowsReadFirst: 1500, matchesSorted: 500 };
+const USUAL_BUDGET: SearchBudget = { rowsReadFirst: 1500, matchesSorted: 1000 };
 
 const FIRST_PAGE = sql`order by sort_key, id limit ${ROWS_PER_PAGE_QUERY}`;
 
