@@ -5,7 +5,6 @@ import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
 import {
   expectTakePlays,
-  loopVideos,
   noteField,
   recorderPath,
   recordTake,
@@ -37,7 +36,6 @@ test('a take and its note survive a reload, and go only when the user says so', 
   );
   await expect(page.getByLabel('Start recording')).toBeEnabled();
   await expectAccessible(page);
-  await loopVideos(page);
   await recordTake(page);
   await expectVideoPlaying(page);
 

@@ -24,6 +24,15 @@ interface Fixtures {
   ): Promise<Page>;
 }
 
+/** Or a short clip could end before a busy machine has seen it play. */
+function loopShortClips(): void {
+  const loop = ({ target }: Event) => {
+    const video = target as HTMLVideoElement;
+    if (video.closest('#root') && video.duration < 10) video.loop = true;
+  };
+  document.addEventListener('playing', loop, { capture: true });
+}
+
 export const test = base.extend<Fixtures>({
   serverEnv: [{}, { option: true }],
 
@@ -38,6 +47,11 @@ export const test = base.extend<Fixtures>({
 
   baseURL: ({ product }, provide) => provide(product.url),
 
+  async context({ context }, provide) {
+    await context.addInitScript(loopShortClips);
+    await provide(context);
+  },
+
   async openAs({ browser, product }, provide) {
     const contexts: BrowserContext[] = [];
     const crashes: Error[] = [];
@@ -48,6 +62,7 @@ export const test = base.extend<Fixtures>({
       });
       contexts.push(context);
       context.on('weberror', webError => crashes.push(webError.error()));
+      await context.addInitScript(loopShortClips);
       await seedSignIn(context, account);
       const page = await context.newPage();
       await page.goto(path);

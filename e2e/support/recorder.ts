@@ -57,22 +57,10 @@ export async function recordTake(page: Page, seconds = 2): Promise<void> {
   await expect(sendButton(page)).toBeVisible();
 }
 
-/** A short take could otherwise end before a busy machine has seen it play. */
-export async function loopVideos(page: Page): Promise<void> {
-  await page.evaluate(() =>
-    document.addEventListener(
-      'playing',
-      ({ target }) => ((target as HTMLVideoElement).loop = true),
-      { capture: true }
-    )
-  );
-}
-
 export async function expectTakePlays(
   page: Page,
   playLabel: string | RegExp = 'Play your video'
 ): Promise<void> {
-  await loopVideos(page);
   await button(page, playLabel).click();
   await expectVideoPlaying(page);
 }
