@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions, PHONE } from './e2e/support/chromium';
 
@@ -10,7 +11,8 @@ export default defineConfig({
   testIgnore: isSoak ? [] : SOAK_SPECS,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  // A test spends much of its time waiting, so two cores can carry two.
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   timeout: isSoak ? 900_000 : 180_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

@@ -30,6 +30,7 @@ test('a customer and a business, in two tabs of one browser, go from sign-in to 
   const caller = await context.newPage();
 
   await test.step('the business opens its mailbox', async () => {
+    await holder.bringToFront();
     await holder.goto('/');
     await join(holder, 'Test Business', '512-555-0147', /I run a business/);
     await tab(holder, 'Company').click();
@@ -51,6 +52,7 @@ test('a customer and a business, in two tabs of one browser, go from sign-in to 
   });
 
   await test.step('the customer finds it and sends a video', async () => {
+    await caller.bringToFront();
     await caller.goto('/app/settings');
     await button(caller, /Switch test account/).click();
     await join(caller, 'Test Customer', '+1 (415) 555-0132', /I'm a customer/);
@@ -66,6 +68,7 @@ test('a customer and a business, in two tabs of one browser, go from sign-in to 
 
   await test.step('the business watches it and answers', async () => {
     await expect(tab(holder, 'Inbox, 1 unread')).toBeVisible();
+    await holder.bringToFront();
     await button(holder, /^Test Customer, Unread, Roof repair/).click();
     await expect(shown(holder, 'It drips over the hallway.')).toBeVisible();
     await expect(holder.getByLabel('Call (415) 555-0132')).toBeVisible();
@@ -81,6 +84,7 @@ test('a customer and a business, in two tabs of one browser, go from sign-in to 
   });
 
   await test.step('the customer watches the reply', async () => {
+    await caller.bringToFront();
     await button(caller, /^Play video from Peña Roofing/).click();
     expect((await expectVideoPlaying(caller)).src).toContain(product.url);
   });
