@@ -62,6 +62,15 @@ async function lift(page: Page, pointer: Pointer, name: string) {
   return from;
 }
 
+/**
+ * Holds the pointer as a hand would. On the web, gesture-handler drops a move
+ * that crosses the handle's edge, and one that is still leaves the row short.
+ */
+async function tremble(pointer: Pointer, x: number, y: number) {
+  await pointer.move(x, y - 1);
+  await pointer.move(x, y);
+}
+
 /** Drags a greeting by its handle to where another one is. */
 async function drag(page: Page, pointer: Pointer, name: string, onto: string) {
   await handleOf(page, onto).click({ trial: true });
@@ -72,6 +81,7 @@ async function drag(page: Page, pointer: Pointer, name: string, onto: string) {
   }
   await expect
     .poll(async () => {
+      await tremble(pointer, from.x, to.y);
       const { y, height } = (await greetingButton(page, onto).boundingBox())!;
       return Math.abs(y + height / 2 - to.y) / height;
     })
@@ -158,12 +168,12 @@ test('on a small phone, the list scrolls under a greeting dragged to its edge', 
   const listEnd = (await button(page, 'Add greeting').boundingBox())!.y - 20;
   await page.mouse.move(from.x, listEnd, { steps: 10 });
   await expect
-    .poll(
-      async () =>
-        (await centerOf(page, 'Leak')).y - (await centerOf(page, 'Job 7')).y
-    )
-    // Half a row past it. Where the scrolling stops depends on the frame rate.
-    .toBeGreaterThan(40);
+    .poll(async () => {
+      await tremble(mouse(page), from.x, listEnd);
+      const dragged = await centerOf(page, 'Leak');
+      return dragged.y - (await centerOf(page, 'Job 7')).y;
+    })
+    .toBeGreaterThan(80);
   await page.mouse.up();
   await expectSavedOrder(holder, [...jobs, 'Leak']);
 });
