@@ -148,7 +148,11 @@ test('a thread that is only in the outbox has a row, and takes a text', async ({
   await button(page, 'Record Video Reply').click();
   await recordTake(page);
   await sendTake(page, 'It drips');
-  await typeAndSend(page, 'Call after 5');
+  await messageBox(page).fill('Call after 5');
+  await messageBox(page).press('Shift+Enter');
+  await expect(messageBox(page)).toHaveValue('Call after 5\n');
+  await messageBox(page).press('Enter');
+  await expect(messageBox(page)).toHaveValue('');
   await expect(bubble(page, 'Call after 5')).toContainText(
     'after your first video'
   );

@@ -30,8 +30,9 @@ function previewOf(
   isOwn: boolean
 ): string {
   const line = text?.replace(/\s+/g, ' ');
-  const words = kind === 'text' ? line : line ? `Video: ${line}` : 'Video';
-  return `${isOwn ? 'You: ' : ''}${words ?? ''}`;
+  const video = isOwn ? 'Your video' : 'Video';
+  const lead = kind === 'video' ? video : isOwn && 'You';
+  return [lead, line].filter(Boolean).join(': ');
 }
 
 function isUnsent(item: OutboxItem): boolean {

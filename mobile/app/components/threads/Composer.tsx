@@ -5,6 +5,7 @@ import { useLook, useThemedStyles } from '../../../hooks/useLook';
 import { useReplyDraft } from '../../../hooks/useReplyDraft';
 import { themed } from '../../../styles/themed';
 import { haptics } from '../../../utils/haptics';
+import { isSendKey } from '../../../utils/sendKey';
 import { AppText } from '../common/AppText';
 import { RoundButton } from '../common/RoundButton';
 import { CharacterCounter } from '../common/TextField';
@@ -79,6 +80,11 @@ export function Composer({
             maxFontSizeMultiplier={2}
             value={draft.text}
             onChangeText={draft.change}
+            onKeyPress={event => {
+              if (!isSendKey(event)) return;
+              event.preventDefault();
+              void draft.send();
+            }}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             style={[styles.words, styles.input]}

@@ -35,7 +35,7 @@ test('a thread that is only in the outbox has a row', () => {
       thread: null,
       name: 'Bluebird',
       categoryName: 'Drains',
-      preview: 'You: Video: Under the sink',
+      preview: 'Your video: Under the sink',
     },
     { threadId: 'thread' },
   ]);
