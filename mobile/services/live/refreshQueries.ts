@@ -8,8 +8,19 @@ const EVERY_QUERY: QueryKey = [];
 function keysChangedBy(event: LiveEvent): QueryKey[] {
   switch (event.type) {
     case 'ready':
-    case 'account':
       return [EVERY_QUERY];
+    // No row of a list shows the user's own profile, company or plan.
+    case 'account':
+      return [
+        queryKeys.me,
+        queryKeys.ownCompany,
+        queryKeys.subscription,
+        queryKeys.greetings,
+        queryKeys.inboxSummary,
+        queryKeys.directories,
+        queryKeys.companyPages,
+        queryKeys.threads,
+      ];
     // The thread itself, and its row in each list, are left to `followThread`.
     case 'message':
       return [queryKeys.messages(event.threadId), queryKeys.inboxSummary];

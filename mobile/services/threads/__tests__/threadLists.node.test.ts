@@ -46,6 +46,7 @@ test('a changed thread costs one request, however far the Inbox has scrolled', a
   const changed = rowOf('15', { unread: true });
   const { getThread, done } = announce(client, changed);
   await done;
+  await refreshQueries(client, { type: 'account' });
 
   expect(getThread).toHaveBeenCalledOnce();
   expect(inbox.fetchPage).not.toHaveBeenCalled();
