@@ -9,7 +9,9 @@ import { startTestServer } from '../server/testing';
 import { sendText, signIn, type Account } from '../testing/scenarios';
 import { addSampleBusinesses } from '../scripts/demo/sampleBusinesses';
 
-const server = await startTestServer({ webDir: 'dist/web' });
+const server = await startTestServer({
+  webDir: process.env.WEB_DIR ?? 'dist/web',
+});
 const { holder, company } = await addSampleBusinesses(server.url);
 const browser = await chromium.launch(chromiumLaunchOptions());
 

@@ -15,11 +15,12 @@ export async function generateSampleVideo(
   seconds: number
 ): Promise<string> {
   const { sky, art } = SCENES[scene];
+  // The caption sits where a poster's crop shows all of it or none.
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1440" height="2560" viewBox="0 0 720 1280">
     <rect width="720" height="1280" fill="${sky}"/>
     <g transform="translate(0 280)">${art}</g>
-    <rect x="90" y="1060" width="540" height="84" rx="42" fill="#0F1419" opacity=".75"/>
-    <text x="360" y="1115" text-anchor="middle" font-family="sans-serif" font-size="36" fill="#fff">${caption}</text>
+    <rect x="170" y="264" width="380" height="68" rx="34" fill="#0F1419" opacity=".75"/>
+    <text x="360" y="310" text-anchor="middle" font-family="sans-serif" font-size="36" fill="#fff">${caption}</text>
   </svg>`;
   const name = createHash('sha1').update(svg).digest('hex');
   const picture = join(tmpdir(), `video-voicemail-${name}.png`);
