@@ -9,6 +9,8 @@ export default defineConfig({
       ? [SOAK_TESTS]
       : ['{contract,scripts,server}/**/*.test.ts', 'mobile/**/*.node.test.ts'],
     exclude: ['**/node_modules/**', ...(isSoak ? [] : [SOAK_TESTS])],
+    // Files that share a worker load the server's code, and PGlite's, once.
+    isolate: isSoak,
     globalSetup: 'server/testing/globalSetup.ts',
     testTimeout: isSoak ? 900_000 : 120_000,
     hookTimeout: 120_000,
