@@ -14,6 +14,9 @@ export const POSTER_FILE = 'poster.jpg';
 
 const CONVERTED = { shortSide: 720, longSide: 1920, fps: 30 };
 
+const X264_SHORTCUTS =
+  'partitions=none:weightp=0:weightb=0:scenecut=0:b-adapt=0:sync-lookahead=10';
+
 // Cameras are still setting their exposure in the first frames.
 const POSTER_SECONDS = 0.5;
 
@@ -85,10 +88,7 @@ export function convertedOutput(
   measure: ClipMeasure,
   toneMap: string[]
 ): string[] {
-  const shown = shownSize(header.picture);
-  const { width, height } = reducedSize(shown);
-  // The fast scaler looks at two pixels a side, too few for a 4K picture.
-  const scaler = shown.width > 2 * width ? 'bilinear' : 'fast_bilinear';
+  const { width, height } = reducedSize(shownSize(header.picture));
   const fps = convertedFps(header.picture, measure);
   const sound = planSound(header.sound, measure.sound);
   const cutAt = Math.min(
@@ -100,7 +100,7 @@ export function convertedOutput(
   const filters = [
     `fps=${fps}:eof_action=pass`,
     // A browser's recording changes shape when the phone is turned.
-    `scale='min(${width},2*ceil(${height}*dar/2))':'min(${height},2*ceil(${width}/dar/2))':flags=${scaler}${range}`,
+    `scale='min(${width},2*ceil(${height}*dar/2))':'min(${height},2*ceil(${width}/dar/2))':flags=bilinear${range}`,
     ...toneMap,
     'format=yuv420p',
     `pad=${width}:${height}:-1:-1`,
@@ -113,7 +113,9 @@ export function convertedOutput(
     ...['-vf', filters.join()],
     ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '24'],
     ...['-maxrate', '6M', '-bufsize', '12M', '-g', '120'],
-    ...['-x264-params', 'partitions=none:weightp=0:scenecut=0:b-adapt=0'],
+    ...['-x264-params', X264_SHORTCUTS],
+    // Only tone-mapping is heavy enough to gain from more.
+    ...(toneMap.length > 0 ? [] : ['-filter_threads', '1']),
   ]);
 }
 

@@ -11,6 +11,7 @@ import {
   picturePacketsFit,
   type CopyPlan,
 } from './copyRules';
+import { decodingOptions } from './decoding';
 import { FfmpegFault, unreadableVideo } from './faults';
 import { whileFlushing } from './flushing';
 import { readHeader, shownSize, type ClipHeader, type Size } from './header';
@@ -167,20 +168,16 @@ export async function convertClip(
   source: Source,
   { header, measure }: ClipToConvert
 ): Promise<PlayableFiles> {
-  const shown = shownSize(header.picture);
-  const size = reducedSize(shown);
   const toneMap = await prepareToneMap(workspace.folder, header.picture);
-  // Shrinking and encoding again hide what HEVC's deblocking would smooth.
-  const skipsDeblocking =
-    header.picture.codec_name === 'hevc' && shown.width >= size.width * 1.4;
   await runFfmpeg(
     workspace,
     source,
     convertedOutput(header, measure, toneMap),
     {
-      inputOptions: skipsDeblocking ? ['-skip_loop_filter:v', 'all'] : [],
+      inputOptions: decodingOptions(header.picture),
     }
   );
+  const size = reducedSize(shownSize(header.picture));
   const files = playableFiles(workspace, size, measure);
   await makePoster(workspace, fileSource(files.videoPath), 0, size);
   return files;
