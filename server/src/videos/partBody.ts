@@ -1,5 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { Readable } from 'node:stream';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Refusal, type ByteRange } from '@voicemail/contract';
 
 const CONTENT_RANGE = /^bytes[ =]*(\d+)-(\d+)\/(\d+|\*)$/i;
@@ -61,5 +62,7 @@ export async function* wantedBytes(
     );
     position += chunk.length;
     if (wanted.length > 0) yield wanted;
+    // Or Node reads megabytes of each fast upload before any other request.
+    await letOthersRun();
   }
 }
