@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Packages that ship only ES modules, beyond those that the preset knows.
 const ES_PACKAGES = ['@shopify/flash-list', 'standard-navigation'];
 
@@ -17,5 +19,7 @@ const projectFor = platform => {
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
 };

@@ -5,7 +5,7 @@ import {
   prepareToRun,
 } from './setup/steps.js';
 
-/** @param {string} command @param {Record<string, string>} env */
+/** @param {string} command @param {Record<string, string>} [env] */
 function run(command, env) {
   runOrExit(command.split(' '), { env: { ...process.env, ...env } });
 }
@@ -14,6 +14,7 @@ prepareToRun();
 installChromium();
 installClusterServers();
 run('npm run export --workspace mobile', { EXPO_OFFLINE: '1' });
+run('npx playwright test --project screens');
 run('npx vitest run server', { TEST_CLUSTER: '1' });
 run('npx vitest run', { SOAK: '1' });
-run('npx playwright test', { SOAK: '1' });
+run('npx playwright test --project soak');

@@ -6,7 +6,7 @@ const STAGES = [
   'npm run types',
   'npx vitest run',
   'npm test --workspace mobile',
-  'npx playwright test',
+  'npx playwright test --project core',
 ];
 
 prepareToRun();
