@@ -81,7 +81,8 @@ async function carry(attempt: Attempt): Promise<Delivery> {
 
 /** Takes a send as far as it will go. Throws whatever stopped it. */
 export async function attemptSend(
-  attempt: Attempt
+  attempt: Attempt,
+  mayAskAgain = attempt.isRepeat
 ): Promise<Delivery | 'videoErased'> {
   const { item, ports, signal, isRepeat } = attempt;
   try {
@@ -92,11 +93,12 @@ export async function attemptSend(
       // With that video gone, a Retry starts a fresh upload.
       await ports.api.deleteVideo(item.videoId).catch(() => undefined);
     }
-    const erased =
-      UNKNOWN_VIDEO.includes(error.code) &&
-      (await unlessAborted(signal, () =>
-        isVideoErased(ports.api, item.videoId)
-      ));
+    if (!UNKNOWN_VIDEO.includes(error.code)) throw error;
+    const erased = await unlessAborted(signal, () =>
+      isVideoErased(ports.api, item.videoId)
+    );
+    // An earlier attempt's declaration may have arrived just after the refusal.
+    if (!erased && mayAskAgain) return attemptSend(attempt, false);
     if (!erased) throw error;
     if (isRepeat) return 'videoErased';
     // Lost within one attempt: count a failure, so that it can't loop.

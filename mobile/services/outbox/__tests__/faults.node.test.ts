@@ -1,13 +1,16 @@
 import { randomBytes } from 'node:crypto';
 import { statSync, truncateSync, writeFileSync } from 'node:fs';
 import { LIMITS } from '@voicemail/contract';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { generateClip } from '../../../../testing/clips';
+import { startNodeOutbox } from '../../../../testing/nodeOutbox';
 import {
   openBusiness,
   signIn,
   startThread,
 } from '../../../../testing/scenarios';
+import { Unreachable } from '../../../utils/failures';
+import { createApi } from '../../api';
 import { replyTo } from './items';
 import { writePaddedClip } from './paddedClip';
 import {
@@ -61,6 +64,30 @@ test('after a restart in mid-upload, the server gets a second to store the cut p
   rig.restart();
   await rig.app.emptied();
   expect(calledAt[1] - calledAt[0]).toBeGreaterThan(950);
+});
+
+test('a declaration that arrives after its attempt has ended refuses nothing', async () => {
+  const account = await signIn(world.server.url);
+  vi.stubEnv('EXPO_PUBLIC_SERVER_URL', world.server.url);
+  const api = createApi({ token: account.token, onRefused: () => {} });
+  const { declareVideo, getVideo } = api;
+  const declare = vi
+    .spyOn(api, 'declareVideo')
+    .mockRejectedValueOnce(new Unreachable());
+  vi.spyOn(api, 'getVideo').mockImplementationOnce(async videoId => {
+    await declareVideo(declare.mock.calls[0]![0]);
+    return getVideo(videoId);
+  });
+  const app = startNodeOutbox({ url: account.url, token: account.token, api });
+  onTestFinished(app.kill);
+
+  const { id } = await app.sendFile(clip, newThreadWith(world.business));
+  const status = () => app.outbox.ledger.find(id)?.state.status;
+  await expect.poll(status).toBe('retrying');
+  app.outbox.wake();
+  await expect.poll(status).toBeOneOf(['refused', undefined]);
+  expect(api.getVideo).toHaveBeenCalledOnce();
+  expect(app.deliveries).toMatchObject([{ kind: 'thread' }]);
 });
 
 test('the upload freezes for ever: it times out, then resumes', async () => {

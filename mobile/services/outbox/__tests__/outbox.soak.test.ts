@@ -73,7 +73,7 @@ test('200 sends through cuts, lost replies and restarts give exactly 200 message
   async function hurry() {
     await sleep(25);
     for (const { id, state } of app.outbox.ledger.snapshot.items) {
-      expect(state).not.toMatchObject({ status: 'refused' });
+      expect(state.status, JSON.stringify(state)).not.toBe('refused');
       if (state.status === 'failed') await app.outbox.retry(id);
     }
     app.outbox.wake();
