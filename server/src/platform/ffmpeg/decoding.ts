@@ -3,7 +3,7 @@ import { shownSize, type Track } from './header';
 import { reducedSize } from './outputs';
 
 // A decoder's threads often wait for each other's frames. ffmpeg advises 16 at most.
-const THREADS = Math.min(2 * availableParallelism(), 16);
+const THREADS = Math.min(4 * availableParallelism(), 16);
 
 /** The input options for a picture that is being converted. */
 export function decodingOptions(picture: Track): string[] {

@@ -7,7 +7,7 @@ import {
   type SoundPlan,
 } from './copyRules';
 import { shownSize, type ClipHeader, type Size, type Track } from './header';
-import { mapTracks, type ClipMeasure } from './packets';
+import { mapTrack, type ClipMeasure } from './packets';
 
 export const VIDEO_FILE = 'video.mp4';
 export const POSTER_FILE = 'poster.jpg';
@@ -15,7 +15,7 @@ export const POSTER_FILE = 'poster.jpg';
 const CONVERTED = { shortSide: 720, longSide: 1920, fps: 30 };
 
 const X264_SHORTCUTS =
-  'partitions=none:weightp=0:weightb=0:scenecut=0:b-adapt=0:sync-lookahead=10';
+  'partitions=none:weightp=0:weightb=0:scenecut=0:b-adapt=0:bframes=5:b-pyramid=0:sync-lookahead=10';
 
 // Cameras are still setting their exposure in the first frames.
 const POSTER_SECONDS = 0.5;
@@ -23,6 +23,11 @@ const POSTER_SECONDS = 0.5;
 const NO_TAGS = [
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
   ...['-fflags', '+bitexact'],
+];
+
+const POSTER_ENCODING = [
+  ...['-frames:v', '1', '-q:v', '5', '-flags', '+bitexact', ...NO_TAGS],
+  ...['-f', 'mjpeg', POSTER_FILE],
 ];
 
 /** Upright, never enlarged, and even on both sides, as 4:2:0 requires. */
@@ -55,8 +60,8 @@ function playableOutput(
   pictureOptions: string[]
 ): string[] {
   return [
-    ...mapTracks(header),
     ...pictureOptions,
+    ...mapTrack(header.sound),
     ...(plan.cutAt === null ? [] : ['-t', plan.cutAt.toFixed(6)]),
     ...soundOptions(header, plan.sound),
     ...NO_TAGS,
@@ -68,7 +73,10 @@ function playableOutput(
 }
 
 export function copiedOutput(header: ClipHeader, plan: CopyPlan): string[] {
-  return playableOutput(header, plan, ['-c:v', 'copy', '-tag:v', 'avc1']);
+  return playableOutput(header, plan, [
+    ...mapTrack(header.picture),
+    ...['-c:v', 'copy', '-tag:v', 'avc1'],
+  ]);
 }
 
 /** A steady rate that is low enough is kept, so that no frame is repeated. */
@@ -83,7 +91,8 @@ export function convertedFps(
     : CONVERTED.fps;
 }
 
-export function convertedOutput(
+/** The playable copy and its poster, from one decoding. */
+export function convertedOutputs(
   header: ClipHeader,
   measure: ClipMeasure,
   toneMap: string[]
@@ -109,30 +118,41 @@ export function convertedOutput(
     // A screen recording ends on a frame that is held, not repeated.
     `tpad=stop_mode=clone:stop_duration=${Math.ceil(cutAt)}`,
   ];
-  return playableOutput(header, { sound, cutAt, indexBytes: null }, [
-    ...['-vf', filters.join()],
-    ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '24'],
-    ...['-maxrate', '6M', '-bufsize', '12M', '-g', '120'],
-    ...['-x264-params', X264_SHORTCUTS],
+  const graph = [
+    `[0:${header.picture.index}]${filters.join()},split[picture][frames]`,
+    `[frames]${posterFilters({ width, height })}[poster]`,
+  ];
+  return [
+    ...['-filter_complex', graph.join(';')],
     // Only tone-mapping is heavy enough to gain from more.
-    ...(toneMap.length > 0 ? [] : ['-filter_threads', '1']),
-  ]);
+    ...(toneMap.length > 0 ? [] : ['-filter_complex_threads', '1']),
+    ...playableOutput(header, { sound, cutAt, indexBytes: null }, [
+      ...['-map', '[picture]'],
+      ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '23.5'],
+      ...['-maxrate', '6M', '-bufsize', '12M', '-g', '120'],
+      ...['-x264-params', X264_SHORTCUTS],
+    ]),
+    ...['-map', '[poster]', ...POSTER_ENCODING],
+  ];
 }
 
 /** Holds the last frame, so that a clip of any length has one to give. */
-export function posterOutput(pictureIndex: number, shown: Size): string[] {
-  const { width, height } = reducedSize(shown);
-  const filters = [
+function posterFilters({ width, height }: Size): string {
+  return [
     `tpad=stop_mode=clone:stop=${POSTER_SECONDS * 240}`,
     `trim=start=${POSTER_SECONDS}`,
+    'trim=end_frame=1',
     `scale=${width}:${height}:out_color_matrix=bt601:out_range=pc`,
     'format=yuvj420p',
     'setsar=1',
     'sidedata=delete',
-  ];
+  ].join();
+}
+
+export function posterOutput({ picture }: ClipHeader): string[] {
   return [
-    ...['-map', `0:${pictureIndex}`, '-vf', filters.join(), '-frames:v', '1'],
-    ...['-q:v', '5', '-flags', '+bitexact', ...NO_TAGS],
-    ...['-f', 'mjpeg', POSTER_FILE],
+    ...mapTrack(picture),
+    ...['-vf', posterFilters(reducedSize(shownSize(picture)))],
+    ...POSTER_ENCODING,
   ];
 }

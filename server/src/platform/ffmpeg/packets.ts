@@ -1,5 +1,5 @@
 import { LIMITS } from '@voicemail/contract';
-import type { ClipHeader } from './header';
+import type { ClipHeader, Track } from './header';
 
 /** What one track's packets add up to. Times are in seconds. */
 export interface TrackMeasure {
@@ -26,16 +26,14 @@ const TIME_BASE_LINE = /^#tb (\d): (\d+)\/(\d+)/;
 const PACKET_LINE =
   /^(\d), *(-?\d+), *(-?\d+), *(\d+), *(\d+), 0x\w+(?:, F=0x(\w+))?/;
 
-export function mapTracks({ picture, sound }: ClipHeader): string[] {
-  return [picture, sound].flatMap(track =>
-    track ? ['-map', `0:${track.index}`] : []
-  );
+export function mapTrack(track: Track | null): string[] {
+  return track ? ['-map', `0:${track.index}`] : [];
 }
 
 /** An ffmpeg output that prints a line for each packet, and decodes nothing. */
 export function packetListing(header: ClipHeader): string[] {
   return [
-    ...mapTracks(header),
+    ...[header.picture, header.sound].flatMap(mapTrack),
     ...['-c', 'copy', '-copyinkf', '-flush_packets', '0'],
     ...['-f', 'framecrc', 'pipe:1'],
   ];

@@ -16,7 +16,7 @@ import { FfmpegFault, unreadableVideo } from './faults';
 import { whileFlushing } from './flushing';
 import { readHeader, shownSize, type ClipHeader, type Size } from './header';
 import {
-  convertedOutput,
+  convertedOutputs,
   copiedOutput,
   POSTER_FILE,
   posterOutput,
@@ -25,7 +25,7 @@ import {
 } from './outputs';
 import { packetListing, PacketTally, type ClipMeasure } from './packets';
 import { runFfmpeg, type Workspace } from './run';
-import { fileSource, type Source } from './source';
+import type { Source } from './source';
 import { prepareToneMap } from './toneMap';
 
 export interface PlayableFiles extends Size {
@@ -57,15 +57,19 @@ async function measureClip(
   return { picture, sound };
 }
 
+/** An empty poster means that no frame could be decoded. */
+async function requirePoster({ folder }: Workspace): Promise<void> {
+  const { size } = await stat(join(folder, POSTER_FILE));
+  if (size === 0) throw unreadableVideo();
+}
+
 async function makePoster(
   workspace: Workspace,
   source: Source,
-  pictureIndex: number,
-  shown: Size
+  header: ClipHeader
 ): Promise<void> {
-  await runFfmpeg(workspace, source, posterOutput(pictureIndex, shown));
-  const { size } = await stat(join(workspace.folder, POSTER_FILE));
-  if (size === 0) throw unreadableVideo();
+  await runFfmpeg(workspace, source, posterOutput(header));
+  await requirePoster(workspace);
 }
 
 function playableFiles(
@@ -108,12 +112,7 @@ async function tryInOnePass(
     measureClip(workspace, source, header, copiedOutput(header, guess));
   const outcome = await sideBySide(
     whileFlushing(join(workspace.folder, VIDEO_FILE), copy),
-    makePoster(
-      workspace,
-      source,
-      header.picture.index,
-      shownSize(header.picture)
-    )
+    makePoster(workspace, source, header)
   ).catch(nullIfItFailed);
   return outcome?.[0] ?? null;
 }
@@ -141,7 +140,7 @@ async function copyTracks(
   if (!guess || !onePass || !guessHeld(guess, plan, measure)) {
     await sideBySide(
       runFfmpeg(workspace, source, copiedOutput(header, plan)),
-      makePoster(workspace, source, picture.index, shownSize(picture))
+      makePoster(workspace, source, header)
     );
   }
   return playableFiles(workspace, shownSize(picture), measure);
@@ -172,13 +171,12 @@ export async function convertClip(
   await runFfmpeg(
     workspace,
     source,
-    convertedOutput(header, measure, toneMap),
+    convertedOutputs(header, measure, toneMap),
     {
       inputOptions: decodingOptions(header.picture),
     }
   );
+  await requirePoster(workspace);
   const size = reducedSize(shownSize(header.picture));
-  const files = playableFiles(workspace, size, measure);
-  await makePoster(workspace, fileSource(files.videoPath), 0, size);
-  return files;
+  return playableFiles(workspace, size, measure);
 }
