@@ -1,4 +1,5 @@
-import { lazyScreen } from './lazyScreen';
+import { lazyView } from '../components/common/lazyView';
+import { ScreenFrame } from '../components/common/ScreenFrame';
 
 type LaterScreens = typeof import('./laterScreens');
 
@@ -6,6 +7,8 @@ type LaterScreens = typeof import('./laterScreens');
 const HEAD_START_MS = 1_000;
 
 const loadLater = (): Promise<LaterScreens> => import('./laterScreens');
+
+const lazyScreen: typeof lazyView = load => lazyView(load, ScreenFrame);
 
 export const SCREENS = {
   Conversations: lazyScreen(async () => (await loadLater()).Conversations),

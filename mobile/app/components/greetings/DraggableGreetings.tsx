@@ -10,7 +10,7 @@ import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { Icon } from '../common/Icon';
 import { GreetingRow } from './GreetingRows';
 
-export interface DraggableGreetingsProps {
+interface DraggableGreetingsProps {
   board: GreetingBoard;
   onOpen: (id: string) => void;
   above: ReactNode;

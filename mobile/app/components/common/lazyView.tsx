@@ -1,29 +1,34 @@
 import {
   type ComponentType,
+  Fragment,
   type ReactElement,
+  type ReactNode,
   useEffect,
   useState,
 } from 'react';
-import { useOnline } from '../../hooks/useOnline';
-import { Unreachable } from '../../utils/failures';
-import { ScreenFrame } from '../components/common/ScreenFrame';
-import { PendingView } from '../components/common/StateViews';
+import { useOnline } from '../../../hooks/useOnline';
+import { Unreachable } from '../../../utils/failures';
+import { PendingView } from './StateViews';
 
-/** For the web. Unlike `React.lazy`, it tries again when the connection returns. */
-export function lazyScreen<Props extends object>(
-  load: () => Promise<ComponentType<Props>>
+/**
+ * For the web. Unlike `React.lazy`, it tries again when the connection returns,
+ * and doesn't hold its spinner for 300 ms.
+ */
+export function lazyView<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+  PendingFrame: ComponentType<{ children: ReactNode }> = Fragment
 ): ComponentType<Props> {
   let Loaded: ComponentType<Props> | undefined;
 
-  return function LazyScreen(props: Props): ReactElement {
+  return function LazyView(props: Props): ReactElement {
     const isOnline = useOnline();
     const [outcome, setOutcome] = useState<'loaded' | 'failed'>();
     useEffect(() => {
       if (Loaded) return setOutcome('loaded');
       setOutcome(undefined);
       load().then(
-        screen => {
-          Loaded = screen;
+        view => {
+          Loaded = view;
           setOutcome('loaded');
         },
         () => setOutcome('failed')
@@ -32,7 +37,7 @@ export function lazyScreen<Props extends object>(
 
     if (Loaded) return <Loaded {...props} />;
     return (
-      <ScreenFrame>
+      <PendingFrame>
         <PendingView
           query={{
             error: outcome === 'failed' && new Unreachable(),
@@ -41,7 +46,7 @@ export function lazyScreen<Props extends object>(
             refetch: () => window.location.reload(),
           }}
         />
-      </ScreenFrame>
+      </PendingFrame>
     );
   };
 }
