@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { finished } from 'node:stream/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   LIMITS,
   mergeRanges,
@@ -28,6 +29,13 @@ const SPARE_PART_BYTES = 256 * 1024 * 1024;
 interface Recording {
   video: VideoRow | undefined;
   isKept: boolean;
+}
+
+let lastTurn = Promise.resolve();
+
+/** Parts often finish together, and a run of their commits would hold up every other request. */
+function waitForTurn(): Promise<void> {
+  return (lastTurn = lastTurn.then(() => letOthersRun()));
 }
 
 function refuseAnotherPart(video: VideoRow): Refusal | null {
@@ -90,6 +98,7 @@ async function storePart(
 
   try {
     const size = await storage.put(key, bytes);
+    await waitForTurn();
     const recording = await db.transaction(tx =>
       recordPart(platform, tx, video, id, [start, start + size])
     );
