@@ -16,6 +16,27 @@ const shown = (page: Page) =>
     return all.map(({ title, body }) => `${title}: ${body}`);
   });
 
+const workerOf = (page: Page) => page.context().serviceWorkers()[0]!;
+
+/** Polling the list won't do: Chromium forgets a notification that is listed while being shown. */
+async function whileNotifying<Result>(
+  page: Page,
+  action: () => Promise<Result>
+) {
+  const worker = workerOf(page);
+  await worker.evaluate(`{
+    const show = registration.showNotification.bind(registration);
+    registration.showNotification = async (...args) => {
+      await show(...args);
+      self.hasShown = true;
+    };
+    self.hasShown = false;
+  }`);
+  const result = await action();
+  await expect.poll(() => worker.evaluate('self.hasShown')).toBe(true);
+  return result;
+}
+
 test('a new message is announced, and a tap opens its thread', async ({
   product,
   openAs,
@@ -28,14 +49,12 @@ test('a new message is announced, and a tap opens its thread', async ({
   await expect(toggle(page)).toBeChecked();
   await waitForAppShell(page);
 
-  const thread = await startThread(customer, business, {
-    text: 'Above the porch',
-  });
-  await expect
-    .poll(() => shown(page))
-    .toEqual(['Test Customer: Sent you a video']);
+  const thread = await whileNotifying(page, () =>
+    startThread(customer, business, { text: 'Above the porch' })
+  );
+  expect(await shown(page)).toEqual(['Test Customer: Sent you a video']);
   // A test can't reach the system's tray, so the worker is handed the tap.
-  await page.context().serviceWorkers()[0]!.evaluate(`
+  await workerOf(page).evaluate(`
     registration.getNotifications().then(([notification]) =>
       dispatchEvent(new NotificationEvent('notificationclick', { notification })))
   `);
@@ -52,10 +71,10 @@ test('a new message is announced, and a tap opens its thread', async ({
   const registered = page.waitForResponse('/devices');
   await toggle(page).click();
   expect((await registered).ok()).toBe(true);
-  await tap(page, 'Send a test notification');
-  await expect
-    .poll(() => shown(page))
-    .toEqual(['Video Voicemail: This is a test notification.']);
+  await whileNotifying(page, () => tap(page, 'Send a test notification'));
+  expect(await shown(page)).toEqual([
+    'Video Voicemail: This is a test notification.',
+  ]);
 });
 
 test('with permission denied, only the unread count shows', async ({
