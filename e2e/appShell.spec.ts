@@ -15,10 +15,13 @@ import {
   tap,
   titled,
   waitForAppShell,
+  welcome,
 } from './support/account';
+import { holdRequests } from './support/business';
 import { expect, test } from './support/fixtures';
 
 const SCRIPT_BUDGET_BYTES = 400_000;
+const ICON_GLYPH = /^\p{Private_Use}$/u;
 
 test('lists and opened threads are readable after a restart with no network', async ({
   product,
@@ -151,4 +154,23 @@ test("a first visit by a company's link loads little script, and no other host",
   await waitForAppShell(page);
   expect([...origins]).toEqual([product.url]);
   expect(blocked).toEqual([]);
+});
+
+test('on a weak signal the page is never blank, and icons wait for their font', async ({
+  page,
+}) => {
+  const releaseScript = await holdRequests(page, /\.js$/);
+  const releaseFont = await holdRequests(page, /\.ttf$/);
+  await page.clock.install();
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(page.getByRole('status')).toHaveText('Opening Video Voicemail…');
+
+  releaseScript();
+  await expect(welcome(page)).toBeVisible();
+  await expect(page.getByText('Opening')).toBeHidden();
+  // Longer than the icon library waits.
+  await page.clock.fastForward('00:10');
+  await expect(page.getByText(ICON_GLYPH)).toHaveCount(0);
+  releaseFont();
+  await expect(page.getByText(ICON_GLYPH)).toHaveCount(5);
 });

@@ -35,6 +35,28 @@
       #root {
         display: flex;
       }
+      /* On a weak signal, this is all there is for several seconds. */
+      #opening {
+        margin: auto;
+        color: var(--accent);
+        font: 14px system-ui;
+      }
+      #opening::before {
+        content: '';
+        display: block;
+        width: 28px;
+        height: 28px;
+        margin: 0 auto 12px;
+        border: 4px solid;
+        border-right-color: transparent;
+        border-radius: 50%;
+        animation: turn 0.75s linear infinite;
+      }
+      @keyframes turn {
+        to {
+          transform: rotate(1turn);
+        }
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid var(--accent);
         outline-offset: 2px;
@@ -43,6 +65,8 @@
   </head>
   <body>
     <noscript>Video Voicemail needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="opening" role="status">Opening Video Voicemail…</p>
+    </div>
   </body>
 </html>

@@ -1,6 +1,7 @@
 import FontAwesome from '@expo/vector-icons/FontAwesome';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIconFont } from '../../../hooks/useIconFont';
 import { useLook } from '../../../hooks/useLook';
 import type { ColorRole } from '../../../styles/look';
 
@@ -19,6 +20,7 @@ export function Icon({
   color = 'text',
 }: IconProps): ReactElement {
   const { colors } = useLook();
+  const hasFont = useIconFont();
   // The box holds the icon's place while its font loads.
   return (
     <View
@@ -30,12 +32,14 @@ export function Icon({
         justifyContent: 'center',
       }}
     >
-      <FontAwesome
-        name={name}
-        size={size}
-        color={colors[color]}
-        selectable={false}
-      />
+      {hasFont && (
+        <FontAwesome
+          name={name}
+          size={size}
+          color={colors[color]}
+          selectable={false}
+        />
+      )}
     </View>
   );
 }
