@@ -1,6 +1,6 @@
 import type { CameraView, CameraViewProps } from 'expo-camera';
 import { type Ref, useCallback, useEffect, useMemo, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { obtainCameraAccess } from '../services/media/camera/phoneAccess';
 import { phoneCamcorder } from '../services/media/camera/phoneCamcorder';
 import {
@@ -27,7 +27,8 @@ type Phase = 'asking' | 'opening' | 'open' | { problem: CameraProblem };
 
 export function useCameraFeed(
   facing: Facing,
-  torch: boolean
+  torch: boolean,
+  isFilming: boolean
 ): CameraFeed<CameraPicture> {
   const [phase, setPhase] = useState<Phase>('asking');
   const [view, setView] = useState<CameraView | null>(null);
@@ -40,7 +41,17 @@ export function useCameraFeed(
     setPhase(problem ? { problem } : 'opening');
   }, []);
 
-  useEffect(() => void open(true), [open]);
+  // Android decides which way is up when the camera opens, so a turn opens it
+  // again. That would end a recording, so it waits for one to finish.
+  const { width, height } = useWindowDimensions();
+  const isTurned = Platform.OS === 'android' && width > height;
+  const [opensTurned, setOpensTurned] = useState(isTurned);
+  if (isTurned !== opensTurned && phase === 'open' && !isFilming) {
+    setOpensTurned(isTurned);
+    setPhase('asking');
+  }
+
+  useEffect(() => void open(true), [open, opensTurned]);
 
   useEffect(() => {
     if (!hasFailed) return;
@@ -79,6 +90,8 @@ export function useCameraFeed(
     enableTorch: torch,
     videoQuality: '720p',
     videoBitrate: VIDEO_BITS_PER_SECOND,
+    // Otherwise iOS films sideways when aimed at a ceiling, or with rotation locked.
+    responsiveOrientationWhenOrientationLocked: true,
     onCameraReady: () => setPhase('open'),
     // Once open, the only error is a reset that iOS recovers from by itself.
     // Unmounting for it would lose a recording.

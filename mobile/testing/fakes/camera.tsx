@@ -1,7 +1,7 @@
 // expo-camera, with the habits of each platform's native side.
 import { randomUUID } from 'node:crypto';
 import { Component } from 'react';
-import { AppState, Platform, View } from 'react-native';
+import { AppState, Dimensions, Platform, View } from 'react-native';
 import { generateClip } from '../../../testing/clips';
 import { phoneDisk } from './fileSystem';
 
@@ -9,6 +9,11 @@ type Status = 'undetermined' | 'granted' | 'denied';
 const isIos = Platform.OS === 'ios';
 /** How long after "ready" an iPhone's session is really running. */
 const WARM_UP_MS = 200;
+
+function isWindowWide() {
+  const { width, height } = Dimensions.get('window');
+  return width > height;
+}
 
 const fresh = () => ({
   camera: 'undetermined' as Status,
@@ -21,7 +26,9 @@ const fresh = () => ({
   clipPath: null as string | null,
   /** Whether iOS leaves the promise unsettled after `stopRecording`. */
   hangsOnStop: false,
-  recordings: [] as { options: any; props: any }[],
+  /** Pointed at the ceiling or the floor. */
+  isFlat: false,
+  recordings: [] as { options: any; props: any; isLandscape: boolean }[],
   view: null as CameraView | null,
 });
 
@@ -67,6 +74,7 @@ export class CameraView extends Component<any> {
     reject(error: Error): void;
   } | null = null;
   private openedAt = Infinity;
+  private wasOpenedWide = false;
   private appState?: { remove(): void };
 
   componentDidMount() {
@@ -97,10 +105,18 @@ export class CameraView extends Component<any> {
   private open() {
     if (phoneCamera.hardware === 'free') {
       this.openedAt = Date.now();
+      this.wasOpenedWide = isWindowWide();
       this.props.onCameraReady?.();
     } else if (phoneCamera.hardware === (isIos ? 'busy' : 'missing')) {
       this.props.onMountError?.({ message: 'Camera could not be started' });
     }
+  }
+
+  /** Android decides when the camera opens. iOS takes a flat phone for upright. */
+  private filmsLandscape() {
+    if (!isIos) return this.wasOpenedWide;
+    const { responsiveOrientationWhenOrientationLocked: usesTilt } = this.props;
+    return isWindowWide() && (Boolean(usesTilt) || !phoneCamera.isFlat);
   }
 
   async recordAsync(options: any) {
@@ -111,7 +127,11 @@ export class CameraView extends Component<any> {
     if (options.maxFileSize >= 2 ** 31) throw new Error('Not a 32-bit integer');
     const isTooSoon = Date.now() - this.openedAt < WARM_UP_MS;
     if (isIos && (isTooSoon || this.recording)) return new Promise(() => {});
-    phoneCamera.recordings.push({ options, props: this.props });
+    phoneCamera.recordings.push({
+      options,
+      props: this.props,
+      isLandscape: this.filmsLandscape(),
+    });
     return new Promise<{ uri: string }>((resolve, reject) => {
       this.recording = { resolve, reject };
     });

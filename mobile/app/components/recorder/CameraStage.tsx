@@ -62,10 +62,10 @@ function LiveCamera({
   const styles = useThemedStyles(cameraStyles);
   const insets = useSafeAreaInsets();
   const [torch, setTorch] = useState(false);
-  const feed = useCameraFeed(isFront ? 'front' : 'back', torch);
+  const isFilming = stage.name === 'filming';
+  const feed = useCameraFeed(isFront ? 'front' : 'back', torch, isFilming);
   const outside = useOutsideClips(session, destination);
   const { status } = feed;
-  const isFilming = stage.name === 'filming';
   useScreenAwake(isFilming);
 
   if (status.phase === 'failed' && !isFilming) {
