@@ -5,6 +5,9 @@ import { Platform, View } from 'react-native';
 export const ResizeMode = { CONTAIN: 'contain' };
 export const InterruptionModeIOS = { DoNotMix: 1 };
 export const InterruptionModeAndroid = { DoNotMix: 1 };
+export const PitchCorrectionQuality = {
+  Medium: Platform.OS === 'ios' ? 'TimeDomain' : undefined,
+};
 export const VideoFullscreenUpdate = {
   PLAYER_DID_PRESENT: 1,
   PLAYER_DID_DISMISS: 3,
@@ -42,12 +45,25 @@ export class Video extends Component<any> {
     positionMillis: 0,
     rate: 1,
     shouldCorrectPitch: false,
+    pitchCorrectionQuality: 'Varispeed',
+    isBuffering: false,
     ...this.props.status,
   };
   loads = 0;
+  private isHeldBySystem = false;
 
   get isPlaying(): boolean {
-    return this.status.isLoaded && this.status.shouldPlay;
+    const { isLoaded, shouldPlay, isBuffering } = this.status;
+    return isLoaded && shouldPlay && !isBuffering && !this.isHeldBySystem;
+  }
+
+  /** iOS "corrects" with the algorithm that it is given, and its default does nothing. */
+  get keepsPitch(): boolean {
+    const { shouldCorrectPitch, pitchCorrectionQuality } = this.status;
+    return (
+      shouldCorrectPitch &&
+      (Platform.OS !== 'ios' || pitchCorrectionQuality !== 'Varispeed')
+    );
   }
 
   /** Only playback that JavaScript starts applies the audio mode. */
@@ -72,6 +88,7 @@ export class Video extends Component<any> {
 
   async setStatusAsync(change: object) {
     Object.assign(this.status, change);
+    this.isHeldBySystem = false;
     await Promise.resolve();
     this.report();
   }
@@ -87,6 +104,18 @@ export class Video extends Component<any> {
   /** For tests: lets time pass. */
   advance(ms: number) {
     if (this.isPlaying) this.status.positionMillis += ms * this.status.rate;
+    this.report();
+  }
+
+  /** For tests: headphones come out. Neither platform clears `shouldPlay`. */
+  pauseBySystem() {
+    this.isHeldBySystem = true;
+    this.report();
+  }
+
+  /** For tests: the network falls behind, or catches up. */
+  setBuffering(isBuffering: boolean) {
+    this.status.isBuffering = isBuffering;
     this.report();
   }
 

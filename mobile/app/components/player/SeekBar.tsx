@@ -53,7 +53,8 @@ export function SeekBar({
     <View
       accessible
       focusable
-      role='slider'
+      // iOS gives role='slider' no trait, so VoiceOver could not move it.
+      accessibilityRole='adjustable'
       aria-label='Position'
       aria-valuemin={0}
       aria-valuemax={Math.round(durationMs / 1000)}

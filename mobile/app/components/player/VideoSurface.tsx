@@ -2,6 +2,7 @@ import {
   Audio,
   InterruptionModeAndroid,
   InterruptionModeIOS,
+  PitchCorrectionQuality,
   ResizeMode,
   Video,
   VideoFullscreenUpdate,
@@ -16,8 +17,9 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { watchMediaElement } from './mediaElement';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useScreenAwake } from '../../../hooks/useScreenAwake';
+import { isRunning, watchMediaElement } from './mediaElement';
 import type { PlaybackEvent } from './playbackState';
 
 export interface VideoSurfaceHandle {
@@ -42,6 +44,12 @@ const AUDIBLE_WITH_RINGER_OFF = {
   interruptionModeAndroid: InterruptionModeAndroid.DoNotMix,
 };
 
+// Without a quality, iOS "corrects" with an algorithm that raises the pitch.
+const NATURAL_PITCH = {
+  shouldCorrectPitch: true,
+  pitchCorrectionQuality: PitchCorrectionQuality.Medium,
+};
+
 // A command fails when the clip has not loaded or has gone. `onError` tells why.
 const ignore = (): void => undefined;
 
@@ -58,15 +66,18 @@ export function VideoSurface({
   const frame = useRef<View>(null);
   const video = useRef<Video>(null);
   const isFullScreen = useRef(false);
-  const systemShouldPlay = useRef(false);
+  const wasRunning = useRef(false);
   // Phones apply this while loading. The web reads only `shouldPlay` from it.
   const [initial] = useState({
     shouldPlay: wantsToPlay,
     positionMillis: startMs,
     rate: speed,
-    shouldCorrectPitch: true,
+    ...NATURAL_PITCH,
     progressUpdateIntervalMillis: 250,
   });
+
+  // iOS and browsers keep the screen on by themselves.
+  useScreenAwake(Platform.OS === 'android' && wantsToPlay);
 
   useLayoutEffect(() => {
     Audio.setAudioModeAsync(AUDIBLE_WITH_RINGER_OFF).catch(ignore);
@@ -82,7 +93,7 @@ export function VideoSurface({
       ?.setStatusAsync({
         shouldPlay: wantsToPlay,
         rate: speed,
-        shouldCorrectPitch: true,
+        ...NATURAL_PITCH,
       })
       .catch((error: Error) => {
         if (error.name === 'NotAllowedError') onEvent({ type: 'pause' });
@@ -115,14 +126,14 @@ export function VideoSurface({
   function report(status: AVPlaybackStatus): void {
     if (!status.isLoaded) return;
     if (status.didJustFinish) return void end('finish');
-    const { durationMillis, positionMillis, isPlaying, shouldPlay } = status;
+    const { durationMillis, positionMillis, isPlaying } = status;
     // A browser's recording has no length in its header, and reads as infinite.
     if (durationMillis && Number.isFinite(durationMillis)) {
       onDuration(durationMillis);
     }
     onEvent({ type: 'progress', positionMs: positionMillis, isPlaying });
-    if (systemShouldPlay.current && !shouldPlay) onEvent({ type: 'pause' });
-    systemShouldPlay.current = shouldPlay;
+    if (wasRunning.current && !isRunning(status)) onEvent({ type: 'pause' });
+    wasRunning.current = isRunning(status);
   }
 
   return (

@@ -1,3 +1,4 @@
+import type { AVPlaybackStatusSuccess } from 'expo-av';
 import type { View } from 'react-native';
 
 /** Phones need nothing here: expo-av reports their pauses and unloads them. */
@@ -6,4 +7,12 @@ export function watchMediaElement(
   _onPause: () => void
 ): () => void {
   return () => undefined;
+}
+
+/**
+ * `shouldPlay` stays set through a call, unplugged headphones and a pause in
+ * iOS's full screen.
+ */
+export function isRunning(status: AVPlaybackStatusSuccess): boolean {
+  return status.shouldPlay && (status.isPlaying || status.isBuffering);
 }

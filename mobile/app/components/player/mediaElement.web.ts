@@ -1,3 +1,4 @@
+import type { AVPlaybackStatusSuccess } from 'expo-av';
 import type { View } from 'react-native';
 
 /**
@@ -21,4 +22,9 @@ export function watchMediaElement(
       element.load();
     }
   };
+}
+
+/** `isBuffering` is never set here, so a wait would pass for a pause. */
+export function isRunning(status: AVPlaybackStatusSuccess): boolean {
+  return status.shouldPlay;
 }

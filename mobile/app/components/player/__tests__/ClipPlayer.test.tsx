@@ -11,7 +11,9 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { fakeAv } from '../../../../testing/fakes/av';
+import { wakeTags } from '../../../../testing/fakes/keepAwake';
 import { ClipPlayer } from '../ClipPlayer';
 
 const Stack = createNativeStackNavigator();
@@ -90,11 +92,8 @@ test('an expired URL is renewed at the same place and speed', async () => {
 
   const renewed = await playing();
   expect(renewed.props.source.uri).toBe(clip('a', 'new').playbackUrl);
-  expect(renewed.status).toMatchObject({
-    positionMillis: 15_000,
-    rate: 1.5,
-    shouldCorrectPitch: true,
-  });
+  expect(renewed.status).toMatchObject({ positionMillis: 15_000, rate: 1.5 });
+  expect(renewed.keepsPitch).toBe(true);
 
   await act(async () => renewed.fail());
   expect(screen.getByText("This video couldn't be played.")).toBeTruthy();
@@ -106,7 +105,7 @@ test('a screen reader can seek, and the end leaves the full screen', async () =>
   render(<ClipPlayer clip={clip('a')} label='leak' autoPlay />, { wrapper });
   const player = await playing();
   await act(async () =>
-    fireEvent(screen.getByLabelText('Position'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     })
   );
@@ -122,6 +121,23 @@ test('a screen reader can seek, and the end leaves the full screen', async () =>
 test('a pause by the system, as when headphones come out, shows as a pause', async () => {
   render(<ClipPlayer clip={clip('a')} label='leak' autoPlay />, { wrapper });
   const player = await playing();
-  await act(() => player.setStatusAsync({ shouldPlay: false }));
-  expect(screen.getByRole('button', { name: 'Play leak' })).toBeTruthy();
+  await act(async () => player.pauseBySystem());
+  await press('Play leak');
+  await playing();
+});
+
+test('waiting for the network is no pause', async () => {
+  render(<ClipPlayer clip={clip('a')} label='leak' autoPlay />, { wrapper });
+  const player = await playing();
+  await act(async () => player.setBuffering(true));
+  await act(async () => player.setBuffering(false));
+  expect(player.isPlaying).toBe(true);
+});
+
+test("Android's screen stays on only while a clip plays", async () => {
+  render(<ClipPlayer clip={clip('a')} label='leak' autoPlay />, { wrapper });
+  await playing();
+  expect(wakeTags.size).toBe(Platform.OS === 'android' ? 1 : 0);
+  await press('Pause leak');
+  expect(wakeTags.size).toBe(0);
 });
