@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
+  Platform,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -21,9 +23,22 @@ export function KeyboardFrame({
   style,
   children,
 }: KeyboardFrameProps): ReactElement {
+  // Android reports a closed keyboard as reaching above the window's bottom,
+  // which would leave a gap as tall as the status bar.
+  const [hasClosed, setClosed] = useState(false);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const watches = [
+      Keyboard.addListener('keyboardDidShow', () => setClosed(false)),
+      Keyboard.addListener('keyboardDidHide', () => setClosed(true)),
+    ];
+    return () => watches.forEach(watch => watch.remove());
+  }, []);
+
   return (
     <KeyboardAvoidingView
       behavior='padding'
+      enabled={!hasClosed}
       keyboardVerticalOffset={-bottomInset}
       style={[{ flex: 1 }, style]}
     >
