@@ -35,6 +35,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       // On the web, a modal has no role and traps no focus while it animates.
       animationType={Platform.select({ web: 'none', default: 'fade' })}
       aria-label={title}
@@ -56,6 +57,8 @@ export function Sheet({
               <RoundButton icon='times' label='Close' onPress={onClose} />
             </View>
             <ScrollView
+              // Other content in the same sheet starts at its top.
+              key={title}
               keyboardShouldPersistTaps='handled'
               contentContainerStyle={flush ? styles.rows : styles.content}
             >

@@ -43,6 +43,7 @@ export default function DraggableGreetings({
     <GestureHandlerRootView>
       <Animated.ScrollView
         ref={scroller}
+        keyboardShouldPersistTaps='handled'
         contentContainerStyle={styles.content}
       >
         {above}

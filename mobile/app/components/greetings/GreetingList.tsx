@@ -43,7 +43,12 @@ export function GreetingList(props: GreetingListProps): ReactElement {
     return <ReorderList {...{ board, onOpen, above, below }} />;
   }
   return (
-    <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scroller}
+      // Otherwise it takes the first tap meant for a row's Rename sheet.
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={styles.content}
+    >
       {above}
       {board.live.map(slot => (
         <GreetingRow key={slot.greeting.id} slot={slot} onOpen={onOpen} />

@@ -16,13 +16,12 @@ import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ScreenFrame } from '../common/ScreenFrame';
-import { EditGreetingSheet } from './EditGreetingSheet';
 import { GreetingList } from './GreetingList';
 import { GreetingSheet } from './GreetingSheet';
 import { NewGreetingSheet } from './NewGreetingSheet';
 
 type OpenSheet =
-  { kind: 'new'; id?: undefined } | { kind: 'actions' | 'edit'; id: string };
+  { kind: 'new'; id?: undefined } | { kind: 'actions'; id: string };
 
 interface GreetingManagerProps {
   company: Company;
@@ -93,19 +92,10 @@ export function GreetingManager({
         slotsUsed={board.used}
         onClose={close}
       />
-      {opened && sheet?.kind === 'actions' && (
+      {opened && (
         <GreetingSheet
-          {...{ company, board, isTree }}
+          {...{ company, board, isTree, naming }}
           greeting={opened}
-          onEdit={() => setSheet({ kind: 'edit', id: opened.id })}
-          onClose={close}
-        />
-      )}
-      {opened && sheet?.kind === 'edit' && (
-        <EditGreetingSheet
-          greeting={opened}
-          naming={naming}
-          serviceType={company.serviceType}
           onClose={close}
         />
       )}

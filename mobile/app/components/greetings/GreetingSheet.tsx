@@ -1,6 +1,7 @@
 import type { Company, Greeting } from '@voicemail/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import type { Naming } from '../../../hooks/useGreetingForm';
 import { useGreetings } from '../../../hooks/useGreetings';
 import type { GreetingBoard } from '../../../hooks/useGreetingSlots';
 import { useThemedStyles } from '../../../hooks/useLook';
@@ -14,13 +15,14 @@ import { ListRow } from '../common/ListRow';
 import { RoundButton } from '../common/RoundButton';
 import { Sheet } from '../common/Sheet';
 import { GreetingStage } from './GreetingStage';
+import { useEditGreetingSheet } from './useEditGreetingSheet';
 
 interface GreetingSheetProps {
   greeting: Greeting;
   company: Company;
   board: GreetingBoard;
   isTree: boolean;
-  onEdit: () => void;
+  naming: Naming;
   onClose: () => void;
 }
 
@@ -30,7 +32,7 @@ export function GreetingSheet({
   company,
   board,
   isTree,
-  onEdit,
+  naming,
   onClose,
 }: GreetingSheetProps): ReactElement {
   const styles = useThemedStyles(greetingsScreenStyles);
@@ -39,6 +41,13 @@ export function GreetingSheet({
   const { refetch } = useGreetings();
   const { id, categoryName, hiddenUntil } = greeting;
   const title = greetingTitle(greeting);
+  const [isEditing, setEditing] = useState(false);
+  const editor = useEditGreetingSheet(
+    greeting,
+    naming,
+    company.serviceType,
+    onClose
+  );
 
   function replace(source?: 'gallery'): void {
     onClose();
@@ -69,6 +78,10 @@ export function GreetingSheet({
     board.remove(id);
   }
 
+  // The same sheet with other content: iOS drops a modal that opens while
+  // another closes.
+  if (isEditing) return <Sheet {...editor} />;
+
   return (
     <Sheet visible flush title={title} onClose={onClose}>
       <View style={styles.preview}>
@@ -97,7 +110,7 @@ export function GreetingSheet({
           <ListRow
             icon='pencil'
             title={isTree ? 'Rename or edit prompt' : 'Edit prompt'}
-            onPress={onEdit}
+            onPress={() => setEditing(true)}
           />
           <ListRow
             icon='video-camera'

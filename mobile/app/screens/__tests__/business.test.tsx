@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Greeting } from '@voicemail/contract';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Modal, Share } from 'react-native';
 import { generateFile } from '../../../../testing/clips';
 import { openBusiness, signIn } from '../../../../testing/scenarios';
 import {
@@ -91,7 +91,10 @@ test("a holder reorders by a screen reader's actions, renames and deletes", asyn
   await expectSaved('Gutters', 'Leak', 'Skylights');
 
   await press('Skylights, 0:02');
+  const modal = screen.UNSAFE_getByType(Modal).instance;
   await press('Rename or edit prompt');
+  // iOS would drop a second modal that came while this one was closing.
+  expect(screen.UNSAFE_getByType(Modal).instance === modal).toBe(true);
   await press('New roof');
   await press('Save');
   await expectSaved('Gutters', 'Leak', 'New roof');

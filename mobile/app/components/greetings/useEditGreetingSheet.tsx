@@ -1,5 +1,5 @@
 import type { Greeting } from '@voicemail/contract';
-import type { ReactElement } from 'react';
+import type { ComponentProps } from 'react';
 import {
   type Naming,
   useEditGreetingForm,
@@ -7,22 +7,16 @@ import {
 import { confirm } from '../../../utils/confirm';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
-import { Sheet } from '../common/Sheet';
+import type { Sheet } from '../common/Sheet';
 import { GreetingFields } from './GreetingFields';
 
-interface EditGreetingSheetProps {
-  greeting: Greeting;
-  naming: Naming;
-  serviceType: string;
-  onClose: () => void;
-}
-
-export function EditGreetingSheet({
-  greeting,
-  naming,
-  serviceType,
-  onClose,
-}: EditGreetingSheetProps): ReactElement {
+/** What a sheet shows to change a greeting's name and prompt. */
+export function useEditGreetingSheet(
+  greeting: Greeting,
+  naming: Naming,
+  serviceType: string,
+  onClose: () => void
+): ComponentProps<typeof Sheet> {
   const form = useEditGreetingForm(greeting, naming, onClose);
 
   async function leave(): Promise<void> {
@@ -38,19 +32,16 @@ export function EditGreetingSheet({
     if (mayLeave) onClose();
   }
 
-  return (
-    <Sheet
-      visible
-      title='Edit greeting'
-      onClose={() => void leave()}
-      footer={
-        <>
-          {!!form.failure && <Notice tone='danger' message={form.failure} />}
-          <Button label='Save' busy={form.isSaving} onPress={form.save} />
-        </>
-      }
-    >
-      <GreetingFields form={form} serviceType={serviceType} />
-    </Sheet>
-  );
+  return {
+    visible: true,
+    title: 'Edit greeting',
+    onClose: () => void leave(),
+    footer: (
+      <>
+        {!!form.failure && <Notice tone='danger' message={form.failure} />}
+        <Button label='Save' busy={form.isSaving} onPress={form.save} />
+      </>
+    ),
+    children: <GreetingFields form={form} serviceType={serviceType} />,
+  };
 }
