@@ -13,6 +13,8 @@ export const SOURCE_OPTIONS = [
   // Other formats, such as playlists, can name further files and addresses.
   ...['-format_whitelist', 'mov,matroska'],
   ...['-protocol_whitelist', 'concatf,pipe,subfile,file'],
+  // A file that was cut short ends in part of a packet, which stops a player.
+  ...['-fflags', '+discardcorrupt'],
   ...['-i', 'concatf:pipe:0'],
 ];
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { probe, trackHash } from './inspect';
+import { frameColors, probe, trackHash } from './inspect';
 import { cook, H264, picture } from './recipes';
 import { setStage, Upload } from './support';
 import { unreliableFfmpeg } from './unreliableFfmpeg';
@@ -109,7 +109,7 @@ describe('the length limit', () => {
     expect(failure?.code).toBe('video_too_long');
   });
 
-  it('reads a file that was cut short as a shorter clip', async () => {
+  it('reads a file that was cut short as a shorter clip of whole frames', async () => {
     const file = await cook(
       'mp4',
       `${picture()} -t 20 ${H264} -g 30 -movflags +faststart`
@@ -118,8 +118,10 @@ describe('the length limit', () => {
       stage.sender,
       file.subarray(0, file.length / 2)
     );
-    const { seconds } = await probe(await upload.played());
+    const played = await upload.played();
+    const { seconds, picture: track } = await probe(played);
     expect(seconds).toBeLessThan(12);
+    expect(await frameColors(played)).toHaveLength(Number(track.nb_frames));
     expect((await upload.read()).durationSec).toBe(Math.round(seconds));
   });
 
