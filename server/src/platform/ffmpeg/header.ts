@@ -33,7 +33,7 @@ const trackShape = z.object({
   sample_aspect_ratio: ratio,
   r_frame_rate: ratio,
   avg_frame_rate: ratio,
-  disposition: z.object({ attached_pic: amount }).optional(),
+  disposition: z.object({ attached_pic: amount, default: amount }).optional(),
   side_data_list: z.array(z.object({ rotation: amount })).default([]),
 });
 
@@ -57,7 +57,7 @@ export interface Size {
 
 const ENTRIES = [
   `stream=${Object.keys(trackShape.omit({ disposition: true, side_data_list: true }).shape).join()}`,
-  'stream_disposition=attached_pic',
+  'stream_disposition=attached_pic,default',
   'stream_side_data=rotation',
   'format_tags=major_brand',
 ].join(':');
@@ -77,6 +77,10 @@ function parseReport(printed: string): z.output<typeof reportShape> {
   }
 }
 
+function enabledFirst(one: Track, other: Track): number {
+  return (other.disposition?.default ?? 0) - (one.disposition?.default ?? 0);
+}
+
 export async function readHeader(
   workspace: Workspace,
   source: Source
@@ -86,11 +90,12 @@ export async function readHeader(
   if (PHOTO_BRANDS.has(format.tags?.major_brand ?? '')) {
     throw new Refusal('not_a_video', 'That file is a photo, not a video.');
   }
+  const tracks = streams.toSorted(enabledFirst);
   // A motion photo's later track is a still, and spatial audio has no decoder.
-  const picture = streams.find(
+  const picture = tracks.find(
     track => track.codec_type === 'video' && !track.disposition?.attached_pic
   );
-  const sounds = streams.filter(
+  const sounds = tracks.filter(
     track => track.codec_type === 'audio' && track.codec_name && track.channels
   );
   const sound = sounds.find(track => track.codec_name === 'aac') ?? sounds[0];

@@ -19,6 +19,7 @@ const X264_SHORTCUTS =
 
 // Cameras are still setting their exposure in the first frames.
 const POSTER_SECONDS = 0.5;
+const POSTER_FRAMES = POSTER_SECONDS * 240;
 
 const NO_TAGS = [
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
@@ -139,8 +140,9 @@ export function convertedOutputs(
 /** Holds the last frame, so that a clip of any length has one to give. */
 function posterFilters({ width, height }: Size): string {
   return [
-    `tpad=stop_mode=clone:stop=${POSTER_SECONDS * 240}`,
-    `trim=start=${POSTER_SECONDS}`,
+    `tpad=stop_mode=clone:stop=${POSTER_FRAMES}`,
+    // The held frames of a browser's WebM can be just 1 ms apart.
+    `select='gte(t,${POSTER_SECONDS})+gte(n,${POSTER_FRAMES})'`,
     'trim=end_frame=1',
     `scale=${width}:${height}:out_color_matrix=bt601:out_range=pc`,
     'format=yuvj420p',

@@ -112,6 +112,27 @@ describe.each([
   );
 });
 
+it("gives a poster to a browser's short clip, whose stated rate is 1000 fps", async () => {
+  const file = await cook(
+    'mkv',
+    `${picture('64x48', 1000)} -t 0.3 -vf select='not(mod(n,100))' -fps_mode passthrough ${H264}`
+  );
+  expect((await probe(file)).picture.r_frame_rate).toBe('1000/1');
+  const { poster } = await send(file);
+  expect((await probe(poster)).codecs).toEqual(['mjpeg']);
+});
+
+it('keeps the tracks that a player shows, not disabled ones before them', async () => {
+  const file = await cook(
+    'mp4',
+    `${picture('32x32')} -f lavfi -i anullsrc ${SHORT} -map 0 -map 1 -map 2 -map 3 ${H264}
+     -disposition:0 0 -disposition:1 0 -disposition:2 default -disposition:3 default`
+  );
+  const { video, played } = await send(file);
+  expect([video.width, video.height]).toEqual([64, 48]);
+  expect(Math.max(...(await soundSamples(played)))).toBeGreaterThan(1000);
+});
+
 describe('what a trim hid', () => {
   const RED_THEN_BLUE =
     "-f lavfi -i color=red:s=64x48:r=30,drawbox=c=blue:t=fill:enable='gte(t,1.5)'";
