@@ -79,7 +79,11 @@ function addContentRoute(api: Api, platform: Platform): void {
         const part = receivePart(platform, video, raw);
         arriving.add(part);
         const after = await part.finally(() => arriving.delete(part));
-        return presentVideo(platform, after, video.ownerUserId);
+        const shown = presentVideo(platform, after, video.ownerUserId);
+        // The uploadUrl outlives a sign-in, so it must not lead to the picture.
+        return signedInUserId === video.ownerUserId
+          ? shown
+          : { ...shown, playbackUrl: null, posterUrl: null };
       } finally {
         // A body that is left half read would block its connection.
         raw.resume();

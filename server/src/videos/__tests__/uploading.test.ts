@@ -168,6 +168,18 @@ describe('who may upload', () => {
     expect(await statusOf('GET', uploadUrl.replace('/content', ''))).toBe(401);
   });
 
+  it('does not let uploadUrl alone watch the video', async () => {
+    const upload = await Upload.send(stage.sender, stage.clip);
+    const { playbackUrl } = await upload.outcome();
+    const { uploadUrl } = upload.declared;
+    expect(await stage.stranger.ok('PUT', uploadUrl, byte)).toMatchObject({
+      status: 'ready',
+      playbackUrl: null,
+      posterUrl: null,
+    });
+    expect((await upload.put()).body).toMatchObject({ playbackUrl });
+  });
+
   it('gives a fresh uploadUrl, and what has arrived, when declared again', async () => {
     const { server, sender, stranger } = stage;
     const upload = await Upload.declare(sender, Buffer.alloc(100));
