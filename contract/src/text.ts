@@ -2,6 +2,8 @@
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 const INVISIBLE =
   /[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
+// Joiners and emoji selectors shape their neighbors, and show nothing alone.
+const SHAPERS = /\u200C|\u200D|\uFE0E|\uFE0F/g;
 const APOSTROPHES = /['`\u00B4\u02BB\u02BC\u2018\u2019\u201B\u2032\uFF07]/g;
 
 // Letters whose accent is part of the shape, so that Unicode can't split it off.
@@ -20,12 +22,13 @@ export function tidyMessage(typed: string): string {
 
 /** A name on one line, with single spaces and one Unicode form. */
 export function tidyLine(typed: string): string {
-  return tidyMessage(typed)
-    .replace(/[\t\n\r]/g, ' ')
+  const line = tidyMessage(typed)
+    .replace(/[\t-\r]/g, ' ')
     .replace(INVISIBLE, '')
     .replace(/\s+/g, ' ')
     .trim()
     .normalize('NFC');
+  return line.replace(SHAPERS, '').trim() === '' ? '' : line;
 }
 
 /** Counts code points, so that an accented letter or a simple emoji is one. */
@@ -49,5 +52,5 @@ export function searchKey(text: string): string {
 function foldCase(text: string): string {
   // Going through upper case also joins pairs such as ß and ss.
   const folded = text.normalize('NFKC').toLowerCase().toUpperCase();
-  return tidyLine(folded.toLowerCase().replace(/ς/g, 'σ'));
+  return tidyLine(folded.toLowerCase().replace(/ς/g, 'σ').replace(SHAPERS, ''));
 }

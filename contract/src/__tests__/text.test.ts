@@ -42,6 +42,12 @@ test('tidied text is storable, and tidying it again changes nothing', () => {
 test('a message keeps its lines, and a name has one', () => {
   expect(tidyMessage(' One\n\n two ')).toBe('One\n\n two');
   expect(tidyLine(' One\n\n two\u200B ')).toBe('One two');
+  expect(tidyLine('One\vtwo')).toBe('One two');
+});
+
+test('what is left of a deleted emoji is no name, but a whole emoji is', () => {
+  expect(tidyLine('\uFE0F \u200D')).toBe('');
+  expect(tidyLine('👷\u200D♀\uFE0F')).toBe('👷\u200D♀\uFE0F');
 });
 
 test('an accented letter or a simple emoji counts as one character', () => {
@@ -67,6 +73,7 @@ test.each([
   ['Straße', 'STRASSE'],
   ["Owner's unit", 'Owner’s unit'],
   ['ﬁx', 'Fix'],
+  ['❄\uFE0F Ice dams', '❄ Ice dams'],
 ])('the categories %s and %s are one', (one, other) => {
   expect(categoryKey(one)).toBe(categoryKey(other));
 });
