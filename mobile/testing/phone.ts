@@ -51,7 +51,7 @@ export async function resetPhone() {
   phoneKeychain.reset();
   phoneLinks.reset();
   phoneNotifications.reset();
-  phoneNetwork.setConnected(true);
+  phoneNetwork.reset();
   setAppState('active');
   await AsyncStorage.clear();
 }

@@ -8,6 +8,15 @@ export const phoneNetwork = {
     // As on Android, the event can't be trusted to say which way it went.
     listeners.forEach(listener => listener({ isConnected: true }));
   },
+  /** As Android may: the event comes first, and the network a moment later. */
+  async connectLate() {
+    phoneNetwork.setConnected(false);
+    await Promise.resolve();
+    isConnected = true;
+  },
+  reset() {
+    isConnected = true;
+  },
 };
 
 export const getNetworkStateAsync = async () => ({ isConnected });

@@ -80,6 +80,9 @@ test('it waits while offline, and connects at once on a network or a return to t
   setAppState('background');
   setAppState('active');
   expect(sockets).toHaveLength(3);
+  // The second look at the network finds nothing new.
+  await jest.advanceTimersByTimeAsync(5_000);
+  expect(sockets).toHaveLength(3);
 });
 
 test('a refused sign-in is reported, and not retried', () => {
