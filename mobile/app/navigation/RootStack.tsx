@@ -6,8 +6,12 @@ import {
   type Theme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import type { StackRoutes } from '../../constants/routes';
 import { useLiveThreads } from '../../hooks/useLiveThreads';
 import { useLook } from '../../hooks/useLook';
@@ -23,6 +27,14 @@ import { prepareForOffline, SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const NOTICES = <OutboxNotice />;
+
+// Not a modal: iOS would present the thread that replaces it as one too.
+const RECORDER_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+  // Android films the way the screen is turned. This turns it with auto-rotate off.
+  orientation: Platform.select({ android: 'all' }),
+};
 
 function navigationTheme({ colors, isDark }: Look): Theme {
   return {
@@ -95,8 +107,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen
           name='Recorder'
           component={SCREENS.Recorder}
-          // Not a modal: iOS would present the thread that replaces it as one too.
-          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+          options={RECORDER_OPTIONS}
         />
       </Stack.Navigator>
     </NavigationContainer>

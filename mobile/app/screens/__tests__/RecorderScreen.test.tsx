@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Greeting, Page } from '@voicemail/contract';
+import { Platform } from 'react-native';
 import { generateClip } from '../../../../testing/clips';
 import {
   openBusiness,
@@ -196,4 +197,17 @@ test('a reply whose last slot is used on another device is kept, with a way on',
   await press('Back');
   await press('Discard video');
   await waitFor(() => expect(phoneDisk.files()).toEqual([]));
+});
+
+test('on Android the Recorder alone turns with the phone, even with auto-rotate off', async () => {
+  const followsSensor = () =>
+    screen.UNSAFE_queryAllByProps({ screenOrientation: 'all' }).length > 0;
+  const { company } = await openBusiness(server.url, { plan: 'single' });
+  await launchApp(await signIn(server.url), `/c/${company.slug}`);
+  await screen.findByRole('button', { name: 'Record Video Reply' });
+  expect(followsSensor()).toBe(false);
+
+  await press('Record Video Reply');
+  await screen.findByRole('button', { name: 'Start recording' });
+  expect(followsSensor()).toBe(Platform.OS === 'android');
 });
