@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { bytesInRanges } from '@voicemail/contract';
 import type { FlakyProxy } from '../testing/flakyProxy';
 import {
   addGreeting,
@@ -41,14 +40,6 @@ test('an upload survives a reload and a closed tab, and two tabs send it once', 
   const business = await openBusiness(product.url, { plan: 'single' });
   const caller = await signIn(product.url);
   const first = await openBehindProxy(caller, pageOf(business));
-  // The app gives the server a second to store a cut part. A busy one needs more.
-  await first.context().route('/videos', async route => {
-    const path = `/videos/${route.request().postDataJSON().id}`;
-    const bytesStored = async () =>
-      bytesInRanges((await caller.call('GET', path)).body.received ?? []);
-    await expect.poll(bytesStored).toBe(network.uploadedBytes);
-    await route.continue();
-  });
   await first.evaluate(() => {
     const note = (name: string) => async () =>
       sessionStorage.setItem(name, 'yes');

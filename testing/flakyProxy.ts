@@ -31,6 +31,8 @@ export type Fault =
   | { kind: 'dropReply' }
   /** The connection is cut once this much of the body has gone through. */
   | { kind: 'cut'; afterBytes: number }
+  /** The same, but as with a lost signal, the server's end stays open. */
+  | { kind: 'silentCut'; afterBytes: number }
   /** Reading stops at this point, and nothing is closed. */
   | { kind: 'stall'; afterBytes: number }
   /** The rest is read and thrown away, so a client that leaves is noticed. */
@@ -130,6 +132,7 @@ export async function startFlakyProxy(
     reply.on('close', () => {
       gone.abort();
       if (reply.writableFinished && outgoing.writableEnded) return;
+      if (fault?.kind === 'silentCut') return;
       // What has crossed the link still reaches the server.
       if (outgoing.socket?.connecting === false) outgoing.socket.end();
       else outgoing.destroy();

@@ -30,6 +30,7 @@ export interface Api {
   declareVideo(
     body: Contract.DeclareVideoBody
   ): Promise<Contract.DeclaredVideo>;
+  resumeVideo(id: string): Promise<Contract.DeclaredVideo>;
   completeVideo(id: string): Promise<Contract.Video>;
   getVideo(id: string): Promise<Contract.Video>;
   deleteVideo(id: string): Promise<void>;
@@ -119,6 +120,7 @@ export function createApi(credentials: Credentials): Api {
     getCompanyPage: slug => get(path`/companies/${slug}`),
 
     declareVideo: body => post('/videos', body),
+    resumeVideo: id => post(path`/videos/${id}/resume`),
     completeVideo: id => post(path`/videos/${id}/complete`),
     getVideo: id => get(path`/videos/${id}`),
     deleteVideo: id => remove(path`/videos/${id}`),

@@ -11,9 +11,6 @@ const LEAST_POLL_MS = 1_000;
 /** Just after a cut, the link or a pooled connection may still be dead. */
 const SECOND_CHANCE_MS = 250;
 
-/** Lets the server store the parts that a closed app or tab left hanging. */
-const SETTLE_MS = 1_000;
-
 /** How a send that names an erased video is refused. */
 const UNKNOWN_VIDEO: readonly RefusalCode[] = ['not_found', 'invalid'];
 
@@ -30,8 +27,6 @@ export interface Attempt extends UploadJob {
   item: OutboxItem;
   /** Whether an earlier attempt may have reached the server. */
   isRepeat: boolean;
-  /** Whether the last attempt ended with its app or tab. */
-  wasCutShort: boolean;
 }
 
 async function carry(attempt: Attempt): Promise<Delivery> {
@@ -54,11 +49,12 @@ async function carry(attempt: Attempt): Promise<Delivery> {
     isRepeat || !clip ? await post().catch(postAgainIfResuming) : null;
   if (delivery) return delivery;
   if (!clip) throw new Unreachable();
-  if (attempt.wasCutShort) await sleep(clock, SETTLE_MS);
 
   const { durationSec, sizeBytes } = clip;
   const video = await unlessAborted(signal, () =>
-    api.declareVideo({ id: videoId, durationSec, sizeBytes })
+    isRepeat
+      ? api.resumeVideo(videoId)
+      : api.declareVideo({ id: videoId, durationSec, sizeBytes })
   );
   if (!isRepeat) delivery = await post();
   if (delivery) {

@@ -77,7 +77,6 @@ export class Courier {
     const delivery = await attemptSend({
       item,
       isRepeat: before.announced,
-      wasCutShort: before.state.status === 'sending',
       ports,
       signal,
       onProgress: bytes => this.showProgress(item.id, percentOf(bytes, item)),

@@ -16,7 +16,7 @@ import { sleep, unlessAborted } from './waiting';
 
 const PART_BYTES = 8 * 1024 * 1024;
 
-/** The server needs a moment to store what arrived of a part that was cut off. */
+/** After a cut, the link may still be dead, or another node still storing the part. */
 const RECHECK_WAITS_MS = [0, 25, 50, 100, 200, 400, 800];
 const RECHECK_LIMIT_MS = 5_000;
 
@@ -167,7 +167,9 @@ export class ClipUpload {
       await sleep(ports.clock, wait);
       try {
         this.learn(
-          await unlessAborted(signal, () => ports.api.getVideo(this.video.id))
+          await unlessAborted(signal, () =>
+            ports.api.resumeVideo(this.video.id)
+          )
         );
         if ([...this.unconfirmed.keys()].every(isKept)) return;
       } catch (error) {

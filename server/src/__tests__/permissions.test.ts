@@ -136,6 +136,7 @@ const ROUTES: Record<string, Row> = {
     `${uploadPath}/content`,
     Buffer.from('x')
   ),
+  'POST /videos/:id/resume': callersOwn(`${uploadPath}/resume`),
   'POST /videos/:id/complete': callersOwn(`${uploadPath}/complete`),
 
   'GET /greetings': { stranger: 200 },

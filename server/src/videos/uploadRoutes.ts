@@ -1,4 +1,4 @@
-import { Refusal } from '@voicemail/contract';
+import { Refusal, type DeclaredVideo } from '@voicemail/contract';
 import {
   declaredVideoShape,
   declareVideoBody,
@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 import { actAs } from '../accounts/acting';
 import type { Api, Platform } from '../platform';
+import { Arrivals } from './arrivals';
 import { awaitOutcome } from './completing';
 import { declareVideo } from './declaring';
 import { cancelVideo } from './erasing';
@@ -42,7 +43,18 @@ async function requireUploadRight(
     : new Refusal('unauthorized', 'That upload link is wrong or has expired.');
 }
 
-function addContentRoute(api: Api, platform: Platform): void {
+function withUploadUrl(platform: Platform, video: VideoRow): DeclaredVideo {
+  return {
+    ...presentVideo(platform, video, video.ownerUserId),
+    uploadUrl: uploadUrl(platform, video),
+  };
+}
+
+function addContentRoute(
+  api: Api,
+  platform: Platform,
+  arrivals: Arrivals
+): void {
   // Browsers label recordings `video/mp4;codecs=avc1,opus`, which Fastify
   // refuses as malformed. No label is trusted, so all are treated alike.
   api.addHook('onRequest', async ({ headers }) => {
@@ -50,11 +62,7 @@ function addContentRoute(api: Api, platform: Platform): void {
   });
   api.addContentTypeParser(RAW_BYTES, (_request, _body, done) => done(null));
 
-  // A part that was cut off is still being stored after its connection has gone.
-  const arriving = new Set<Promise<VideoRow>>();
-  api.addHook('onClose', async () => {
-    await Promise.allSettled(arriving);
-  });
+  api.addHook('onClose', () => arrivals.allEnded());
 
   api.put(
     '/videos/:id/content',
@@ -70,16 +78,14 @@ function addContentRoute(api: Api, platform: Platform): void {
     },
     async ({ params, query, signedInUserId, raw }) => {
       try {
-        const video = await requireUploadRight(
+        const storing = requireUploadRight(
           platform,
           params.id,
           signedInUserId,
           query
-        );
-        const part = receivePart(platform, video, raw);
-        arriving.add(part);
-        const after = await part.finally(() => arriving.delete(part));
-        const shown = presentVideo(platform, after, video.ownerUserId);
+        ).then(video => receivePart(platform, video, raw));
+        const video = await arrivals.track(params.id, raw, storing);
+        const shown = presentVideo(platform, video, video.ownerUserId);
         // The uploadUrl outlives a sign-in, so it must not lead to the picture.
         return signedInUserId === video.ownerUserId
           ? shown
@@ -110,14 +116,29 @@ export async function addUploadRoutes(
       const video = await actAs(platform, userId, acting =>
         declareVideo(acting, body)
       );
-      return {
-        ...presentVideo(platform, video, userId),
-        uploadUrl: uploadUrl(platform, video),
-      };
+      return withUploadUrl(platform, video);
     }
   );
 
-  await api.register(async scope => addContentRoute(scope, platform));
+  const arrivals = new Arrivals();
+  await api.register(async scope => addContentRoute(scope, platform, arrivals));
+
+  api.post(
+    '/videos/:id/resume',
+    {
+      schema: {
+        ...oneVideo,
+        summary: 'After a cut, wait up to 10 s for what arrived to be stored',
+        response: { 200: declaredVideoShape },
+      },
+    },
+    async ({ userId, params: { id } }) => {
+      const read = (): Promise<VideoRow> =>
+        requireOwnVideo(platform.db, userId, id);
+      await arrivals.settle((await read()).id);
+      return withUploadUrl(platform, await read());
+    }
+  );
 
   api.post(
     '/videos/:id/complete',
