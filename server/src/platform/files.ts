@@ -1,5 +1,12 @@
 import { tryLock } from 'fs-native-extensions';
-import { mkdir, open, readdir, statfs } from 'node:fs/promises';
+import type { WriteStream } from 'node:fs';
+import {
+  mkdir,
+  open,
+  readdir,
+  statfs,
+  type CreateWriteStreamOptions,
+} from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { StorageOutage } from './errors';
 
@@ -14,6 +21,14 @@ export async function requireFreeSpace(
   if (bavail * bsize < bytes) {
     throw new StorageOutage('The disk of DATA_DIR is full.');
   }
+}
+
+/** A stream that opens its own file can create it after a failed write was cleaned up. */
+export async function openForWriting(
+  path: string,
+  options?: CreateWriteStreamOptions
+): Promise<WriteStream> {
+  return (await open(path, 'w')).createWriteStream(options);
 }
 
 export interface FileLock {

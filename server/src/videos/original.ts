@@ -1,4 +1,3 @@
-import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { eq } from 'drizzle-orm';
@@ -10,6 +9,7 @@ import {
   type Source,
   type Workspace,
 } from '../platform/ffmpeg';
+import { openForWriting } from '../platform/files';
 import { partKey } from './files';
 import { layOutPieces } from './pieces';
 import { uploadParts, type VideoRow } from './tables';
@@ -63,7 +63,7 @@ export async function openOriginal(
         yield* await storage.read(key, [start, end]);
       }
     },
-    createWriteStream(joined),
+    await openForWriting(joined),
     { signal }
   );
   return fileSource(joined);

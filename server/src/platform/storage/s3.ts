@@ -1,11 +1,11 @@
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { rm, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { S3Config } from '../config';
 import { OperatorError } from '../errors';
-import { requireFreeSpace } from '../files';
+import { openForWriting, requireFreeSpace } from '../files';
 import { describeError } from '../log';
 import type { Scratch } from '../scratch';
 import { checkedKey, checkedPrefix, isKey } from './keys';
@@ -52,7 +52,7 @@ export async function openS3Storage(
       const spool = scratch.newPath();
       await requireFreeSpace(dirname(spool));
       try {
-        await pipeline(body, createWriteStream(spool));
+        await pipeline(body, await openForWriting(spool));
         return await upload(key, spool);
       } finally {
         await rm(spool, { force: true });

@@ -1,7 +1,6 @@
-import { createWriteStream } from 'node:fs';
 import { dirname } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { requireFreeSpace, syncPath } from '../files';
+import { openForWriting, requireFreeSpace, syncPath } from '../files';
 import type { ObjectBody } from './types';
 
 const MIB = 1024 * 1024;
@@ -13,7 +12,10 @@ export async function writeDurably(
   body: ObjectBody
 ): Promise<number> {
   await requireFreeSpace(dirname(path));
-  const file = createWriteStream(path, { highWaterMark: 2 * MIB, flush: true });
+  const file = await openForWriting(path, {
+    highWaterMark: 2 * MIB,
+    flush: true,
+  });
   let syncedBytes = 0;
   let syncing: Promise<unknown> | null = null;
 
