@@ -9,7 +9,7 @@ import {
 import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
 import { button, shown } from './support/locators';
-import { recordTake, sendTake } from './support/recorder';
+import { recordDraft, sendDraft } from './support/recorder';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 const PROMPT = 'Where the water <b>spills</b> & each downspout';
@@ -44,8 +44,8 @@ test('one tap plays a category, which goes into the Recorder and leads back to i
   await tap(page, 'Record Video Reply');
   await expect(button(page, 'Start recording')).toBeVisible();
   await expect(shown(page, PROMPT)).toBeVisible();
-  await recordTake(page);
-  await sendTake(page);
+  await recordDraft(page);
+  await sendDraft(page);
   await tap(page, 'Back');
   const row = page.getByTestId('conversation-row').filter({ visible: true });
   await expect(row).toContainText(/Gutters.*Sending/);

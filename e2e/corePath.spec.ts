@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
 import { button, field, shown, tab } from './support/locators';
-import { recordTake, sendTake } from './support/recorder';
+import { recordDraft, sendDraft } from './support/recorder';
 
 async function join(page: Page, user: string, phone: string, role: RegExp) {
   await button(page, `Continue as ${user}`).click();
@@ -45,8 +45,8 @@ test('a customer and a business, in two tabs of one browser, go from sign-in to 
     await button(holder, 'Add greeting').click();
     await field(holder, 'Category name').fill('Roof repair');
     await button(holder, 'Record').click();
-    await recordTake(holder, 3);
-    await sendTake(holder);
+    await recordDraft(holder, 3);
+    await sendDraft(holder);
     await expect(holder.getByTestId('greeting')).toContainText('Roof repair');
     await tab(holder, 'Inbox').click();
   });
@@ -62,8 +62,8 @@ test('a customer and a business, in two tabs of one browser, go from sign-in to 
     await button(caller, /^Roof repair, \d/).click();
     await expectVideoPlaying(caller);
     await button(caller, 'Record Video Reply').click();
-    await recordTake(caller, 3);
-    await sendTake(caller, 'It drips over the hallway.');
+    await recordDraft(caller, 3);
+    await sendDraft(caller, 'It drips over the hallway.');
   });
 
   await test.step('the business watches it and answers', async () => {
@@ -79,8 +79,8 @@ test('a customer and a business, in two tabs of one browser, go from sign-in to 
     await button(holder, 'Send message').click();
     await expect(shown(caller, 'We can come at nine.')).toBeVisible();
     await button(holder, 'Reply with a video').click();
-    await recordTake(holder, 3);
-    await sendTake(holder);
+    await recordDraft(holder, 3);
+    await sendDraft(holder);
   });
 
   await test.step('the customer watches the reply', async () => {

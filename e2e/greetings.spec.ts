@@ -13,7 +13,7 @@ import {
 import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
-import { pickGalleryFile, sendTake } from './support/recorder';
+import { pickGalleryFile, sendDraft } from './support/recorder';
 
 const TAKEN = 'You already have a category with that name.';
 
@@ -30,7 +30,7 @@ test('a name is checked before recording, and a queued greeting holds its name a
     await pickGalleryFile(page, await generateClip(), () =>
       tap(page, 'Upload from gallery')
     );
-    await sendTake(page);
+    await sendDraft(page);
   };
 
   await tap(page, 'Add greeting');
@@ -91,7 +91,7 @@ test('a greeting that failed to upload goes through on Retry', async ({
   await pickGalleryFile(page, await generateClip(), () =>
     tap(page, 'Upload from gallery')
   );
-  await sendTake(page);
+  await sendDraft(page);
 
   const queued = page.getByTestId('queued-greeting');
   await expect(queued).toContainText('30 seconds');
@@ -135,7 +135,7 @@ test('preview, rename, replace and delete', async ({ product, openAs }) => {
   await pickGalleryFile(page, await generateClip({ seconds: 5 }), () =>
     tap(page, 'Upload a new video')
   );
-  await sendTake(page);
+  await sendDraft(page);
   await expect(shown(page, 'Customers see the old one')).toBeVisible();
   await expect(shown(page, '3 of 10 used')).toBeVisible();
   expect((await shownVideo()).id).toBe(greetings[1]!.video.id);

@@ -9,7 +9,7 @@ import {
 import { expectAccessible } from './support/checks';
 import { expect } from './support/fixtures';
 import { button } from './support/locators';
-import { recordTake, sendTake } from './support/recorder';
+import { recordDraft, sendDraft } from './support/recorder';
 import {
   allMessages,
   filmReply,
@@ -28,7 +28,7 @@ const status = (page: Page) =>
 
 async function sendAndStall(page: Page, network: FlakyProxy, note?: string) {
   stallUploads(network, STALL_BYTES);
-  await sendTake(page, note);
+  await sendDraft(page, note);
   await expect.poll(() => network.uploadedBytes).toBe(STALL_BYTES);
 }
 
@@ -154,7 +154,7 @@ test('a refused greeting is listed as unsent, and goes once it is renamed', asyn
   await button(page, 'Add greeting').click();
   await page.getByRole('textbox', { name: 'Category name' }).fill('Leak');
   await button(page, 'Record').click();
-  await recordTake(page);
+  await recordDraft(page);
   await sendAndStall(page, network);
   await addGreeting(holder, { categoryName: 'leak' });
   network.link.fault = undefined;

@@ -3,7 +3,7 @@ import { openBusiness, signIn } from '../testing/scenarios';
 import { expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
-import { recorderPath, sendTake, startFilming } from './support/recorder';
+import { recorderPath, sendDraft, startFilming } from './support/recorder';
 
 const RUNS = [
   { name: 'on time', frozenMs: 0, leastSeconds: 299 },
@@ -40,7 +40,7 @@ for (const { name, frozenMs, leastSeconds } of RUNS) {
       for (const until = Date.now() + ms; Date.now() < until;);
     }, frozenMs);
     await expect(page.getByText('stopped at the 5:00 limit')).toBeVisible();
-    await sendTake(page);
+    await sendDraft(page);
 
     const inbox = await openAs(holder);
     await button(inbox, /Unread, Roof repair/).click({ timeout: 300_000 });

@@ -7,9 +7,9 @@ import { button } from './support/locators';
 import {
   pickGalleryFile,
   recorderPath,
-  recordTake,
+  recordDraft,
   sendButton,
-  sendTake,
+  sendDraft,
 } from './support/recorder';
 
 const FIVE_OPEN = 'You have 5 open conversations with this business';
@@ -24,14 +24,14 @@ test('It fails at 100%: a sixth open thread is refused before recording, and a t
   await Promise.all([1, 2, 3].map(() => startThread(caller, business)));
   const path = recorderPath({ purpose: 'thread', slug: business.company.slug });
   const page = await openAs(caller, path);
-  await recordTake(page);
+  await recordDraft(page);
 
   // The fifth comes from another device.
   await startThread(caller, business);
   await expect(page.getByText(FIVE_OPEN)).toBeVisible();
   await expect(sendButton(page)).toBeDisabled();
   await button(page, /The porch/).click();
-  await sendTake(page, 'It got worse');
+  await sendDraft(page, 'It got worse');
   await expect(page).toHaveURL(`/t/${first.id}`);
   await expect
     .poll(() =>
@@ -112,7 +112,7 @@ test('a holder replies from the gallery, and what the server would refuse never 
   await expectAccessible(page);
 
   await pickGalleryFile(page, await generateClip());
-  await sendTake(page);
+  await sendDraft(page);
   await expect
     .poll(() =>
       caller.ok<List<Message>>('GET', `/threads/${threadId}/messages`)

@@ -3,7 +3,7 @@ import { generateClip } from '../testing/clips';
 import { type Account, openBusiness, signIn } from '../testing/scenarios';
 import { expect, test as base } from './support/fixtures';
 import { button } from './support/locators';
-import { expectTakePlays, recorderPath, sendTake } from './support/recorder';
+import { expectDraftPlays, recorderPath, sendDraft } from './support/recorder';
 
 const test = base.extend<{
   /** As a new customer of a new business. */
@@ -106,7 +106,7 @@ test('a full disk is said before filming, and keeps what fitted when it fills up
   });
   await page.getByLabel('Start recording').click();
   await expect(page.getByText('ran out of storage')).toBeVisible();
-  await expectTakePlays(page);
+  await expectDraftPlays(page);
 });
 
 test.describe('in the demo', () => {
@@ -120,7 +120,7 @@ test.describe('in the demo', () => {
   }) => {
     const { page, holder } = await openRecorder({ permissions: [] });
     await button(page, 'Use a sample clip').click();
-    await sendTake(page);
+    await sendDraft(page);
     await expect
       .poll(() => holder.ok('GET', '/threads'))
       .toMatchObject({ items: [{ unread: true }] });

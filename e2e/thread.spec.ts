@@ -4,7 +4,7 @@ import { holdRequests } from './support/business';
 import { expectAccessible, expectVideoPlaying } from './support/checks';
 import { expect, test } from './support/fixtures';
 import { button, shown } from './support/locators';
-import { recordTake, sendTake } from './support/recorder';
+import { recordDraft, sendDraft } from './support/recorder';
 import {
   bubble,
   messageBox,
@@ -146,8 +146,8 @@ test('a thread that is only in the outbox has a row, and takes a text', async ({
   );
   const release = await holdRequests(page, /\/videos$/);
   await button(page, 'Record Video Reply').click();
-  await recordTake(page);
-  await sendTake(page, 'It drips');
+  await recordDraft(page);
+  await sendDraft(page, 'It drips');
   await messageBox(page).fill('Call after 5');
   await messageBox(page).press('Shift+Enter');
   await expect(messageBox(page)).toHaveValue('Call after 5\n');

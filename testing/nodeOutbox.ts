@@ -4,21 +4,21 @@ import { createReadStream, statSync } from 'node:fs';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { createApi } from '../mobile/services/api';
-import { versionedRecords } from '../mobile/services/media/clipRecords';
+import { versionedRecords } from '../mobile/services/outbox/records';
 import {
   ClipUnreadableError,
   type ClipFiles,
   type RecordTable,
-} from '../mobile/services/media/clipTypes';
+} from '../mobile/services/clips/clipTypes';
 import {
   partHeaders,
   type PartTransport,
-} from '../mobile/services/media/partTypes';
-import { createProcessLocks } from '../mobile/services/media/processLocks';
-import { createTakeStore } from '../mobile/services/media/takeStore';
+} from '../mobile/services/upload/partTypes';
+import { createProcessLocks } from '../mobile/services/storage/processLocks';
+import { createDraftStore } from '../mobile/services/recorder/draftStore';
 import { Outbox } from '../mobile/services/outbox/outbox';
 import type { OutboxPorts } from '../mobile/services/outbox/ports';
-import type { Delivery, SendTarget } from '../mobile/services/outbox/types';
+import type { SendResult, SendTarget } from '../mobile/services/outbox/types';
 import { systemClock } from '../mobile/services/outbox/waiting';
 
 /** What outlives a restart of the app. Clips are referred to where they lie. */
@@ -103,13 +103,13 @@ export function startNodeOutbox({
 }: NodeOutboxOptions) {
   process.env.EXPO_PUBLIC_SERVER_URL = url;
   let isAlive = true;
-  const deliveries: Delivery[] = [];
+  const deliveries: SendResult[] = [];
   const parts = {
     ...openStorage(disk, () => isAlive),
     locks: createProcessLocks(),
     newId: randomUUID,
   };
-  const takes = createTakeStore(parts);
+  const drafts = createDraftStore(parts);
   const outbox = new Outbox({
     ...parts,
     api: createApi({ token, onRefused: () => {} }),
@@ -130,20 +130,23 @@ export function startNodeOutbox({
     outbox,
     deliveries,
     async sendFile(path: string, target: SendTarget, note?: string) {
-      const take = await takes.beginTake({ mimeType: 'video/mp4', draft: {} });
-      await takes.addToTake(take.id, path);
-      return outbox.send({ target, takeId: take.id, text: note });
+      const take = await drafts.beginDraft({
+        mimeType: 'video/mp4',
+        draft: {},
+      });
+      await drafts.addToDraft(take.id, path);
+      return outbox.send({ target, draftId: take.id, text: note });
     },
     /** Resolves once every item has left the outbox. */
     emptied: () =>
       new Promise<void>(resolve => {
         const check = () => {
-          const { isLoaded, items } = outbox.ledger.snapshot;
+          const { isLoaded, items } = outbox.store.snapshot;
           if (!isLoaded || items.length > 0) return;
           unsubscribe();
           resolve();
         };
-        const unsubscribe = outbox.ledger.changes.subscribe(check);
+        const unsubscribe = outbox.store.changes.subscribe(check);
         check();
       }),
     /** Ends it as the system ends an app: with no chance to save anything. */

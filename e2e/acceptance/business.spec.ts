@@ -10,7 +10,7 @@ import {
 import { expectAccessible, expectVideoPlaying } from '../support/checks';
 import { expect, test } from '../support/fixtures';
 import { button, field, shown } from '../support/locators';
-import { pickGalleryFile, recordTake, sendTake } from '../support/recorder';
+import { pickGalleryFile, recordDraft, sendDraft } from '../support/recorder';
 
 test('acceptance 2: Single Box publish', async ({ product, openAs }) => {
   const { holder } = await openBusiness(product.url, {
@@ -26,8 +26,8 @@ test('acceptance 2: Single Box publish', async ({ product, openAs }) => {
   await expect(field(page, 'What to show us (optional)')).toBeVisible();
   await expect(field(page, 'Category name')).toBeHidden();
   await tap(page, 'Record');
-  await recordTake(page, 40);
-  await sendTake(page);
+  await recordDraft(page, 40);
+  await sendDraft(page);
 
   await expect(page.getByTestId('greeting')).toContainText(/0:(39|4\d)/, {
     timeout: 90_000,
@@ -86,7 +86,7 @@ test('acceptance 5: Long gallery clip', async ({ product, openAs }) => {
 
   // A shorter one goes through under the same name, with no camera allowed.
   await pickGalleryFile(page, await generateClip());
-  await sendTake(page);
+  await sendDraft(page);
   await expectGreetings(page, ['Gutters']);
 });
 

@@ -3,7 +3,7 @@ import { waitForAppShell } from '../support/account';
 import { expectAccessible } from '../support/checks';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/locators';
-import { expectTakePlays, sendTake } from '../support/recorder';
+import { expectDraftPlays, sendDraft } from '../support/recorder';
 import {
   allMessages,
   filmReply,
@@ -20,7 +20,7 @@ test('acceptance 10: Offline send', async ({ product, openAs }) => {
 
   await page.context().setOffline(true);
   await filmReply(page);
-  await sendTake(page, 'Dripping by the vent');
+  await sendDraft(page, 'Dripping by the vent');
   await typeAndSend(page, 'It started Tuesday');
   const waiting = page
     .getByText('Will send when online')
@@ -41,6 +41,6 @@ test('acceptance 10: Offline send', async ({ product, openAs }) => {
     { text: 'Dripping by the vent', video: { status: 'ready' } },
     { text: 'It started Tuesday' },
   ]);
-  await expectTakePlays(page, /^Play/);
+  await expectDraftPlays(page, /^Play/);
   expect(await storedEntries(page)).toBe(0);
 });

@@ -3,11 +3,11 @@ import { addGreeting, openBusiness, signIn } from '../../testing/scenarios';
 import { expect, test } from '../support/fixtures';
 import { button } from '../support/locators';
 import {
-  expectTakePlays,
+  expectDraftPlays,
   recorderPath,
   secondsFilmed,
   sendButton,
-  sendTake,
+  sendDraft,
   startFilming,
 } from '../support/recorder';
 
@@ -33,10 +33,10 @@ test('acceptance 4: Length limit', async ({ product, openAs }) => {
   await page.clock.fastForward('01:30');
   await expect(page.getByText('stopped at the 5:00 limit')).toBeVisible();
   await expect(page.getByRole('timer')).toBeHidden();
-  await expectTakePlays(page);
+  await expectDraftPlays(page);
 
   const declared = page.waitForRequest('**/videos');
-  await sendTake(page);
+  await sendDraft(page);
   expect((await declared).postDataJSON().durationSec).toBeLessThanOrEqual(300);
   await expect
     .poll(async () => (await caller.ok<List<Thread>>('GET', '/threads')).items)

@@ -51,13 +51,13 @@ export async function startFilming(page: Page, seconds = 2): Promise<void> {
 }
 
 /** Films in real time, and ends on the preview. */
-export async function recordTake(page: Page, seconds = 2): Promise<void> {
+export async function recordDraft(page: Page, seconds = 2): Promise<void> {
   await startFilming(page, seconds);
   await button(page, 'Stop recording').click();
   await expect(sendButton(page)).toBeVisible();
 }
 
-export async function expectTakePlays(
+export async function expectDraftPlays(
   page: Page,
   playLabel: string | RegExp = 'Play your video'
 ): Promise<void> {
@@ -66,7 +66,7 @@ export async function expectTakePlays(
 }
 
 /** From the preview. It ends once the Recorder has gone. */
-export async function sendTake(page: Page, note?: string): Promise<void> {
+export async function sendDraft(page: Page, note?: string): Promise<void> {
   if (note) await noteField(page).fill(note);
   await sendButton(page).click();
   await expect(button(page, /^(Retake|Change)$/)).toBeHidden();

@@ -4,7 +4,7 @@ import { startFlakyProxy, type FlakyProxy } from '../../testing/flakyProxy';
 import { Account, type Business } from '../../testing/scenarios';
 import { test as base } from './fixtures';
 import { button } from './locators';
-import { recordTake } from './recorder';
+import { recordDraft } from './recorder';
 
 interface Fixtures {
   network: FlakyProxy;
@@ -35,7 +35,7 @@ export const pageOf = ({ company }: Business) => companyPath(company.slug);
 /** From a company's page to the Recorder's preview. */
 export async function filmReply(page: Page): Promise<void> {
   await button(page, 'Record Video Reply').click();
-  await recordTake(page);
+  await recordDraft(page);
 }
 
 /** The messages of every thread that the account has. */

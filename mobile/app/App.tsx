@@ -6,7 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { watchLinks } from '../services/links/pendingLink';
-import { createQueryClient } from '../services/storage/queryCache';
+import { createQueryClient } from '../services/sync/queryCache';
 import { SessionProvider } from '../store/session';
 import { watchSpaceKey } from '../utils/spaceKey';
 import { AppColumn } from './components/common/AppColumn';

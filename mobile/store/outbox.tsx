@@ -9,7 +9,7 @@ import {
 import {
   openDeviceOutbox,
   runDeviceOutbox,
-} from '../services/outbox/deviceOutbox';
+} from '../services/session/deviceOutbox';
 import type { Outbox } from '../services/outbox/outbox';
 import { useSession } from './sessionAccount';
 import { useProvided } from './useProvided';

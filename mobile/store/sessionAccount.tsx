@@ -8,7 +8,7 @@ import {
   useMemo,
 } from 'react';
 import { queryKeys } from '../services/api/queryKeys';
-import { refreshQueries } from '../services/live';
+import { refreshQueries } from '../services/sync';
 import type { Account } from '../services/session/account';
 import { signInStore } from '../services/session/signInStore';
 import { useProvided } from './useProvided';

@@ -10,7 +10,7 @@ export async function startFilming() {
 }
 
 /** In an open Recorder, films for a second and ends on the preview. */
-export async function recordTake() {
+export async function recordDraft() {
   await startFilming();
   await press('Stop recording');
   await screen.findByRole('button', { name: 'Retake' });

@@ -1,5 +1,5 @@
 import type { Message, Thread } from '@voicemail/contract';
-import type { OutboxItem } from '../services/outbox/types';
+import type { Send } from '../services/outbox/types';
 import type { History } from '../services/threads/history';
 
 export const ME = 'me';
@@ -52,10 +52,7 @@ export function threadWith(rest: Partial<Thread> = {}): Thread {
   };
 }
 
-export function queuedText(
-  id: string,
-  rest: Partial<OutboxItem> = {}
-): OutboxItem {
+export function queuedText(id: string, rest: Partial<Send> = {}): Send {
   return {
     id,
     createdAt: Date.parse(march(2, 13)),

@@ -1,6 +1,6 @@
 import { identify, registerAccounts } from './accounts';
 import { registerCompanies } from './companies';
-import { deliverWaitingSend, registerDeliveries } from './deliveries';
+import { deliverWaitingSend, registerSends } from './sends';
 import { registerDirectory } from './directory';
 import { registerErasure } from './erasure';
 import { isGreetingOnShow, registerGreetings } from './greetings';
@@ -25,7 +25,7 @@ export async function addFeatures(api: Api, platform: Platform): Promise<void> {
   registerSubscriptions(api, platform);
   registerGreetings(api, platform);
   registerThreads(api, platform);
-  registerDeliveries(api, platform);
+  registerSends(api, platform);
   registerDirectory(api, platform);
   registerErasure(api, platform);
 }

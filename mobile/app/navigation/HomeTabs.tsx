@@ -8,12 +8,12 @@ import type { Role } from '@voicemail/contract';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '../../constants/routes';
-import { useLook } from '../../hooks/useLook';
-import { useSession } from '../../hooks/useSession';
-import { useUnreadCounts } from '../../hooks/useUnreadCounts';
+import { useLook } from '../../hooks/common/useLook';
+import { useSession } from '../../hooks/account/useSession';
+import { useUnreadCounts } from '../../hooks/threads/useUnreadCounts';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { Icon, type IconName } from '../components/common/Icon';
-import { UnsentTakeNotice } from '../components/recorder/UnsentTakeNotice';
+import { DraftNotice } from '../components/recorder/DraftNotice';
 import { SCREENS } from './screens';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -96,7 +96,7 @@ export function HomeTabs(): ReactElement | null {
       }}
       tabBar={props => (
         <>
-          <UnsentTakeNotice />
+          <DraftNotice />
           <BottomTabBar {...props} />
         </>
       )}

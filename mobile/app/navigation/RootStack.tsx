@@ -13,9 +13,9 @@ import {
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import type { StackRoutes } from '../../constants/routes';
-import { useLiveThreads } from '../../hooks/useLiveThreads';
-import { useLook } from '../../hooks/useLook';
-import { usePushDelivery } from '../../hooks/usePushDelivery';
+import { useLiveThreads } from '../../hooks/threads/useLiveThreads';
+import { useLook } from '../../hooks/common/useLook';
+import { usePushDelivery } from '../../hooks/account/usePushDelivery';
 import type { Look } from '../../styles/look';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { ScreenNotices } from '../components/common/ScreenFrame';

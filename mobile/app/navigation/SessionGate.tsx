@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import { OutboxProvider } from '../../store/outbox';
 import { useSessionControl } from '../../store/session';
 import { AccountProvider } from '../../store/sessionAccount';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StackScreenProps } from '../../constants/routes';
-import { useCompanyPage } from '../../hooks/useCompanyPage';
+import { useCompanyPage } from '../../hooks/company/useCompanyPage';
 import { isRefusal } from '../../utils/failures';
 import { Button } from '../components/common/Button';
 import { ScreenFrame } from '../components/common/ScreenFrame';

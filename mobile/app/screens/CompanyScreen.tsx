@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useCompanyForm } from '../../hooks/useCompanyForm';
-import { useThemedStyles } from '../../hooks/useLook';
-import { useMailbox } from '../../hooks/useMailbox';
-import { useOwnCompany } from '../../hooks/useOwnCompany';
-import { useStack } from '../../hooks/useStack';
+import { useCompanyForm } from '../../hooks/company/useCompanyForm';
+import { useThemedStyles } from '../../hooks/common/useLook';
+import { useMailbox } from '../../hooks/company/useMailbox';
+import { useOwnCompany } from '../../hooks/company/useOwnCompany';
+import { useStack } from '../../hooks/common/useStack';
 import { companyScreenStyles } from '../../styles/CompanyScreenStyles';
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';

@@ -9,12 +9,12 @@ import { ScrollView, View } from 'react-native';
 import {
   useConversations,
   type Conversation,
-} from '../../hooks/useConversations';
-import { useThemedStyles } from '../../hooks/useLook';
-import { useSession } from '../../hooks/useSession';
-import { useStack } from '../../hooks/useStack';
-import { useInboxSummary } from '../../hooks/useUnreadCounts';
-import { useChangeThread } from '../../hooks/useUpdateThread';
+} from '../../hooks/threads/useConversations';
+import { useThemedStyles } from '../../hooks/common/useLook';
+import { useSession } from '../../hooks/account/useSession';
+import { useStack } from '../../hooks/common/useStack';
+import { useInboxSummary } from '../../hooks/threads/useUnreadCounts';
+import { useChangeThread } from '../../hooks/threads/useUpdateThread';
 import { conversationsScreenStyles } from '../../styles/ConversationsScreenStyles';
 import { describeFailure } from '../../utils/failures';
 import { Button } from '../components/common/Button';

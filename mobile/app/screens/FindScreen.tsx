@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useDirectory } from '../../hooks/useDirectory';
-import { useThemedStyles } from '../../hooks/useLook';
-import { useStack } from '../../hooks/useStack';
+import { useDirectory } from '../../hooks/directory/useDirectory';
+import { useThemedStyles } from '../../hooks/common/useLook';
+import { useStack } from '../../hooks/common/useStack';
 import { findStyles } from '../../styles/FindScreenStyles';
 import { Button } from '../components/common/Button';
 import { RoundButton } from '../components/common/RoundButton';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useMailbox } from '../../hooks/useMailbox';
+import { useMailbox } from '../../hooks/company/useMailbox';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { PendingView } from '../components/common/StateViews';
 import { NextStepView } from '../components/company/NextStepView';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useOnboarding } from '../../hooks/useOnboarding';
+import { useOnboarding } from '../../hooks/account/useOnboarding';
 import { describeFailure } from '../../utils/failures';
 import { ProfileFields } from '../components/account/ProfileFields';
 import { RoleChoice } from '../components/account/RoleChoice';

@@ -4,10 +4,13 @@ import type {
   RecorderPurpose,
   StackScreenProps,
 } from '../../constants/routes';
-import { useRecorderExit } from '../../hooks/useRecorderExit';
-import type { Destination } from '../../hooks/useSendBlock';
-import { useStack } from '../../hooks/useStack';
-import { purposeKey, useTakeSession } from '../../hooks/useTakeSession';
+import { useRecorderExit } from '../../hooks/recorder/useRecorderExit';
+import type { Destination } from '../../hooks/recorder/useSendBlock';
+import { useStack } from '../../hooks/common/useStack';
+import {
+  purposeKey,
+  useRecorderSession,
+} from '../../hooks/recorder/useRecorderSession';
 import { CaptureStage } from '../components/recorder/CaptureStage';
 import { LeaveSheet } from '../components/recorder/LeaveSheet';
 import { ReviewStage } from '../components/recorder/ReviewStage';
@@ -26,7 +29,7 @@ function Recorder({ params }: { params: RecorderParams }): ReactElement {
   const [purpose, setPurpose] = useState<RecorderPurpose>(firstPurpose);
   const [prefersGallery, setPrefersGallery] = useState(source === 'gallery');
   const [offersRole, setOffersRole] = useState(true);
-  const [stage, session] = useTakeSession(purpose);
+  const [stage, session] = useRecorderSession(purpose);
   const exit = useRecorderExit(stage, session);
 
   function redirect(destination: Destination): void {

@@ -1,9 +1,9 @@
 import { formatUsPhone, PLAN_NAMES } from '@voicemail/contract';
 import { type ReactElement, useState } from 'react';
-import { usePlan } from '../../hooks/usePlan';
-import { useSession } from '../../hooks/useSession';
-import { useStack } from '../../hooks/useStack';
-import { useUpdateUser } from '../../hooks/useUpdateUser';
+import { usePlan } from '../../hooks/plan/usePlan';
+import { useSession } from '../../hooks/account/useSession';
+import { useStack } from '../../hooks/common/useStack';
+import { useUpdateUser } from '../../hooks/account/useUpdateUser';
 import { describeFailure } from '../../utils/failures';
 import { AccountRows } from '../components/account/AccountRows';
 import { NotificationRows } from '../components/account/NotificationRows';

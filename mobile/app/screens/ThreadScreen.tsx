@@ -1,9 +1,9 @@
 import type { UpdateThreadBody } from '@voicemail/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { StackScreenProps } from '../../constants/routes';
-import { useReadMarker } from '../../hooks/useReadMarker';
-import { useThread } from '../../hooks/useThread';
-import { useChangeThread } from '../../hooks/useUpdateThread';
+import { useReadMarker } from '../../hooks/threads/useReadMarker';
+import { useThread } from '../../hooks/threads/useThread';
+import { useChangeThread } from '../../hooks/threads/useUpdateThread';
 import { Avatar } from '../components/common/Avatar';
 import { Button } from '../components/common/Button';
 import { RoundButton } from '../components/common/RoundButton';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
-import { useThemedStyles } from '../../hooks/useLook';
+import { useThemedStyles } from '../../hooks/common/useLook';
 import { welcomeStyles } from '../../styles/WelcomeScreenStyles';
 import { SignInButtons } from '../components/account/SignInButtons';
 import { AppText } from '../components/common/AppText';

@@ -6,7 +6,7 @@ import { isRefusal, Unreachable } from '../../utils/failures';
 // Longer than the 10 s for which the server may hold a video's `complete`.
 const TIMEOUT_MS = 20_000;
 
-export type Send = <Reply>(request: AxiosRequestConfig) => Promise<Reply>;
+export type Requester = <Reply>(request: AxiosRequestConfig) => Promise<Reply>;
 
 export interface Credentials {
   token: string;
@@ -31,7 +31,7 @@ export function failureOfReply(
     : new Unreachable(body.message);
 }
 
-export function createSender(credentials?: Credentials): Send {
+export function createRequester(credentials?: Credentials): Requester {
   const client = axios.create({
     baseURL: serverUrl(),
     timeout: TIMEOUT_MS,

@@ -1,6 +1,6 @@
 import type * as Contract from '@voicemail/contract';
 import { isRefusal } from '../../utils/failures';
-import { createSender, type Credentials } from './http';
+import { createRequester, type Credentials } from './http';
 
 type Page<Item> = Promise<Contract.Page<Item>>;
 /** A call that names a video is answered with `Waiting` until it is ready. */
@@ -78,7 +78,7 @@ function path(parts: TemplateStringsArray, ...values: string[]): string {
 }
 
 export function createApi(credentials: Credentials): Api {
-  const send = createSender(credentials);
+  const send = createRequester(credentials);
   const get = <Reply>(url: string, params?: object): Promise<Reply> =>
     send({ url, params });
   const verb =

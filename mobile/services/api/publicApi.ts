@@ -1,10 +1,10 @@
 import type { ServerInfo, SignIn, SignInBody } from '@voicemail/contract';
-import { createSender } from './http';
+import { createRequester } from './http';
 
 export function getServerInfo(): Promise<ServerInfo> {
-  return createSender()({ url: '/server' });
+  return createRequester()({ url: '/server' });
 }
 
 export function postSignIn(data: SignInBody): Promise<SignIn> {
-  return createSender()({ method: 'POST', url: '/auth/google', data });
+  return createRequester()({ method: 'POST', url: '/auth/google', data });
 }

@@ -1,10 +1,10 @@
 import type { Greeting } from '@voicemail/contract';
-import type { OutboxItem } from '../outbox/types';
+import type { Send } from '../outbox/types';
 
 export interface FilledSlot {
   greeting: Greeting;
   /** New takes on their way. Callers get the old one until they arrive. */
-  replacements: OutboxItem[];
+  replacements: Send[];
 }
 
 export interface GreetingSlots {
@@ -13,34 +13,34 @@ export interface GreetingSlots {
   /** Kept for a while after a downgrade. */
   hidden: FilledSlot[];
   /** Sends that have no greeting yet, or have lost theirs. */
-  queued: OutboxItem[];
+  queued: Send[];
   /** Live greetings, and the queued ones that are going to join them. */
   used: number;
   /** Each name that is taken, by the id of the greeting or send that has it. */
   names: Map<string, string>;
 }
 
-export function isGreetingSend({ target }: OutboxItem): boolean {
+export function isGreetingSend({ target }: Send): boolean {
   return target.kind === 'greeting' || target.kind === 'replacement';
 }
 
-function greetingIdOf({ id, target }: OutboxItem): string {
+function greetingIdOf({ id, target }: Send): string {
   return target.kind === 'replacement' ? target.greetingId : id;
 }
 
 // A failed send keeps its slot, since one tap on Retry delivers it.
-function holdsSlot({ state }: OutboxItem): boolean {
+function holdsSlot({ state }: Send): boolean {
   return state.status !== 'refused' && state.status !== 'canceling';
 }
 
-function hasArrived(send: OutboxItem, greeting: Greeting): boolean {
+function hasArrived(send: Send, greeting: Greeting): boolean {
   return send.target.kind === 'greeting' || send.videoId === greeting.video.id;
 }
 
 /** Joins what the server has with the greeting sends on this device. */
 export function arrangeSlots(
   greetings: readonly Greeting[],
-  sends: readonly OutboxItem[]
+  sends: readonly Send[]
 ): GreetingSlots {
   const filled = greetings.map(greeting => ({
     greeting,

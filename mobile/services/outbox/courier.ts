@@ -1,14 +1,14 @@
 import type { RefusalCode } from '@voicemail/contract';
 import { describeFailure, isRefusal } from '../../utils/failures';
-import { ClipUnreadableError } from '../media/clipTypes';
-import { attemptSend } from './attempt';
-import type { Ledger } from './ledger';
-import type { SendEvent } from './machine';
+import { ClipUnreadableError } from '../clips/clipTypes';
+import { attemptSend } from './send';
+import type { OutboxStore } from './store';
+import type { SendEvent } from './reducer';
 import type { OutboxPorts } from './ports';
 import { percentOf, type UploadProgress } from './progress';
 import { wantsAttempt } from './queue';
 import { withdrawSend } from './serverCalls';
-import type { OutboxItem } from './types';
+import type { Send } from './types';
 import { unlessAborted } from './waiting';
 
 /** Refusals that say nothing against the send itself. */
@@ -23,16 +23,16 @@ export type TripResult = 'done' | 'signedOut';
 export class Courier {
   constructor(
     private readonly ports: OutboxPorts,
-    private readonly ledger: Ledger,
+    private readonly store: OutboxStore,
     private readonly progress: UploadProgress
   ) {}
 
   /** The caller holds the item's lock. Throws only when storage fails. */
   async trip(id: string, signal: AbortSignal): Promise<TripResult> {
     const now = this.ports.clock.now();
-    const before = await this.ledger.write(id, record => record);
+    const before = await this.store.write(id, record => record);
     if (!before || !wantsAttempt(before, now)) return 'done';
-    const item = await this.ledger.apply(id, { type: 'started', now });
+    const item = await this.store.apply(id, { type: 'started', now });
     if (!item) return 'done';
 
     let result: TripResult = 'done';
@@ -55,25 +55,22 @@ export class Courier {
     if (outcome.type === 'delivered' || outcome.type === 'withdrawn') {
       if (item.clip) await this.ports.files.remove(item.clip.id);
     }
-    await this.ledger.apply(id, outcome);
+    await this.store.apply(id, outcome);
     this.showProgress(id, null);
     return result;
   }
 
-  private async withdraw(
-    item: OutboxItem,
-    signal: AbortSignal
-  ): Promise<SendEvent> {
+  private async withdraw(item: Send, signal: AbortSignal): Promise<SendEvent> {
     const { api } = this.ports;
     return { type: await unlessAborted(signal, () => withdrawSend(api, item)) };
   }
 
   private async deliver(
-    item: OutboxItem,
-    before: OutboxItem,
+    item: Send,
+    before: Send,
     signal: AbortSignal
   ): Promise<SendEvent> {
-    const { ports, ledger } = this;
+    const { ports, store } = this;
     const delivery = await attemptSend({
       item,
       isRepeat: before.announced,
@@ -81,8 +78,8 @@ export class Courier {
       signal,
       onProgress: bytes => this.showProgress(item.id, percentOf(bytes, item)),
       async onConfirmed(bytes) {
-        if (bytes === ledger.find(item.id)?.confirmedBytes) return;
-        await ledger.apply(item.id, { type: 'confirmed', bytes });
+        if (bytes === store.find(item.id)?.confirmedBytes) return;
+        await store.apply(item.id, { type: 'confirmed', bytes });
       },
     });
     if (delivery === 'videoErased') {
@@ -95,18 +92,18 @@ export class Courier {
   }
 
   /** An older take that failed must not later replace the newer one. */
-  private async cancelSuperseded(newer: OutboxItem): Promise<void> {
+  private async cancelSuperseded(newer: Send): Promise<void> {
     if (newer.target.kind !== 'replacement') return;
-    for (const { id, target, createdAt } of this.ledger.storedItems()) {
+    for (const { id, target, createdAt } of this.store.storedSends()) {
       const isSuperseded =
         target.kind === 'replacement' &&
         target.greetingId === newer.target.greetingId &&
         createdAt < newer.createdAt;
-      if (isSuperseded) await this.ledger.apply(id, { type: 'cancel' });
+      if (isSuperseded) await this.store.apply(id, { type: 'cancel' });
     }
   }
 
-  private judge(item: OutboxItem, error: unknown): SendEvent {
+  private judge(item: Send, error: unknown): SendEvent {
     if (error instanceof ClipUnreadableError) {
       const { message } = error;
       return { type: 'refused', refusal: { code: 'clip_unreadable', message } };

@@ -5,18 +5,18 @@ import {
   tidyLine,
 } from '@voicemail/contract';
 import type { Unsubscribe } from '../../utils/signal';
-import { TakeGoneError } from '../media/takeStore';
+import { DraftGoneError } from '../recorder/draftStore';
 import { Courier } from './courier';
-import { Ledger } from './ledger';
-import { newItem, type CommandEvent } from './machine';
+import { OutboxStore } from './store';
+import { newSend, type CommandEvent } from './reducer';
 import type { OutboxPorts, TabMessage } from './ports';
 import { UploadProgress } from './progress';
 import { followersOf } from './queue';
-import { Runner } from './runner';
-import type { OutboxItem, SendRequest } from './types';
+import { Scheduler } from './scheduler';
+import type { Send, SendRequest } from './types';
 
-function readText({ text, takeId }: SendRequest): string | null {
-  if (takeId !== undefined && tidyLine(text ?? '') === '') return null;
+function readText({ text, draftId }: SendRequest): string | null {
+  if (draftId !== undefined && tidyLine(text ?? '') === '') return null;
   const { value, problem } = readMessageText(text ?? '');
   if (problem !== undefined) throw new Refusal('invalid', problem);
   return value;
@@ -24,27 +24,27 @@ function readText({ text, takeId }: SendRequest): string | null {
 
 /** One account's unsent videos and texts, and the commands on them. */
 export class Outbox {
-  readonly ledger: Ledger;
+  readonly store: OutboxStore;
   readonly progress = new UploadProgress();
   private lastCreatedAt = 0;
 
   constructor(private readonly ports: OutboxPorts) {
-    this.ledger = new Ledger(ports);
+    this.store = new OutboxStore(ports);
   }
 
   /** Reads the stored items and sends them. Returns the function that stops it. */
   start(): Unsubscribe {
-    const { ports, ledger } = this;
-    const courier = new Courier(ports, ledger, this.progress);
-    const runner = new Runner(ports, ledger, courier);
+    const { ports, store } = this;
+    const courier = new Courier(ports, store, this.progress);
+    const scheduler = new Scheduler(ports, store, courier);
     const resume = (isBack: boolean): void => {
-      runner.review();
+      scheduler.review();
       // Reloading also catches up on what a frozen tab was not told.
-      if (isBack) ledger.reload().then(() => this.wake(), ignoreReported);
+      if (isBack) store.reload().then(() => this.wake(), ignoreReported);
     };
     const stops = [
-      () => runner.stop(),
-      ledger.changes.subscribe(runner.review),
+      () => scheduler.stop(),
+      store.changes.subscribe(scheduler.review),
       ports.device.onOnlineChange(resume),
       ports.device.onForegroundChange(resume),
       ports.otherTabs?.listen(message => this.hear(message)),
@@ -54,26 +54,26 @@ export class Outbox {
   }
 
   /** Resolves once the send is on disk. Sending one take twice queues it once. */
-  send = async (request: SendRequest): Promise<OutboxItem> => {
-    const { ports, ledger } = this;
-    const { target, takeId } = request;
+  send = async (request: SendRequest): Promise<Send> => {
+    const { ports, store } = this;
+    const { target, draftId } = request;
     const content = {
-      id: takeId ?? ports.newId(),
+      id: draftId ?? ports.newId(),
       videoId: ports.newId(),
       createdAt: this.nextCreatedAt(),
       text: readText(request),
       target,
     };
-    const sizeBytes = takeId ? await ports.files.measure(takeId) : 0;
+    const sizeBytes = draftId ? await ports.files.measure(draftId) : 0;
     let refusal = null as Refusal | null;
-    const item = await ledger.write(content.id, record => {
-      if (!takeId) return { item: newItem({ ...content, clip: null }) };
+    const item = await store.write(content.id, record => {
+      if (!draftId) return { item: newSend({ ...content, clip: null }) };
       if (!record?.take) return record;
       const clip = { ...record.take.clip, sizeBytes };
       refusal = refuseDeclaredClip(clip);
-      return refusal ? record : { item: newItem({ ...content, clip }) };
+      return refusal ? record : { item: newSend({ ...content, clip }) };
     });
-    if (!item) throw refusal ?? new TakeGoneError();
+    if (!item) throw refusal ?? new DraftGoneError();
     return item;
   };
 
@@ -92,7 +92,7 @@ export class Outbox {
 
   /** Turns a refused new thread, and the replies behind it, into replies to another. */
   redirect = async (id: string, threadId: string): Promise<void> => {
-    const { target, state } = this.ledger.find(id) ?? {};
+    const { target, state } = this.store.find(id) ?? {};
     if (target?.kind !== 'thread' || state?.status !== 'refused') return;
     for (const item of [{ id }, ...this.followers(id)]) {
       await this.command(item.id, {
@@ -104,7 +104,7 @@ export class Outbox {
 
   /** Sends a refused greeting again under another name. */
   rename = async (id: string, categoryName: string): Promise<void> => {
-    const { target } = this.ledger.find(id) ?? {};
+    const { target } = this.store.find(id) ?? {};
     if (target?.kind !== 'greeting') return;
     await this.command(id, {
       type: 'retarget',
@@ -113,8 +113,8 @@ export class Outbox {
   };
 
   /** Cuts short the retry waits, of all items or of those that `which` picks. */
-  wake(which: (item: OutboxItem) => boolean = () => true): void {
-    for (const item of this.ledger.storedItems()) {
+  wake(which: (item: Send) => boolean = () => true): void {
+    for (const item of this.store.storedSends()) {
       if ('retryAt' in item.state && which(item)) {
         this.command(item.id, { type: 'wake' }).catch(ignoreReported);
       }
@@ -122,17 +122,17 @@ export class Outbox {
   }
 
   private async command(id: string, event: CommandEvent): Promise<void> {
-    await this.ledger.apply(id, event);
+    await this.store.apply(id, event);
   }
 
-  private followers(id: string): OutboxItem[] {
-    const opener = this.ledger.find(id);
-    return opener ? followersOf(opener, this.ledger.storedItems()) : [];
+  private followers(id: string): Send[] {
+    const opener = this.store.find(id);
+    return opener ? followersOf(opener, this.store.storedSends()) : [];
   }
 
   /** Later than every other item, even if the device's clock was set back. */
   private nextCreatedAt(): number {
-    const newest = this.ledger.storedItems().at(-1)?.createdAt ?? 0;
+    const newest = this.store.storedSends().at(-1)?.createdAt ?? 0;
     this.lastCreatedAt = Math.max(
       this.ports.clock.now(),
       newest + 1,
@@ -142,12 +142,12 @@ export class Outbox {
   }
 
   private hear(message: TabMessage): void {
-    if (message.type === 'changed') this.ledger.reload().catch(ignoreReported);
+    if (message.type === 'changed') this.store.reload().catch(ignoreReported);
     else if (message.type === 'progress') {
       this.progress.set(message.id, message.percent);
     } else {
       const cached = this.ports.onDelivered(message.delivery);
-      void this.ledger.linger(message.item, cached);
+      void this.store.linger(message.item, cached);
     }
   }
 }

@@ -1,16 +1,16 @@
 import type { Unsubscribe } from '../../utils/signal';
-import type { Ledger } from './ledger';
+import type { OutboxStore } from './store';
 import { isOnServer, isUnderWay } from './queue';
-import type { OutboxItem } from './types';
+import type { Send } from './types';
 
 /** Whether closing the page would hold it up. A text is usually gone too soon to say so. */
-export function needsOpenPage(item: OutboxItem): boolean {
+export function needsOpenPage(item: Send): boolean {
   if (!isUnderWay(item) || isOnServer(item)) return false;
   return item.clip !== null || item.failures > 0;
 }
 
 /** Keeps the screen on and the storage safe while a video waits on this page. */
-export function guardPage(ledger: Ledger): Unsubscribe {
+export function guardPage(store: OutboxStore): Unsubscribe {
   let wakeLock: Promise<WakeLockSentinel | undefined> | undefined;
   let hasAskedToPersist = false;
 
@@ -20,7 +20,7 @@ export function guardPage(ledger: Ledger): Unsubscribe {
     wakeLock = undefined;
   };
   const review = (): void => {
-    const isNeeded = ledger.snapshot.items.some(needsOpenPage);
+    const isNeeded = store.snapshot.items.some(needsOpenPage);
     if (isNeeded && !hasAskedToPersist) {
       hasAskedToPersist = true;
       navigator.storage?.persist().catch(() => false);
@@ -30,7 +30,7 @@ export function guardPage(ledger: Ledger): Unsubscribe {
     wakeLock ??= navigator.wakeLock?.request('screen').catch(() => undefined);
   };
 
-  const stopListening = ledger.changes.subscribe(review);
+  const stopListening = store.changes.subscribe(review);
   document.addEventListener('visibilitychange', review);
   return () => {
     stopListening();

@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '../../utils/signal';
 import type { Api } from '../api';
-import type { ClipRecords } from '../media/clipRecords';
-import type { ClipFiles, Locks } from '../media/clipTypes';
-import type { PartTransport } from '../media/partTypes';
-import type { Delivery, OutboxItem } from './types';
+import type { ClipRecords } from './records';
+import type { ClipFiles, Locks } from '../clips/clipTypes';
+import type { PartTransport } from '../upload/partTypes';
+import type { SendResult, Send } from './types';
 
 export interface OutboxClock {
   now(): number;
@@ -21,7 +21,7 @@ export interface DeviceSignals {
 export type TabMessage =
   | { type: 'changed' }
   | { type: 'progress'; id: string; percent: number | null }
-  | { type: 'delivered'; item: OutboxItem; delivery: Delivery };
+  | { type: 'delivered'; item: Send; delivery: SendResult };
 
 /** Reaches the same account's outbox in the browser's other tabs. */
 export interface OtherTabs {
@@ -41,5 +41,5 @@ export interface OutboxPorts {
   newId(): string;
   otherTabs?: OtherTabs;
   /** The item stays until this resolves, so that its row never blinks out. */
-  onDelivered(delivery: Delivery): Promise<void>;
+  onDelivered(delivery: SendResult): Promise<void>;
 }

@@ -1,8 +1,8 @@
 import { createSignal } from '../../utils/signal';
-import type { OutboxItem } from './types';
+import type { Send } from './types';
 
 /** Rounds down and stops at 99: only the server's word makes it 100. */
-export function percentOf(bytes: number, { clip }: OutboxItem): number {
+export function percentOf(bytes: number, { clip }: Send): number {
   return clip ? Math.min(99, Math.floor((bytes * 100) / clip.sizeBytes)) : 0;
 }
 
@@ -12,7 +12,7 @@ export class UploadProgress {
   readonly changes = createSignal<string>();
   private readonly percents = new Map<string, number>();
 
-  of(item: OutboxItem): number {
+  of(item: Send): number {
     return this.percents.get(item.id) ?? percentOf(item.confirmedBytes, item);
   }
 

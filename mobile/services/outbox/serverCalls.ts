@@ -1,12 +1,12 @@
 import { isRefusal } from '../../utils/failures';
 import { isWaiting, type Api } from '../api';
-import type { Delivery, OutboxItem } from './types';
+import type { SendResult, Send } from './types';
 
 /** Null while the send waits for its video. Repeating it is harmless. */
 export async function postSend(
   api: Api,
-  { id, target, text, clip, videoId }: OutboxItem
-): Promise<Delivery | null> {
+  { id, target, text, clip, videoId }: Send
+): Promise<SendResult | null> {
   if (target.kind === 'thread') {
     const thread = await api.startThread({
       id,
@@ -38,7 +38,7 @@ export async function postSend(
 /** Makes sure that the server won't carry out a send, or learns that it has. */
 export async function withdrawSend(
   api: Api,
-  { id, target, clip, videoId, announced }: OutboxItem
+  { id, target, clip, videoId, announced }: Send
 ): Promise<'withdrawn' | 'delivered'> {
   if (!announced) return 'withdrawn';
   try {

@@ -1,11 +1,11 @@
 import { isOnServer } from './queue';
-import type { OutboxItem } from './types';
+import type { Send } from './types';
 
 export interface SendSituation {
   isOnline: boolean;
   percent: number;
   /** The earlier item that this one waits for. */
-  blocker: OutboxItem | undefined;
+  blocker: Send | undefined;
 }
 
 export interface StatusWords {
@@ -13,7 +13,7 @@ export interface StatusWords {
   detail?: string;
 }
 
-function describeWait(item: OutboxItem, blocker?: OutboxItem): string {
+function describeWait(item: Send, blocker?: Send): string {
   if (!blocker) return item.clip ? 'Waiting to send' : 'Sending…';
   return blocker.target.kind === 'thread'
     ? 'Will send after your first video'
@@ -22,7 +22,7 @@ function describeWait(item: OutboxItem, blocker?: OutboxItem): string {
 
 /** Never says "Sent": a sent item has left the outbox. */
 export function describeSend(
-  item: OutboxItem,
+  item: Send,
   { isOnline, percent, blocker }: SendSituation
 ): StatusWords {
   const { state } = item;

@@ -5,7 +5,7 @@ import type {
   RefusalCode,
   Thread,
 } from '@voicemail/contract';
-import type { LocalClip } from '../media/clipTypes';
+import type { LocalClip } from '../clips/clipTypes';
 
 /** Where a send goes, with what a row needs to draw it offline. */
 export type SendTarget =
@@ -20,10 +20,10 @@ export type SendTarget =
   | { kind: 'replacement'; greetingId: string };
 
 export type SendRequest =
-  | { target: SendTarget; takeId: string; text?: string | null }
+  | { target: SendTarget; draftId: string; text?: string | null }
   | {
       target: Extract<SendTarget, { kind: 'reply' }>;
-      takeId?: undefined;
+      draftId?: undefined;
       text: string;
     };
 
@@ -49,7 +49,7 @@ export type SendState =
 
 export type SendStatusName = SendState['status'];
 
-export interface OutboxItem {
+export interface Send {
   /** Also the id of the message, new thread or new greeting that it creates. */
   id: string;
   /** Milliseconds; it rises with each send, so it also gives their order. */
@@ -70,7 +70,7 @@ export interface OutboxItem {
 }
 
 /** What the server made of a send. */
-export type Delivery =
+export type SendResult =
   | { kind: 'thread'; thread: Thread }
   | { kind: 'message'; message: Message }
   | { kind: 'greeting'; greeting: Greeting };

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createSignal } from '../../utils/signal';
 import type { Api } from '../api';
-import type { LiveConnection } from '../live';
+import type { LiveConnection } from '../sync';
 import { notifier } from './notifier';
 import type { PushMessage, PushService } from './types';
 

@@ -1,19 +1,19 @@
-import { GalleryFailure } from '../media/outsideClip';
-import { TakeGoneError } from '../media/takeStore';
+import { GalleryFailure } from './outsideClip';
+import { DraftGoneError } from './draftStore';
 
 /** Why there is no take, in words for the user. */
-export class TakeFailure extends Error {
+export class DraftFailure extends Error {
   override name = 'TakeFailure';
 }
 
 export const DISK_FULL_WORDS =
   'This device is out of storage. Free up some space, then try again.';
 
-export function describeTakeFailure(error: unknown): string {
+export function describeDraftFailure(error: unknown): string {
   if (
-    error instanceof TakeFailure ||
+    error instanceof DraftFailure ||
     error instanceof GalleryFailure ||
-    error instanceof TakeGoneError
+    error instanceof DraftGoneError
   ) {
     return error.message;
   }

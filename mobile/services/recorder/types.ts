@@ -1,6 +1,6 @@
 import type { RecorderPurpose } from '../../constants/routes';
-import type { Take } from '../media/clipTypes';
-import type { TakeStore } from '../media/takeStore';
+import type { Draft } from '../clips/clipTypes';
+import type { DraftStore } from './draftStore';
 import type { SendTarget } from '../outbox/types';
 
 /** Who a video is for. A take keeps it, so that sending needs no network. */
@@ -15,18 +15,18 @@ export interface Destination {
   isFromHolder: boolean;
 }
 
-export interface TakeDraft {
+export interface DraftDetails {
   destination: Destination;
   note: string;
   /** False while filming, and so also after a crash or a closed tab. */
   isFinished: boolean;
 }
 
-export type RecorderTake = Take<TakeDraft>;
-export type RecorderStore = TakeStore<TakeDraft>;
+export type RecorderDraft = Draft<DraftDetails>;
+export type RecorderStore = DraftStore<DraftDetails>;
 
 /** How a take came to be. The preview explains those that the user didn't cause. */
-export type TakeOrigin =
+export type DraftOrigin =
   | 'stopped'
   | 'limit'
   | 'interrupted'
@@ -36,8 +36,8 @@ export type TakeOrigin =
   | 'resumed';
 
 /** A take on screen, which no other tab is offered until it is released. */
-export interface HeldTake {
-  take: RecorderTake;
-  origin: TakeOrigin;
+export interface HeldDraft {
+  take: RecorderDraft;
+  origin: DraftOrigin;
   release: () => void;
 }

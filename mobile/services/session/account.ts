@@ -2,14 +2,14 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { SignIn } from '@voicemail/contract';
 import { type Api, createApi } from '../api';
 import { queryKeys } from '../api/queryKeys';
-import { createLiveConnection, type LiveConnection } from '../live';
+import { createLiveConnection, type LiveConnection } from '../sync';
 import { createLocalPush, type LocalPushService } from '../push/localPush';
 import { accountKeyOf } from '../storage/accountStorage';
 import {
   createQueryClient,
   createSavedCache,
   type SavedCache,
-} from '../storage/queryCache';
+} from '../sync/queryCache';
 
 /** All that belongs to one sign-in. None of it is shared with the next. */
 export interface Account {

@@ -1,7 +1,7 @@
 import { forgetPendingLink } from '../links/pendingLink';
-import { eraseOutbox } from '../outbox/deviceOutbox';
+import { eraseOutbox } from './deviceOutbox';
 import { withdrawSend } from '../outbox/serverCalls';
-import type { OutboxItem } from '../outbox/types';
+import type { Send } from '../outbox/types';
 import { notifier } from '../push/notifier';
 import { clearAccountStorage } from '../storage/accountStorage';
 import type { Account } from './account';
@@ -12,7 +12,7 @@ export type Departure = 'signedOut' | 'deleted' | 'refused' | 'switching';
 /** The sends go first, since withdrawing them takes the token. */
 async function tellServer(
   { api }: Account,
-  dropped: Promise<OutboxItem[]>
+  dropped: Promise<Send[]>
 ): Promise<void> {
   const items = await dropped.catch(() => []);
   await Promise.allSettled(items.map(item => withdrawSend(api, item)));

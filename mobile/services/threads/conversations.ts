@@ -4,7 +4,7 @@ import {
   type Thread,
 } from '@voicemail/contract';
 import { isUnderWay, needsAttention, threadIdOf } from '../outbox/queue';
-import type { OutboxItem } from '../outbox/types';
+import type { Send } from '../outbox/types';
 
 /** What a row or a header says of a thread, whether or not the server has it. */
 export interface Conversation {
@@ -21,7 +21,7 @@ export interface Conversation {
   preview: string;
   at: string;
   /** Oldest first. */
-  unsent: OutboxItem[];
+  unsent: Send[];
 }
 
 function previewOf(
@@ -35,7 +35,7 @@ function previewOf(
   return [lead, line].filter(Boolean).join(': ');
 }
 
-function isUnsent(item: OutboxItem): boolean {
+function isUnsent(item: Send): boolean {
   return isUnderWay(item) || needsAttention(item);
 }
 
@@ -57,7 +57,7 @@ function sentPart(thread: Thread): Omit<Conversation, 'unsent'> {
   };
 }
 
-function latestPart(item: OutboxItem): Pick<Conversation, 'preview' | 'at'> {
+function latestPart(item: Send): Pick<Conversation, 'preview' | 'at'> {
   return {
     preview: previewOf(item.clip ? 'video' : 'text', item.text, true),
     at: new Date(item.createdAt).toISOString(),
@@ -67,7 +67,7 @@ function latestPart(item: OutboxItem): Pick<Conversation, 'preview' | 'at'> {
 /** `items` are this thread's, oldest first. Null when nothing is known of it. */
 export function describeConversation(
   thread: Thread | undefined,
-  items: readonly OutboxItem[]
+  items: readonly Send[]
 ): Conversation | null {
   const unsent = items.filter(isUnsent);
   const newest = unsent.at(-1);
@@ -95,13 +95,13 @@ export function describeConversation(
 /** Newest first, with each thread once, though it may have moved between pages. */
 export function listConversations(
   threads: readonly Thread[],
-  items: readonly OutboxItem[]
+  items: readonly Send[]
 ): Conversation[] {
   const threadsById = new Map<string, Thread>();
   for (const thread of threads) {
     if (!threadsById.has(thread.id)) threadsById.set(thread.id, thread);
   }
-  const itemsByThread = new Map<string, OutboxItem[]>();
+  const itemsByThread = new Map<string, Send[]>();
   for (const item of items) {
     const id = threadIdOf(item);
     if (id) itemsByThread.set(id, [...(itemsByThread.get(id) ?? []), item]);

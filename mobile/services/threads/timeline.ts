@@ -1,13 +1,13 @@
 import type { Message, Thread } from '@voicemail/contract';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isUnderWay } from '../outbox/queue';
-import type { OutboxItem } from '../outbox/types';
+import type { Send } from '../outbox/types';
 import type { History } from './history';
 
 /** A send keeps its key when it is delivered, so that its cell is kept too. */
 export type BubbleRow = { type: 'bubble'; key: string; isOwn: boolean } & (
   | { message: Message; item?: undefined; isLatestSent: boolean }
-  | { message?: undefined; item: OutboxItem; isLatestSent?: undefined }
+  | { message?: undefined; item: Send; isLatestSent?: undefined }
 );
 
 export type TimelineRow = BubbleRow | { type: 'day'; key: string; at: string };
@@ -15,15 +15,15 @@ export type TimelineRow = BubbleRow | { type: 'day'; key: string; at: string };
 /** Leaves out sends whose message is here before the outbox has heard of it. */
 export function stillPending(
   history: History | undefined,
-  items: readonly OutboxItem[]
-): OutboxItem[] {
+  items: readonly Send[]
+): Send[] {
   const delivered = new Set(history?.messages.map(({ id }) => id));
   return items.filter(({ id }) => !delivered.has(id));
 }
 
 export function buildTimeline(
   history: History | undefined,
-  items: readonly OutboxItem[],
+  items: readonly Send[],
   userId: string
 ): TimelineRow[] {
   const messages = history?.messages ?? [];
@@ -66,7 +66,7 @@ export function buildTimeline(
 export function repliesLeftAfterQueue(
   thread: Thread,
   history: History | undefined,
-  items: readonly OutboxItem[],
+  items: readonly Send[],
   userId: string
 ): number | null {
   if (thread.side !== 'holder' || thread.repliesLeft === null) return null;

@@ -18,7 +18,7 @@ const REMEMBERED_TAKES = 100;
 export type GreetingEdits = z.output<typeof updateGreetingBody>;
 
 /** Whether the greeting has already taken this video, or passed it over. */
-export async function hasSeenTake(
+export async function hasHadVideo(
   { tx }: Acting,
   greetingId: string,
   videoId: string

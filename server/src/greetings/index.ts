@@ -4,6 +4,6 @@ export {
   type NewGreeting,
 } from './adding';
 export { findCategory, type Category } from './category';
-export { hasSeenTake, judgeGreetingEdits, type GreetingEdits } from './editing';
+export { hasHadVideo, judgeGreetingEdits, type GreetingEdits } from './editing';
 export { isGreetingOnShow, listGreetings } from './lineup';
 export { registerGreetings } from './routes';

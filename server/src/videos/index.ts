@@ -1,9 +1,9 @@
 import type { Api, Platform } from '../platform';
 import { startErasing } from './erasing';
 import type { VideoHooks } from './hooks';
-import { addMediaRoutes } from './mediaRoutes';
-import { startProcessing } from './processing';
-import { addUploadRoutes } from './uploadRoutes';
+import { addMediaRoutes } from './playback/routes';
+import { startProcessing } from './processing/processVideo';
+import { addUploadRoutes } from './upload/routes';
 
 export { eraseVideos, eraseVideosOf } from './erasing';
 export type { VideoHooks } from './hooks';

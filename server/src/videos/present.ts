@@ -1,6 +1,6 @@
 import type { Video } from '@voicemail/contract';
 import type { Platform } from '../platform';
-import { mediaUrl } from './signedUrls';
+import { mediaUrl } from './playback/signedUrls';
 import type { VideoRow } from './tables';
 
 export function posterUrlOf(

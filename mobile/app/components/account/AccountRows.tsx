@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useLeaveAccount } from '../../../hooks/useLeaveAccount';
-import { useServerInfo } from '../../../hooks/useServerInfo';
+import { useLeaveAccount } from '../../../hooks/account/useLeaveAccount';
+import { useServerInfo } from '../../../hooks/common/useServerInfo';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Spinner } from '../common/Spinner';

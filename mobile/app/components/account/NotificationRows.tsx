@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useNotificationSetting } from '../../../hooks/useNotificationSetting';
-import { useServerInfo } from '../../../hooks/useServerInfo';
+import { useNotificationSetting } from '../../../hooks/account/useNotificationSetting';
+import { useServerInfo } from '../../../hooks/common/useServerInfo';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';

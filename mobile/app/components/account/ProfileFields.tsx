@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import type { TextInput } from 'react-native';
-import type { ProfileForm } from '../../../hooks/useProfileForm';
+import type { ProfileForm } from '../../../hooks/account/useProfileForm';
 import { PhoneField } from '../common/PhoneField';
 import { TextField } from '../common/TextField';
 

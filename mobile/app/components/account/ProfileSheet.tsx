@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useProfileForm } from '../../../hooks/useProfileForm';
+import { useProfileForm } from '../../../hooks/account/useProfileForm';
 import { confirm } from '../../../utils/confirm';
 import { describeFailure } from '../../../utils/failures';
 import { Button } from '../common/Button';

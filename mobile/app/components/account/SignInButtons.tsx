@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useSignIn } from '../../../hooks/useSignIn';
+import { useSignIn } from '../../../hooks/account/useSignIn';
 import { describeFailure, Unreachable } from '../../../utils/failures';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

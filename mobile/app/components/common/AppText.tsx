@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { useLook } from '../../../hooks/useLook';
+import { useLook } from '../../../hooks/common/useLook';
 import type { ColorRole, Look } from '../../../styles/look';
 
 export interface AppTextProps extends TextProps {

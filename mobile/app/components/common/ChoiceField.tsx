@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { AppText } from './AppText';
 import { FieldFrame, fieldStyles, type FieldWords } from './FieldFrame';
 import { Icon } from './Icon';

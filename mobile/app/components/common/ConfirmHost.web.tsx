@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Modal, View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
 import { type Dialog, dialogs } from '../../../utils/showDialog.web';
 import { AppText } from './AppText';

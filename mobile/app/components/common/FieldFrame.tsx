@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
 import { AppText } from './AppText';
 

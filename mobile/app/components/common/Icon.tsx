@@ -1,8 +1,8 @@
 import FontAwesome from '@expo/vector-icons/FontAwesome';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIconFont } from '../../../hooks/useIconFont';
-import { useLook } from '../../../hooks/useLook';
+import { useIconFont } from '../../../hooks/common/useIconFont';
+import { useLook } from '../../../hooks/common/useLook';
 import type { ColorRole } from '../../../styles/look';
 
 export type IconName = keyof typeof FontAwesome.glyphMap;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { useLook, useThemedStyles } from '../../../hooks/useLook';
+import { useLook, useThemedStyles } from '../../../hooks/common/useLook';
 import { type Tone, TONES } from '../../../styles/look';
 import { themed } from '../../../styles/themed';
 import { AppText } from './AppText';

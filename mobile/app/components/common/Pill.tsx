@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLook, useThemedStyles } from '../../../hooks/useLook';
+import { useLook, useThemedStyles } from '../../../hooks/common/useLook';
 import type { ColorRole } from '../../../styles/look';
 import { themed } from '../../../styles/themed';
 import { AppText } from './AppText';

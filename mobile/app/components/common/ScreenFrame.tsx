@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
 import { KeyboardFrame } from './KeyboardFrame';
 import { OfflineNotice } from './OfflineNotice';

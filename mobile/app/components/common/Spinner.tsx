@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useLook } from '../../../hooks/useLook';
+import { useLook } from '../../../hooks/common/useLook';
 import type { ColorRole } from '../../../styles/look';
 
 interface SpinnerProps {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useOnline } from '../../../hooks/useOnline';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useOnline } from '../../../hooks/common/useOnline';
 import { themed } from '../../../styles/themed';
 import { describeFailure } from '../../../utils/failures';
 import { AppText } from './AppText';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Switch, View } from 'react-native';
-import { useLook } from '../../../hooks/useLook';
+import { useLook } from '../../../hooks/common/useLook';
 
 export interface SwitchMarkProps {
   on: boolean;

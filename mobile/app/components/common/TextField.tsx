@@ -1,7 +1,7 @@
 import { countCharacters } from '@voicemail/contract';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { useLook, useThemedStyles } from '../../../hooks/useLook';
+import { useLook, useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
 import { AppText } from './AppText';
 import { FieldFrame, fieldStyles, type FieldWords } from './FieldFrame';

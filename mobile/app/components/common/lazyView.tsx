@@ -6,7 +6,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { useOnline } from '../../../hooks/useOnline';
+import { useOnline } from '../../../hooks/common/useOnline';
 import { Unreachable } from '../../../utils/failures';
 import { PendingView } from './StateViews';
 

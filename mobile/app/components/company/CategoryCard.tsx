@@ -1,7 +1,7 @@
 import { formatClock, type Greeting } from '@voicemail/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { companyPageStyles } from '../../../styles/CompanyPageScreenStyles';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

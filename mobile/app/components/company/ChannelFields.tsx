@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { CompanyForm } from '../../../hooks/useCompanyForm';
+import type { CompanyForm } from '../../../hooks/company/useCompanyForm';
 import { type Channel, hasContact } from '../../../utils/companyFields';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';

@@ -1,9 +1,9 @@
 import { type CompanyPage, formatUsPhone } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useHandoff } from '../../../hooks/useHandoff';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useStack } from '../../../hooks/useStack';
+import { useHandoff } from '../../../hooks/common/useHandoff';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useStack } from '../../../hooks/common/useStack';
 import { companyPageStyles } from '../../../styles/CompanyPageScreenStyles';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';

@@ -4,7 +4,7 @@ import {
   type Subscription,
 } from '@voicemail/contract';
 import type { ReactElement } from 'react';
-import { useStack } from '../../../hooks/useStack';
+import { useStack } from '../../../hooks/common/useStack';
 import { describeFindability } from '../../../utils/findability';
 import { STATUS_NAMES } from '../../../utils/planWords';
 import { Card } from '../common/Card';

@@ -1,8 +1,8 @@
 import type { Company } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLogo } from '../../../hooks/useLogo';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useLogo } from '../../../hooks/company/useLogo';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { companyScreenStyles } from '../../../styles/CompanyScreenStyles';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import {
   SETUP_STEPS,
   type SetupStep,
   useNextStep,
-} from '../../../hooks/useNextStep';
+} from '../../../hooks/company/useNextStep';
 import { themed } from '../../../styles/themed';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useCompanyThreads } from '../../../hooks/useCompanyThreads';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useStack } from '../../../hooks/useStack';
+import { useCompanyThreads } from '../../../hooks/company/useCompanyThreads';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useStack } from '../../../hooks/common/useStack';
 import { companyPageStyles } from '../../../styles/CompanyPageScreenStyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

@@ -1,6 +1,6 @@
 import { SERVICE_TYPES, US_STATES } from '@voicemail/contract';
 import type { ReactElement } from 'react';
-import type { CompanyForm } from '../../../hooks/useCompanyForm';
+import type { CompanyForm } from '../../../hooks/company/useCompanyForm';
 import { ChoiceField } from '../common/ChoiceField';
 import { TextField } from '../common/TextField';
 

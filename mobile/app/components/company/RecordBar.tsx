@@ -1,7 +1,7 @@
 import { type CompanyPage, type Greeting, LIMITS } from '@voicemail/contract';
 import type { ReactElement } from 'react';
-import { useNewThreadOutlook } from '../../../hooks/useSendBlock';
-import { useStack } from '../../../hooks/useStack';
+import { useNewThreadOutlook } from '../../../hooks/recorder/useSendBlock';
+import { useStack } from '../../../hooks/common/useStack';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';

@@ -1,8 +1,8 @@
 import { type CompanyPage, type Greeting, REFUSALS } from '@voicemail/contract';
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { useLook, useThemedStyles } from '../../../hooks/useLook';
-import { useShareLinks } from '../../../hooks/useShareLinks';
+import { useLook, useThemedStyles } from '../../../hooks/common/useLook';
+import { useShareLinks } from '../../../hooks/company/useShareLinks';
 import { companyPageStyles } from '../../../styles/CompanyPageScreenStyles';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';

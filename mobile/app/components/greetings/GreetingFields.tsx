@@ -1,8 +1,8 @@
 import { LIMITS } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { GreetingForm } from '../../../hooks/useGreetingForm';
-import { useThemedStyles } from '../../../hooks/useLook';
+import type { GreetingForm } from '../../../hooks/greetings/useGreetingForm';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { unusedSuggestions } from '../../../utils/greetingWords';
 import { FilterPill } from '../common/FilterPill';

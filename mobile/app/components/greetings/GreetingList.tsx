@@ -7,11 +7,11 @@ import {
 } from '@voicemail/contract';
 import { type ReactElement, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { GreetingBoard } from '../../../hooks/useGreetingSlots';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useRevealNewest } from '../../../hooks/useRevealNewest';
-import { useShareLinks } from '../../../hooks/useShareLinks';
-import { useStack } from '../../../hooks/useStack';
+import type { GreetingBoard } from '../../../hooks/greetings/useGreetingSlots';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useRevealNewest } from '../../../hooks/greetings/useRevealNewest';
+import { useShareLinks } from '../../../hooks/company/useShareLinks';
+import { useStack } from '../../../hooks/common/useStack';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { greetingTitle } from '../../../utils/greetingWords';
 import { formatLongDate } from '../../../utils/longDate';

@@ -8,10 +8,10 @@ import {
 } from '@voicemail/contract';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import type { Naming } from '../../../hooks/useGreetingForm';
-import { useGreetingSlots } from '../../../hooks/useGreetingSlots';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useStack } from '../../../hooks/useStack';
+import type { Naming } from '../../../hooks/greetings/useGreetingForm';
+import { useGreetingSlots } from '../../../hooks/greetings/useGreetingSlots';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useStack } from '../../../hooks/common/useStack';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

@@ -1,9 +1,9 @@
 import { formatClock } from '@voicemail/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import type { FilledSlot } from '../../../hooks/useGreetingSlots';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { clipThumbnailUri, type OutboxItem } from '../../../hooks/useOutbox';
+import type { FilledSlot } from '../../../hooks/greetings/useGreetingSlots';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { clipThumbnailUri, type Send } from '../../../hooks/outbox/useOutbox';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { greetingTitle } from '../../../utils/greetingWords';
 import { formatLongDate } from '../../../utils/longDate';
@@ -118,11 +118,7 @@ export function GreetingRow({
 }
 
 /** A greeting that is still on this device, or a take whose greeting is gone. */
-export function QueuedGreetingRow({
-  send,
-}: {
-  send: OutboxItem;
-}): ReactElement {
+export function QueuedGreetingRow({ send }: { send: Send }): ReactElement {
   const styles = useThemedStyles(greetingsScreenStyles);
   const { target, clip } = send;
   const words = target.kind === 'greeting' ? target : null;

@@ -1,12 +1,12 @@
 import type { Company, Greeting } from '@voicemail/contract';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import type { Naming } from '../../../hooks/useGreetingForm';
-import { useGreetings } from '../../../hooks/useGreetings';
-import type { GreetingBoard } from '../../../hooks/useGreetingSlots';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useShareLinks } from '../../../hooks/useShareLinks';
-import { useStack } from '../../../hooks/useStack';
+import type { Naming } from '../../../hooks/greetings/useGreetingForm';
+import { useGreetings } from '../../../hooks/greetings/useGreetings';
+import type { GreetingBoard } from '../../../hooks/greetings/useGreetingSlots';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useShareLinks } from '../../../hooks/company/useShareLinks';
+import { useStack } from '../../../hooks/common/useStack';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { confirm } from '../../../utils/confirm';
 import { greetingTitle } from '../../../utils/greetingWords';

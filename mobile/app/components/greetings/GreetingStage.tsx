@@ -1,7 +1,7 @@
 import type { Greeting } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useLook, useThemedStyles } from '../../../hooks/useLook';
+import { useLook, useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
 import { Notice } from '../common/Notice';
 import { ClipPlayer } from '../player/ClipPlayer';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import {
   type Naming,
   useNewGreetingForm,
-} from '../../../hooks/useGreetingForm';
-import { useThemedStyles } from '../../../hooks/useLook';
+} from '../../../hooks/greetings/useGreetingForm';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';

@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import {
   type Naming,
   useEditGreetingForm,
-} from '../../../hooks/useGreetingForm';
+} from '../../../hooks/greetings/useGreetingForm';
 import { confirm } from '../../../utils/confirm';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';

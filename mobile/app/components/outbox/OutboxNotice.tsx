@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLook, useThemedStyles } from '../../../hooks/useLook';
+import { useLook, useThemedStyles } from '../../../hooks/common/useLook';
 import {
   needsAttention,
   needsOpenPage,
   useHasOutbox,
   useOutboxActions,
   useOutboxValue,
-} from '../../../hooks/useOutbox';
-import { runCommand, SENT_ANYWAY } from '../../../hooks/useOutboxStatus';
+} from '../../../hooks/outbox/useOutbox';
+import { runCommand, SENT_ANYWAY } from '../../../hooks/outbox/useOutboxStatus';
 import { TONES, type Tone } from '../../../styles/look';
 import { themed } from '../../../styles/themed';
 import { AppText } from '../common/AppText';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useOutboxActions } from '../../../hooks/useOutbox';
-import { useRedirectChoices } from '../../../hooks/useOutboxRedirect';
-import { runCommand } from '../../../hooks/useOutboxStatus';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useOutboxActions } from '../../../hooks/outbox/useOutbox';
+import { useRedirectChoices } from '../../../hooks/outbox/useOutboxRedirect';
+import { runCommand } from '../../../hooks/outbox/useOutboxStatus';
 import { themed } from '../../../styles/themed';
 import { formatMoment } from '../../../utils/threadTimes';
 import { AppText } from '../common/AppText';

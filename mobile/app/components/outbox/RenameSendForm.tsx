@@ -1,7 +1,7 @@
 import { LIMITS, readCategoryName } from '@voicemail/contract';
 import { useState, type ReactElement } from 'react';
-import { useOutboxActions } from '../../../hooks/useOutbox';
-import { runCommand } from '../../../hooks/useOutboxStatus';
+import { useOutboxActions } from '../../../hooks/outbox/useOutbox';
+import { runCommand } from '../../../hooks/outbox/useOutboxStatus';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { needsAttention, type OutboxItem } from '../../../hooks/useOutbox';
-import { useOutboxStatus } from '../../../hooks/useOutboxStatus';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { needsAttention, type Send } from '../../../hooks/outbox/useOutbox';
+import { useOutboxStatus } from '../../../hooks/outbox/useOutboxStatus';
 import { themed } from '../../../styles/themed';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -17,7 +17,7 @@ const REMEDY_LABELS = {
 };
 
 interface SendStatusProps {
-  item: OutboxItem;
+  item: Send;
   /** For a parent that is a sheet, and shows the remedy's form in its own place. */
   onOpenRemedy?: () => void;
 }

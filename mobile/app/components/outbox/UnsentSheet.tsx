@@ -1,15 +1,15 @@
 import { formatClock } from '@voicemail/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useOutboxItems, type OutboxItem } from '../../../hooks/useOutbox';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useSends, type Send } from '../../../hooks/outbox/useOutbox';
 import { themed } from '../../../styles/themed';
 import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
 import { remedySheetOf } from './remedySheet';
 import { SendStatus } from './SendStatus';
 
-function titleOf({ target, clip }: OutboxItem): string {
+function titleOf({ target, clip }: Send): string {
   switch (target.kind) {
     case 'thread':
       return `Video to ${target.company.name}`;
@@ -24,7 +24,7 @@ function titleOf({ target, clip }: OutboxItem): string {
   }
 }
 
-function summaryOf({ clip, text }: OutboxItem): string {
+function summaryOf({ clip, text }: Send): string {
   const length = clip?.durationSec ? formatClock(clip.durationSec) : null;
   return [length, text].filter(Boolean).join(' · ');
 }
@@ -36,7 +36,7 @@ export function UnsentSheet({
   onClose: () => void;
 }): ReactElement {
   const styles = useThemedStyles(unsentStyles);
-  const items = useOutboxItems();
+  const items = useSends();
   const [mendingId, setMendingId] = useState<string | null>(null);
   const mending = items.find(({ id }) => id === mendingId);
   const remedy = mending && remedySheetOf(mending, () => setMendingId(null));

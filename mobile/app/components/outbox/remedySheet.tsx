@@ -1,12 +1,12 @@
 import type { ComponentProps } from 'react';
-import type { OutboxItem } from '../../../hooks/useOutbox';
+import type { Send } from '../../../hooks/outbox/useOutbox';
 import type { Sheet } from '../common/Sheet';
 import { RedirectChoices } from './RedirectChoices';
 import { RenameSendForm } from './RenameSendForm';
 
 /** What a sheet shows to mend a refused new thread or greeting. */
 export function remedySheetOf(
-  { id, target }: OutboxItem,
+  { id, target }: Send,
   onClose: () => void
 ): ComponentProps<typeof Sheet> | null {
   const sheet = { visible: true, onClose };

@@ -5,8 +5,8 @@ import {
 } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Billing } from '../../../hooks/useBilling';
-import { useThemedStyles } from '../../../hooks/useLook';
+import type { Billing } from '../../../hooks/plan/useBilling';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import type { Tone } from '../../../styles/look';
 import { planScreenStyles } from '../../../styles/PlanScreenStyles';
 import { formatLongDate } from '../../../utils/longDate';

@@ -1,7 +1,7 @@
 import type { Plan } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { planScreenStyles } from '../../../styles/PlanScreenStyles';
 import { PLAN_LIMITS } from '../../../utils/planWords';
 import { AppText } from '../common/AppText';

@@ -1,7 +1,7 @@
 import { type Plan, PLAN_NAMES, type Subscription } from '@voicemail/contract';
 import { type ReactElement, useState } from 'react';
-import type { Billing } from '../../../hooks/useBilling';
-import { useServerInfo } from '../../../hooks/useServerInfo';
+import type { Billing } from '../../../hooks/plan/useBilling';
+import { useServerInfo } from '../../../hooks/common/useServerInfo';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { usePlan } from '../../../hooks/usePlan';
-import { useStack } from '../../../hooks/useStack';
+import { usePlan } from '../../../hooks/plan/usePlan';
+import { useStack } from '../../../hooks/common/useStack';
 import { describeTerm } from '../../../utils/planWords';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';

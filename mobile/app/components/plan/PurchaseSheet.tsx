@@ -1,6 +1,6 @@
 import { LIMITS, PLAN_NAMES } from '@voicemail/contract';
 import type { ReactElement } from 'react';
-import type { OpenOffer } from '../../../hooks/useBilling';
+import type { OpenOffer } from '../../../hooks/plan/useBilling';
 import { formatLongDate } from '../../../utils/longDate';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

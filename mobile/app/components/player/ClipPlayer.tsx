@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useOnline } from '../../../hooks/useOnline';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useOnline } from '../../../hooks/common/useOnline';
 import { resolveUrl } from '../../../utils/resolveUrl';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { Icon } from '../common/Icon';
 import { LengthTag } from './PlayerOverlays';
 import { playerStyles } from './playerStyles';

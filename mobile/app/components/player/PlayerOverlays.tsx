@@ -1,8 +1,8 @@
 import { formatClock } from '@voicemail/contract';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useOnline } from '../../../hooks/useOnline';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useOnline } from '../../../hooks/common/useOnline';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Spinner } from '../common/Spinner';

@@ -1,7 +1,7 @@
 import { formatClock } from '@voicemail/contract';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { AppText } from '../common/AppText';
 import { playerStyles } from './playerStyles';
 

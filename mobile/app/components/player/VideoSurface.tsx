@@ -18,7 +18,7 @@ import {
   type Ref,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useScreenAwake } from '../../../hooks/useScreenAwake';
+import { useScreenAwake } from '../../../hooks/common/useScreenAwake';
 import { isRunning, watchMediaElement } from './mediaElement';
 import type { PlaybackEvent } from './playbackState';
 

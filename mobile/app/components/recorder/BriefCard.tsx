@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { type Destination, headlineOf } from '../../../hooks/useSendBlock';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import {
+  type Destination,
+  headlineOf,
+} from '../../../hooks/recorder/useSendBlock';
 import { cameraStyles } from '../../../styles/RecorderScreenStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -1,10 +1,10 @@
 import { LIMITS } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useCountdown } from '../../../hooks/useCountdown';
-import { useThemedStyles } from '../../../hooks/useLook';
-import type { Destination } from '../../../hooks/useSendBlock';
-import type { Stage } from '../../../hooks/useTakeSession';
+import { useCountdown } from '../../../hooks/recorder/useCountdown';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import type { Destination } from '../../../hooks/recorder/useSendBlock';
+import type { Stage } from '../../../hooks/recorder/useRecorderSession';
 import { cameraStyles } from '../../../styles/RecorderScreenStyles';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';

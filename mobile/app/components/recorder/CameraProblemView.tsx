@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import {
   type CameraProblem,
   useCameraSettings,
-} from '../../../hooks/useCameraSettings';
-import type { OutsideClips } from '../../../hooks/useOutsideClips';
-import type { Destination } from '../../../hooks/useSendBlock';
-import type { Stage } from '../../../hooks/useTakeSession';
+} from '../../../hooks/recorder/useCameraSettings';
+import type { OutsideClips } from '../../../hooks/recorder/useOutsideClips';
+import type { Destination } from '../../../hooks/recorder/useSendBlock';
+import type { Stage } from '../../../hooks/recorder/useRecorderSession';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { EmptyView, LoadingView } from '../common/StateViews';

@@ -3,12 +3,15 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useReducer, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCameraFeed } from '../../../hooks/useCameraFeed';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useOutsideClips } from '../../../hooks/useOutsideClips';
-import { useScreenAwake } from '../../../hooks/useScreenAwake';
-import type { Destination } from '../../../hooks/useSendBlock';
-import type { Stage, TakeSession } from '../../../hooks/useTakeSession';
+import { useCameraFeed } from '../../../hooks/recorder/useCameraFeed';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useOutsideClips } from '../../../hooks/recorder/useOutsideClips';
+import { useScreenAwake } from '../../../hooks/common/useScreenAwake';
+import type { Destination } from '../../../hooks/recorder/useSendBlock';
+import type {
+  Stage,
+  RecorderSession,
+} from '../../../hooks/recorder/useRecorderSession';
 import { cameraStyles } from '../../../styles/RecorderScreenStyles';
 import { Spinner } from '../common/Spinner';
 import { CameraControls } from './CameraControls';
@@ -17,7 +20,7 @@ import { Viewfinder } from './Viewfinder';
 
 interface CameraStageProps {
   stage: Stage;
-  session: TakeSession;
+  session: RecorderSession;
   destination: Destination;
   onClose: () => void;
 }

@@ -1,7 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import type { Destination, SendOutlook } from '../../../hooks/useSendBlock';
-import { useSession } from '../../../hooks/useSession';
-import type { Stage, TakeSession } from '../../../hooks/useTakeSession';
+import type {
+  Destination,
+  SendOutlook,
+} from '../../../hooks/recorder/useSendBlock';
+import { useSession } from '../../../hooks/account/useSession';
+import type {
+  Stage,
+  RecorderSession,
+} from '../../../hooks/recorder/useRecorderSession';
 import { EmptyView, LoadingView, PendingView } from '../common/StateViews';
 import { CameraStage } from './CameraStage';
 import { GalleryStage } from './GalleryStage';
@@ -11,7 +17,7 @@ import { WaysOn } from './WaysOn';
 
 interface CaptureStageProps {
   stage: Stage;
-  session: TakeSession;
+  session: RecorderSession;
   outlook: SendOutlook;
   prefersGallery: boolean;
   onUseCamera: () => void;

@@ -1,8 +1,8 @@
 import { formatClock } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Countdown } from '../../../hooks/useCountdown';
-import { useThemedStyles } from '../../../hooks/useLook';
+import type { Countdown } from '../../../hooks/recorder/useCountdown';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { cameraStyles } from '../../../styles/RecorderScreenStyles';
 import { AppText } from '../common/AppText';
 

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import {
   useGalleryOnArrival,
   useOutsideClips,
-} from '../../../hooks/useOutsideClips';
-import type { Destination } from '../../../hooks/useSendBlock';
-import type { Stage, TakeSession } from '../../../hooks/useTakeSession';
+} from '../../../hooks/recorder/useOutsideClips';
+import type { Destination } from '../../../hooks/recorder/useSendBlock';
+import type {
+  Stage,
+  RecorderSession,
+} from '../../../hooks/recorder/useRecorderSession';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { EmptyView, LoadingView } from '../common/StateViews';
@@ -12,7 +15,7 @@ import { RecorderFrame } from './RecorderFrame';
 
 interface GalleryStageProps {
   stage: Stage;
-  session: TakeSession;
+  session: RecorderSession;
   destination: Destination;
   onUseCamera: () => void;
   onClose: () => void;

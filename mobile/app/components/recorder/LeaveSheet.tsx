@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { RecorderExit } from '../../../hooks/useRecorderExit';
+import type { RecorderExit } from '../../../hooks/recorder/useRecorderExit';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';

@@ -1,5 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type Destination, headlineOf } from '../../../hooks/useSendBlock';
+import {
+  type Destination,
+  headlineOf,
+} from '../../../hooks/recorder/useSendBlock';
 import { ScreenFrame } from '../common/ScreenFrame';
 
 interface RecorderFrameProps {

@@ -1,16 +1,19 @@
 import { formatUsPhone, LIMITS } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import type { RecorderExit } from '../../../hooks/useRecorderExit';
-import type { Destination, SendBlock } from '../../../hooks/useSendBlock';
-import { useSendTake } from '../../../hooks/useSendTake';
-import { useSession } from '../../../hooks/useSession';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import type { RecorderExit } from '../../../hooks/recorder/useRecorderExit';
 import type {
-  RecorderTake,
-  TakeOrigin,
-  TakeSession,
-} from '../../../hooks/useTakeSession';
+  Destination,
+  SendBlock,
+} from '../../../hooks/recorder/useSendBlock';
+import { useSendDraft } from '../../../hooks/recorder/useSendDraft';
+import { useSession } from '../../../hooks/account/useSession';
+import type {
+  RecorderDraft,
+  DraftOrigin,
+  RecorderSession,
+} from '../../../hooks/recorder/useRecorderSession';
 import { reviewStyles } from '../../../styles/RecorderScreenStyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -19,10 +22,10 @@ import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
 import { confirmDiscard } from './confirmDiscard';
 import { RecorderFrame } from './RecorderFrame';
-import { TakePlayer } from './TakePlayer';
+import { DraftPlayer } from './DraftPlayer';
 import { WaysOn } from './WaysOn';
 
-const EXPLANATIONS: Partial<Record<TakeOrigin, string>> = {
+const EXPLANATIONS: Partial<Record<DraftOrigin, string>> = {
   limit: 'Recording stopped at the 5:00 limit. Your video was kept.',
   interrupted: 'Recording was interrupted. What you filmed was kept.',
   diskFull: 'This device ran out of storage. What you filmed was kept.',
@@ -30,9 +33,9 @@ const EXPLANATIONS: Partial<Record<TakeOrigin, string>> = {
 };
 
 interface ReviewStageProps {
-  take: RecorderTake;
-  origin: TakeOrigin;
-  session: TakeSession;
+  take: RecorderDraft;
+  origin: DraftOrigin;
+  session: RecorderSession;
   block: SendBlock | null;
   onSent: RecorderExit['follow'];
   onRedirect: (destination: Destination) => void;
@@ -43,7 +46,7 @@ export function ReviewStage(props: ReviewStageProps): ReactElement {
   const { take, origin, session, onRedirect, onClose } = props;
   const styles = useThemedStyles(reviewStyles);
   const { destination, note } = take.draft;
-  const { noteProblem, isSending, failure, send } = useSendTake(
+  const { noteProblem, isSending, failure, send } = useSendDraft(
     take,
     props.onSent
   );
@@ -83,7 +86,7 @@ export function ReviewStage(props: ReviewStageProps): ReactElement {
       scroll={false}
       footer={buttons}
     >
-      <TakePlayer take={take} autoPlay={!explanation} />
+      <DraftPlayer take={take} autoPlay={!explanation} />
       {!!(isMessage || explanation || block || failure) && (
         <ScrollView
           keyboardShouldPersistTaps='handled'

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useUpdateUser } from '../../../hooks/useUpdateUser';
+import { useUpdateUser } from '../../../hooks/account/useUpdateUser';
 import { describeFailure } from '../../../utils/failures';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, Pressable } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { cameraStyles } from '../../../styles/RecorderScreenStyles';
 import { haptics } from '../../../utils/haptics';
 

@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CameraPicture } from '../../../hooks/useCameraFeed';
+import type { CameraPicture } from '../../../hooks/recorder/useCameraFeed';
 
 export function Viewfinder({
   picture,

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { CameraPicture } from '../../../hooks/useCameraFeed.web';
+import type { CameraPicture } from '../../../hooks/recorder/useCameraFeed.web';
 import { SIZE } from '../../../styles/look';
 
 export function Viewfinder({

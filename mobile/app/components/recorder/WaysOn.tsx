@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useHandoff } from '../../../hooks/useHandoff';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useHandoff } from '../../../hooks/common/useHandoff';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import {
   type Destination,
   greetingDestination,
   replyDestination,
   type WayOn,
-} from '../../../hooks/useSendBlock';
-import { useSession } from '../../../hooks/useSession';
-import { useStack } from '../../../hooks/useStack';
+} from '../../../hooks/recorder/useSendBlock';
+import { useSession } from '../../../hooks/account/useSession';
+import { useStack } from '../../../hooks/common/useStack';
 import { reviewStyles } from '../../../styles/RecorderScreenStyles';
 import { Button } from '../common/Button';
 import { ConversationRow } from '../threads/ConversationRow';

@@ -6,7 +6,7 @@ import {
   useGreetingOutlook,
   useNewThreadOutlook,
   useReplyOutlook,
-} from '../../../hooks/useSendBlock';
+} from '../../../hooks/recorder/useSendBlock';
 
 interface OutlookProps<Purpose> {
   purpose: Purpose;

@@ -1,4 +1,4 @@
-import type { CameraProblem } from '../../../hooks/useCameraSettings';
+import type { CameraProblem } from '../../../hooks/recorder/useCameraSettings';
 import type { IconName } from '../common/Icon';
 
 export const CAMERA_PROBLEMS: Record<

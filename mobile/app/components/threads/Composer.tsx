@@ -1,8 +1,8 @@
 import { LIMITS } from '@voicemail/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useLook, useThemedStyles } from '../../../hooks/useLook';
-import { useReplyDraft } from '../../../hooks/useReplyDraft';
+import { useLook, useThemedStyles } from '../../../hooks/common/useLook';
+import { useReplyDraft } from '../../../hooks/threads/useReplyDraft';
 import { themed } from '../../../styles/themed';
 import { haptics } from '../../../utils/haptics';
 import { isSendKey } from '../../../utils/sendKey';

@@ -1,9 +1,9 @@
 import { formatUsPhone, threadPath, type Thread } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useHandoff } from '../../../hooks/useHandoff';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useShareLinks } from '../../../hooks/useShareLinks';
+import { useHandoff } from '../../../hooks/common/useHandoff';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useShareLinks } from '../../../hooks/company/useShareLinks';
 import { themed } from '../../../styles/themed';
 import { Button } from '../common/Button';
 

@@ -1,8 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Conversation } from '../../../hooks/useConversations';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { clipThumbnailUri, needsAttention } from '../../../hooks/useOutbox';
+import type { Conversation } from '../../../hooks/threads/useConversations';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import {
+  clipThumbnailUri,
+  needsAttention,
+} from '../../../hooks/outbox/useOutbox';
 import type { Tone } from '../../../styles/look';
 import { themed } from '../../../styles/themed';
 import { formatMoment } from '../../../utils/threadTimes';

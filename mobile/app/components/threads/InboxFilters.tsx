@@ -1,7 +1,7 @@
 import type { ThreadStatus } from '@voicemail/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
 import { FilterPill } from '../common/FilterPill';
 import { Icon } from '../common/Icon';

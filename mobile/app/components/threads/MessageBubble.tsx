@@ -1,9 +1,12 @@
 import type { Message } from '@voicemail/contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { clipThumbnailUri, useLocalClipUri } from '../../../hooks/useOutbox';
-import type { BubbleRow } from '../../../hooks/useThread';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import {
+  clipThumbnailUri,
+  useLocalClipUri,
+} from '../../../hooks/outbox/useOutbox';
+import type { BubbleRow } from '../../../hooks/threads/useThread';
 import { themed } from '../../../styles/themed';
 import { formatTimeOfDay } from '../../../utils/threadTimes';
 import { AppText } from '../common/AppText';

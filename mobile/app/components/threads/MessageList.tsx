@@ -1,9 +1,9 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useThemedStyles } from '../../../hooks/useLook';
-import type { TimelineRow } from '../../../hooks/useThread';
-import type { ThreadHistory } from '../../../hooks/useThreadHistory';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import type { TimelineRow } from '../../../hooks/threads/useThread';
+import type { ThreadHistory } from '../../../hooks/threads/useThreadHistory';
 import { themed } from '../../../styles/themed';
 import { formatDay } from '../../../utils/threadTimes';
 import { AppText } from '../common/AppText';

@@ -1,6 +1,6 @@
 import type { Role } from '@voicemail/contract';
 import type { ReactElement } from 'react';
-import { useStack } from '../../../hooks/useStack';
+import { useStack } from '../../../hooks/common/useStack';
 import { Button } from '../common/Button';
 import { EmptyView } from '../common/StateViews';
 import { NextStepView } from '../company/NextStepView';

@@ -1,9 +1,9 @@
 import { LIMITS, REFUSALS } from '@voicemail/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Conversation } from '../../../hooks/useConversations';
-import { useThemedStyles } from '../../../hooks/useLook';
-import { useStack } from '../../../hooks/useStack';
+import type { Conversation } from '../../../hooks/threads/useConversations';
+import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useStack } from '../../../hooks/common/useStack';
 import { themed } from '../../../styles/themed';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

@@ -26,7 +26,7 @@ import {
   setAppState,
 } from '../../../testing/phone';
 import {
-  recordTake,
+  recordDraft,
   startFilming,
   waitForMessages,
 } from '../../../testing/recorder';
@@ -143,7 +143,7 @@ test('a denied camera or microphone is explained, and checked again on return', 
   await allowInSettings('microphone');
   expect(phoneLinks.opened).toEqual(['app-settings:', 'app-settings:']);
 
-  await recordTake();
+  await recordDraft();
   expect(phoneCamera.prompts).toBe(2);
   expect(phoneCamera.recordings[0]!.props.facing).toBe('front');
   expect(screen.queryByLabelText('Note (optional)')).toBeNull();

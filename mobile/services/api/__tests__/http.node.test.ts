@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { createSender } from '../http';
+import { createRequester } from '../http';
 
 const refusal = (code: string) => JSON.stringify({ code, message: 'Words' });
 
@@ -25,7 +25,7 @@ test.each([
     vi.stubEnv('EXPO_PUBLIC_SERVER_URL', `http://127.0.0.1:${port}`);
 
     const onRefused = vi.fn();
-    const send = createSender({ token: 'secret', onRefused });
+    const send = createRequester({ token: 'secret', onRefused });
     await expect(send({ url: '/me' })).rejects.toMatchObject({ name });
     expect(onRefused).toHaveBeenCalledTimes(Number(ends));
   }

@@ -1,8 +1,8 @@
 import type { Greeting } from '@voicemail/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { videoItem } from '../../outbox/__tests__/items';
-import type { OutboxItem } from '../../outbox/types';
+import { videoSend } from '../../outbox/__tests__/items';
+import type { Send } from '../../outbox/types';
 import { arrangeSlots, withGreetingAt } from '../slots';
 
 const greeting = (id: string, changes: Partial<Greeting> = {}) =>
@@ -14,11 +14,11 @@ const greeting = (id: string, changes: Partial<Greeting> = {}) =>
     ...changes,
   }) as Greeting;
 
-const newGreeting = (categoryName: string, changes?: Partial<OutboxItem>) =>
-  videoItem({ kind: 'greeting', categoryName, prompt: null }, changes);
+const newGreeting = (categoryName: string, changes?: Partial<Send>) =>
+  videoSend({ kind: 'greeting', categoryName, prompt: null }, changes);
 
-const newTake = (greetingId: string, changes?: Partial<OutboxItem>) =>
-  videoItem({ kind: 'replacement', greetingId }, changes);
+const newDraft = (greetingId: string, changes?: Partial<Send>) =>
+  videoSend({ kind: 'replacement', greetingId }, changes);
 
 test('queued and failed greetings hold a slot and a name, and refused or canceled ones do not', () => {
   const refusal = { code: 'plan_limit', message: '' } as const;
@@ -45,7 +45,7 @@ test('a send that the server already has shows and counts once', () => {
     [greeting('Leak')],
     [
       newGreeting('Leak', { id: 'Leak' }),
-      newTake('Leak', { videoId: 'Leak-video' }),
+      newDraft('Leak', { videoId: 'Leak-video' }),
     ]
   );
   expect(slots).toMatchObject({
@@ -56,7 +56,7 @@ test('a send that the server already has shows and counts once', () => {
 });
 
 test('a new take sits under its greeting, stays in view if that is gone, and takes no slot', () => {
-  const [underWay, stranded] = [newTake('Leak'), newTake('Deleted')];
+  const [underWay, stranded] = [newDraft('Leak'), newDraft('Deleted')];
   expect(arrangeSlots([greeting('Leak')], [underWay, stranded])).toMatchObject({
     used: 1,
     live: [{ replacements: [underWay] }],

@@ -109,7 +109,7 @@ test('sending one take twice queues it once', async () => {
   rig.device.setOnline(false);
   const target = newThreadWith(world.business);
   const item = await rig.app.sendFile(clip, target);
-  const again = () => rig.app.outbox.send({ target, takeId: item.id });
+  const again = () => rig.app.outbox.send({ target, draftId: item.id });
   expect(await again()).toEqual(item);
 
   rig.device.setOnline(true);
@@ -127,15 +127,15 @@ test('an item stays until the cache has its result, and progress changes no list
     token: rig.account.token,
     onDelivered: () => new Promise(resolve => (finishCaching = resolve)),
   });
-  const { ledger, progress } = app.outbox;
+  const { store, progress } = app.outbox;
   await app.emptied();
   const shown: unknown[] = [];
   const percents: number[] = [];
-  ledger.changes.subscribe(() =>
-    shown.push(ledger.snapshot.items[0]?.state.status)
+  store.changes.subscribe(() =>
+    shown.push(store.snapshot.items[0]?.state.status)
   );
   progress.changes.subscribe(id => {
-    const item = ledger.find(id);
+    const item = store.find(id);
     if (item) percents.push(progress.of(item));
   });
 

@@ -83,7 +83,7 @@ test('a declaration that arrives after its attempt has ended refuses nothing', a
   onTestFinished(app.kill);
 
   const { id } = await app.sendFile(clip, newThreadWith(world.business));
-  const status = () => app.outbox.ledger.find(id)?.state.status;
+  const status = () => app.outbox.store.find(id)?.state.status;
   await expect.poll(status).toBe('retrying');
   app.outbox.wake();
   await expect.poll(status).toBeOneOf(['refused', undefined]);

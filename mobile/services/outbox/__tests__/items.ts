@@ -1,5 +1,5 @@
-import { newItem } from '../machine';
-import type { OutboxItem, SendTarget } from '../types';
+import { newSend } from '../reducer';
+import type { Send, SendTarget } from '../types';
 
 export const COMPANY = {
   id: 'company',
@@ -21,10 +21,10 @@ export const replyTo = (threadId: string) =>
 let count = 0;
 
 /** A queued 100-byte video, later than every item made before it. */
-export function videoItem(
+export function videoSend(
   target: SendTarget = NEW_THREAD,
-  changes: Partial<OutboxItem> = {}
-): OutboxItem {
+  changes: Partial<Send> = {}
+): Send {
   const id = `item-${++count}`;
   const clip = {
     id,
@@ -34,5 +34,5 @@ export function videoItem(
     thumbnail: null,
   };
   const content = { id, createdAt: count, videoId: `video-${count}`, clip };
-  return { ...newItem({ ...content, target, text: 'Attic' }), ...changes };
+  return { ...newSend({ ...content, target, text: 'Attic' }), ...changes };
 }

@@ -72,7 +72,7 @@ test('200 sends through cuts, lost replies and restarts give exactly 200 message
   /** Stands in for the passing minutes, and for a user who taps Retry. */
   async function hurry() {
     await sleep(25);
-    for (const { id, state } of app.outbox.ledger.snapshot.items) {
+    for (const { id, state } of app.outbox.store.snapshot.items) {
       expect(state.status, JSON.stringify(state)).not.toBe('refused');
       if (state.status === 'failed') await app.outbox.retry(id);
     }

@@ -11,11 +11,11 @@ import {
 } from '../../../testing/fakes/fileSystem';
 import { phoneUploads } from '../../../testing/fakes/fileSystemLegacy';
 import { setAppState } from '../../../testing/phone';
-import { clipThumbnailUri, findVideoFile } from '../../media/clipFiles';
-import { preparePart } from '../../media/partFiles';
+import { clipThumbnailUri, findVideoFile } from '../../clips/clipFiles';
+import { preparePart } from '../../upload/partFiles';
 import { openAccount } from '../../session/account';
 import { leaveAccount } from '../../session/leaveAccount';
-import { eraseOutbox } from '../deviceOutbox';
+import { eraseOutbox } from '../../session/deviceOutbox';
 import {
   folder,
   holdUploads,
@@ -125,7 +125,7 @@ test('one upload blocks the rest: the two beside an unreadable one arrive', asyn
 test('leftovers fill the phone: five retakes, a cancel and a send leave no files', async () => {
   const phone = await openPhone();
   for (let retakes = 0; retakes < 5; retakes++) {
-    await phone.takes.discardTake((await phone.film(world.small)).id);
+    await phone.drafts.discardDraft((await phone.film(world.small)).id);
   }
   const release = holdUploads();
   const canceled = await phone.send(world.large);
@@ -135,7 +135,7 @@ test('leftovers fill the phone: five retakes, a cancel and a send leave no files
   release();
   await phone.send(world.small);
   await phone.expectDelivered();
-  expect(await phone.takes.listTakes()).toEqual([]);
+  expect(await phone.drafts.listDrafts()).toEqual([]);
 });
 
 test('with no room for a part, the clip is kept and goes once there is', async () => {
@@ -176,13 +176,13 @@ test("a sent take is not offered again, and one account can't see or erase anoth
   const phone = await openPhone();
   const kept = await phone.film(world.small);
   const sent = await phone.send(world.small);
-  await phone.takes.discardTake(sent.id);
-  expect(await phone.takes.listTakes()).toEqual([kept]);
+  await phone.drafts.discardDraft(sent.id);
+  expect(await phone.drafts.listDrafts()).toEqual([kept]);
   stopApp();
 
   const neighbor = await openPhone();
-  await neighbor.outbox.ledger.reload();
-  expect([neighbor.items(), await neighbor.takes.listTakes()]).toEqual([
+  await neighbor.outbox.store.reload();
+  expect([neighbor.items(), await neighbor.drafts.listDrafts()]).toEqual([
     [],
     [],
   ]);

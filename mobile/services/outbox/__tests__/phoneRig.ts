@@ -11,10 +11,10 @@ import { phoneDisk } from '../../../testing/fakes/fileSystem';
 import { phoneUploads } from '../../../testing/fakes/fileSystemLegacy';
 import { phoneNetwork } from '../../../testing/phone';
 import { createApi } from '../../api';
-import { openClipStore } from '../../media/clipStore';
+import { openDraftStore } from '../../recorder/deviceDrafts';
 import { isOnline } from '../../network';
 import { accountKeyOf } from '../../storage/accountStorage';
-import { openDeviceOutbox } from '../deviceOutbox';
+import { openDeviceOutbox } from '../../session/deviceOutbox';
 import { writePaddedClip } from './paddedClip';
 
 export const MIB = 1024 * 1024;
@@ -60,7 +60,7 @@ export function holdUploads() {
 export async function openPhone(userName?: string) {
   const account = await signIn(world.server.url, userName);
   const accountKey = accountKeyOf(account.user.id);
-  const takes = openClipStore(accountKey);
+  const drafts = openDraftStore(accountKey);
   const launch = () => {
     const outbox = openDeviceOutbox({
       accountKey,
@@ -75,22 +75,25 @@ export async function openPhone(userName?: string) {
   const phone = {
     account,
     accountKey,
-    takes,
+    drafts,
     outbox: launch(),
     relaunch: () => void (phone.outbox = launch()),
-    items: () => phone.outbox.ledger.snapshot.items,
+    items: () => phone.outbox.store.snapshot.items,
     threads: async () => (await account.ok('GET', '/threads')).items,
     async film(path: string) {
-      const take = await takes.beginTake({ mimeType: 'video/mp4', draft: {} });
-      await takes.addToTake(take.id, phoneDisk.putInCache(path, 'take.mov'));
+      const take = await drafts.beginDraft({
+        mimeType: 'video/mp4',
+        draft: {},
+      });
+      await drafts.addToDraft(take.id, phoneDisk.putInCache(path, 'take.mov'));
       const thumbnailUri = phoneDisk.putInCache(world.small, 'still.jpg');
       take.release();
-      return takes.updateTake(take.id, { durationSec: 2, thumbnailUri });
+      return drafts.updateDraft(take.id, { durationSec: 2, thumbnailUri });
     },
     async send(path: string) {
       const { company } = world;
       return phone.outbox.send({
-        takeId: (await phone.film(path)).id,
+        draftId: (await phone.film(path)).id,
         target: {
           kind: 'thread',
           company,

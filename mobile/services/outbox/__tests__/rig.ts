@@ -71,7 +71,7 @@ export async function openRig(server: TestServer, signedIn?: Account) {
       rig.app.kill();
       rig.app = launch(token);
     },
-    item: (id: string) => rig.app.outbox.ledger.find(id),
+    item: (id: string) => rig.app.outbox.store.find(id),
     async reaches(id: string, status: SendStatusName, failures?: number) {
       await expect
         .poll(() => rig.item(id))
@@ -81,7 +81,7 @@ export async function openRig(server: TestServer, signedIn?: Account) {
     /** Sits out every retry wait until the outbox is empty. */
     async drain() {
       const skipWaits = () => {
-        const { items } = rig.app.outbox.ledger.snapshot;
+        const { items } = rig.app.outbox.store.snapshot;
         if (items.some(item => 'retryAt' in item.state)) rig.app.outbox.wake();
         return items;
       };

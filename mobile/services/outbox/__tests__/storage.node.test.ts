@@ -38,27 +38,27 @@ test('a newer or damaged record is left untouched, and holds up nothing else', a
   await rig.app.emptied();
 
   expect(await rig.threads()).toHaveLength(1);
-  expect(rig.app.outbox.ledger.snapshot.problem).toMatch(/newer version/);
+  expect(rig.app.outbox.store.snapshot.problem).toMatch(/newer version/);
   await expect(rig.app.outbox.cancel('newer')).rejects.toThrow('newer version');
   expect(rig.disk.records).toEqual(foreign);
 });
 
 test('while storage fails, it says so and rests; then the send goes on', async () => {
   const rig = await openRig(world.server);
-  const { ledger } = rig.app.outbox;
+  const { store } = rig.app.outbox;
   rig.device.setOnline(false);
   await rig.app.sendFile(await generateClip(), newThreadWith(world.business));
   const write = vi.spyOn(rig.disk.records, 'set').mockImplementation(() => {
     throw new Error('Disk full');
   });
   rig.device.setOnline(true);
-  await expect.poll(() => ledger.snapshot.problem).toMatch(/storage/);
+  await expect.poll(() => store.snapshot.problem).toMatch(/storage/);
   expect(write).toHaveBeenCalledTimes(1);
   expect(rig.proxy.calls).toEqual([]);
 
   write.mockRestore();
   rig.clock.skip(30_000);
   await rig.app.emptied();
-  expect(ledger.snapshot.problem).toBeNull();
+  expect(store.snapshot.problem).toBeNull();
   expect(await rig.threads()).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { queuedText, threadWith } from '../../../testing/threadRows';
-import type { OutboxItem } from '../../outbox/types';
+import type { Send } from '../../outbox/types';
 import { listConversations } from '../../threads/conversations';
 import {
   blockCallerReply,
@@ -12,7 +12,7 @@ const page: any = { accepting: true, isOwn: false };
 const fourOpen = [1, 2, 3, 4].map(n => threadWith({ id: `open-${n}` }));
 const closed = threadWith({ id: 'thread', status: 'closed' });
 
-function queuedThread(state: OutboxItem['state']) {
+function queuedThread(state: Send['state']) {
   const company = { id: 'company', slug: 'r', name: 'R', logoUrl: null };
   return queuedText('new', {
     target: { kind: 'thread', company, greetingId: null, categoryName: null },

@@ -3,7 +3,7 @@ import type { Thread } from '@voicemail/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { threadWith } from '../../../testing/threadRows';
 import { queryKeys, type ThreadListFilter } from '../../api/queryKeys';
-import { refreshQueries } from '../../live/refreshQueries';
+import { refreshQueries } from '../../sync/refreshQueries';
 import { followThread } from '../threadLists';
 
 const rowOf = (id: string, rest: Partial<Thread> = {}) =>

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useStack } from '../../../hooks/common/useStack';
+import { useDrafts } from '../../../hooks/recorder/useDrafts';
+import { SPACE } from '../../../styles/look';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { confirmDiscard } from './confirmDiscard';
+
+/** Offers the oldest video that was recorded and never sent. */
+export function DraftNotice(): ReactElement | null {
+  const navigation = useStack();
+  const { drafts, discard } = useDrafts();
+  const [take] = drafts;
+  if (!take) return null;
+
+  const { purpose, recipient, categoryName } = take.draft.destination;
+  const subject = [recipient ? `For ${recipient}` : 'Greeting', categoryName];
+  return (
+    <Notice
+      icon='video-camera'
+      title={
+        drafts.length === 1
+          ? 'You have a video that wasn’t sent'
+          : `You have ${drafts.length} videos that weren’t sent`
+      }
+      message={subject.filter(Boolean).join(' · ')}
+      style={{ margin: SPACE.sm }}
+    >
+      <Button
+        compact
+        label='Review video'
+        onPress={() => navigation.navigate('Recorder', purpose)}
+      />
+      <Button
+        compact
+        variant='plain'
+        label='Discard'
+        onPress={async () => {
+          if (await confirmDiscard()) await discard(take.id);
+        }}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import { mayArriveAnyway } from '../../services/outbox/queue';
+import { useSessionControl } from '../../store/session';
+import { confirm, tell } from '../../utils/confirm';
+import { describeFailure } from '../../utils/failures';
+import { useSends } from '../outbox/useOutbox';
+import { useSession } from './useSession';
+import { useDrafts } from '../recorder/useDrafts';
+
+export interface LeaveAccount {
+  signOut: () => Promise<void>;
+  /** Returns to Welcome, and leaves this user signed in on other tabs. */
+  switchAccount: () => void;
+  deleteAccount: () => Promise<void>;
+  isDeleting: boolean;
+}
+
+function confirmLosing(unsent: number, mayArrive: boolean): Promise<boolean> {
+  const [what, it] =
+    unsent === 1
+      ? ["1 video or message hasn't", 'it']
+      : [`${unsent} videos or messages haven't`, 'them'];
+  const caveat = mayArrive
+    ? ' Anything that has already reached the server may still be delivered, even if you canceled it.'
+    : '';
+  return confirm({
+    title: 'Sign out and lose unsent work?',
+    message: `${what} been sent yet. Signing out deletes ${it} from this device.${caveat}`,
+    confirmLabel: 'Delete and sign out',
+    cancelLabel: 'Stay signed in',
+    destructive: true,
+  });
+}
+
+function confirmDeletion(): Promise<boolean> {
+  return confirm({
+    title: 'Delete your account?',
+    message:
+      "Your profile, messages and videos, and any company and plan of yours, are removed from view at once and erased within 30 days. This can't be undone.",
+    confirmLabel: 'Delete account',
+    destructive: true,
+  });
+}
+
+export function useLeaveAccount(): LeaveAccount {
+  const { api } = useSession();
+  const { leave } = useSessionControl();
+  const items = useSends();
+  const unsent = items.length + useDrafts().drafts.length;
+  const mayArrive = items.some(mayArriveAnyway);
+  const deletion = useMutation({
+    mutationFn: api.deleteMe,
+    onSuccess: () => leave('deleted'),
+    onError: error =>
+      void tell({
+        title: "Your account wasn't deleted",
+        message: describeFailure(error),
+      }),
+  });
+  return {
+    signOut: async () => {
+      if (unsent === 0 || (await confirmLosing(unsent, mayArrive)))
+        leave('signedOut');
+    },
+    switchAccount: () => leave('switching'),
+    deleteAccount: async () => {
+      if (await confirmDeletion()) deletion.mutate();
+    },
+    isDeleting: deletion.isPending,
+  };
+}

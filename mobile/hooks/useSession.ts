@@ -1,1 +1,0 @@
-export { type Session, useSession } from '../store/sessionAccount';

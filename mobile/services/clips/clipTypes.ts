@@ -1,0 +1,59 @@
+/** A video that is kept on this device. */
+export interface LocalClip {
+  id: string;
+  mimeType: string;
+  sizeBytes: number;
+  /** Null when the device can't tell. */
+  durationSec: number | null;
+  /** As stored. `clipThumbnailUri` turns it into something to draw. */
+  thumbnail: string | null;
+}
+
+/** A clip that has not been sent. Send turns it into the item of the same id. */
+export interface Draft<Details = unknown> {
+  id: string;
+  startedAt: number;
+  clip: LocalClip;
+  /** The recorder's own JSON, such as the destination and the note. */
+  draft: Details;
+}
+
+/** A file's URI on phones, and a Blob on the web. */
+export type ClipSource = string | Blob;
+
+export interface ClipPlayback {
+  uri: string;
+  release(): void;
+}
+
+/** The bytes of clips, by clip id. */
+export interface ClipFiles {
+  add(clipId: string, source: ClipSource): Promise<void>;
+  /** Zero when there is no such clip. */
+  measure(clipId: string): Promise<number>;
+  /** Returns the value for `LocalClip.thumbnail`. */
+  keepThumbnail(clipId: string, uri: string): Promise<string>;
+  remove(clipId: string): Promise<void>;
+}
+
+/** One account's JSON records, by clip or item id. */
+export interface RecordTable {
+  all(): Promise<unknown[]>;
+  /** Reads and writes in one step. Undefined stands for no record. */
+  change(id: string, edit: (stored: unknown) => unknown): Promise<unknown>;
+}
+
+/** Named locks that span the app's tabs, and end with the tab that holds them. */
+export interface Locks {
+  /** Waits its turn, and resolves with the function that releases the lock. */
+  acquire(name: string): Promise<() => void>;
+  isHeld(name: string): Promise<boolean>;
+}
+
+/** The clip's bytes are gone from this device, or can't be read. */
+export class ClipUnreadableError extends Error {
+  constructor() {
+    super('This video can no longer be read from this device.');
+    this.name = 'ClipUnreadableError';
+  }
+}

@@ -1,2 +1,0 @@
-export { deliverWaitingSend } from './delivery';
-export { registerDeliveries } from './routes';

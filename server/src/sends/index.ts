@@ -1,0 +1,2 @@
+export { deliverWaitingSend } from './send';
+export { registerSends } from './routes';

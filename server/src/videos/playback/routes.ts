@@ -1,0 +1,123 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { ByteRange } from '@voicemail/contract';
+import { idShape } from '@voicemail/contract/shapes';
+import { eq } from 'drizzle-orm';
+import parseRange from 'range-parser';
+import { z } from 'zod';
+import { users } from '../../accounts/tables';
+import type { Api, Platform } from '../../platform';
+import { MEDIA_EXTENSIONS, mediaKey } from '../files';
+import type { VideoHooks } from '../hooks';
+import { noSuchVideo } from '../records';
+import { checkMediaUrl, type MediaGrant } from './signedUrls';
+import { videos } from '../tables';
+
+const CONTENT_TYPES = { mp4: 'video/mp4', jpg: 'image/jpeg' };
+
+const mediaParams = z.object({
+  id: idShape,
+  viewerId: idShape,
+  expires: z.coerce.number(),
+  signature: z.string(),
+  extension: z.enum(MEDIA_EXTENSIONS),
+});
+
+interface MediaFile {
+  key: string;
+  size: number;
+  etag: string;
+}
+
+async function requireMediaFile(
+  { db }: Platform,
+  hooks: VideoHooks,
+  { id, viewerId, extension }: MediaGrant
+): Promise<MediaFile> {
+  // A deleted owner's videos go with the account; the join finds a deleted viewer.
+  const [found] = await db
+    .select({ video: videos })
+    .from(videos)
+    .innerJoin(users, eq(users.id, viewerId))
+    .where(eq(videos.id, id));
+  const video = found?.video;
+  if (!video?.playable) throw noSuchVideo();
+  const isOwn = video.ownerUserId === viewerId;
+  if (!isOwn && !(await hooks.mayWatch(viewerId, video))) throw noSuchVideo();
+
+  const { id: copyId, videoBytes, posterBytes } = video.playable;
+  return {
+    key: mediaKey(video.storageKey, copyId, extension),
+    size: extension === 'mp4' ? videoBytes : posterBytes,
+    etag: `"${copyId}"`,
+  };
+}
+
+/** HTTP lets a server send it all for several ranges, or for one it can't read. */
+function askedRange(
+  { range: header = '', 'if-range': ifRange }: IncomingHttpHeaders,
+  { size, etag }: MediaFile
+): ByteRange | 'all' | 'unsatisfiable' {
+  if (!/^bytes=/i.test(header) || (ifRange ?? etag) !== etag) return 'all';
+  // range-parser refuses a suffix longer than the file, which means all of it.
+  const suffix = Number(/=-(\d+)$/.exec(header)?.[1]);
+  if (suffix > size) return [0, size];
+  const ranges = parseRange(size, header, { combine: true });
+  if (ranges === -1) return 'unsatisfiable';
+  const [only, another] = ranges === -2 ? [] : ranges;
+  return only && !another ? [only.start, only.end + 1] : 'all';
+}
+
+export function addMediaRoutes(
+  api: Api,
+  platform: Platform,
+  hooks: VideoHooks
+): void {
+  api.route({
+    method: ['GET', 'HEAD'],
+    url: '/media/:id/:viewerId/:expires/:signature.:extension',
+    config: { access: 'public' },
+    schema: {
+      tags: ['Videos'],
+      summary: 'A playbackUrl or posterUrl. It answers Range.',
+      params: mediaParams,
+    },
+    async handler({ params, headers, method }, reply) {
+      const secondsLeft = checkMediaUrl(platform, params);
+      const file = await requireMediaFile(platform, hooks, params);
+      const asked = askedRange(headers, file);
+      if (asked === 'unsatisfiable') {
+        return reply
+          .code(416)
+          .header('content-range', `bytes */${file.size}`)
+          .send();
+      }
+
+      const caching = {
+        etag: file.etag,
+        'cache-control': `private, max-age=${secondsLeft}, immutable`,
+      };
+      if (headers['if-none-match']?.includes(file.etag)) {
+        return reply.code(304).headers(caching).send();
+      }
+
+      const [start, end] = asked === 'all' ? [0, file.size] : asked;
+      // Opened first, so that a failure is sent without these headers.
+      const body =
+        method === 'GET'
+          ? await platform.storage.read(file.key, [start, end])
+          : undefined;
+      if (asked !== 'all') {
+        reply.code(206);
+        reply.header('content-range', `bytes ${start}-${end - 1}/${file.size}`);
+      }
+      return reply
+        .headers({
+          ...caching,
+          'accept-ranges': 'bytes',
+          'content-type': CONTENT_TYPES[params.extension],
+          'content-length': end - start,
+        })
+        .send(body);
+    },
+  });
+}

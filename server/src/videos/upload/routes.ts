@@ -1,0 +1,179 @@
+import { Refusal, type DeclaredVideo } from '@voicemail/contract';
+import {
+  declaredVideoShape,
+  declareVideoBody,
+  idParams,
+  videoShape,
+} from '@voicemail/contract/shapes';
+import { z } from 'zod';
+import { actAs } from '../../accounts/acting';
+import type { Api, Platform } from '../../platform';
+import { Arrivals } from './openParts';
+import { awaitOutcome } from './completing';
+import { declareVideo } from './declaring';
+import { cancelVideo } from '../erasing';
+import { presentVideo } from '../present';
+import { findVideo, noSuchVideo, requireOwnVideo } from '../records';
+import { allowsUpload, uploadUrl, type Signed } from '../playback/signedUrls';
+import type { VideoRow } from '../tables';
+import { receivePart } from './uploading';
+
+const RAW_BYTES = 'application/octet-stream';
+
+const tags = ['Videos'];
+const oneVideo = { tags, params: idParams, response: { 200: videoShape } };
+
+const signatureQuery = z
+  .object({ expires: z.coerce.number(), signature: z.string() })
+  .partial();
+
+async function requireUploadRight(
+  platform: Platform,
+  id: string,
+  signedInUserId: string | null,
+  signed: Partial<Signed>
+): Promise<VideoRow> {
+  if (!signedInUserId && !signed.signature) throw new Refusal('unauthorized');
+  const video = await findVideo(platform.db, id);
+  if (!video) throw noSuchVideo();
+  if (video.ownerUserId === signedInUserId) return video;
+  if (allowsUpload(platform, video, signed)) return video;
+  throw signedInUserId
+    ? noSuchVideo()
+    : new Refusal('unauthorized', 'That upload link is wrong or has expired.');
+}
+
+function withUploadUrl(platform: Platform, video: VideoRow): DeclaredVideo {
+  return {
+    ...presentVideo(platform, video, video.ownerUserId),
+    uploadUrl: uploadUrl(platform, video),
+  };
+}
+
+function addContentRoute(
+  api: Api,
+  platform: Platform,
+  arrivals: Arrivals
+): void {
+  // Browsers label recordings `video/mp4;codecs=avc1,opus`, which Fastify
+  // refuses as malformed. No label is trusted, so all are treated alike.
+  api.addHook('onRequest', async ({ headers }) => {
+    headers['content-type'] = RAW_BYTES;
+  });
+  api.addContentTypeParser(RAW_BYTES, (_request, _body, done) => done(null));
+
+  api.addHook('onClose', () => arrivals.allEnded());
+
+  api.put(
+    '/videos/:id/content',
+    {
+      config: { access: 'optional' },
+      schema: {
+        ...oneVideo,
+        summary: 'Send the file, or a part of it with Content-Range',
+        description:
+          'The body is raw bytes. Use the bearer token or the signed uploadUrl.',
+        querystring: signatureQuery,
+      },
+    },
+    async ({ params, query, signedInUserId, raw }) => {
+      try {
+        const storing = requireUploadRight(
+          platform,
+          params.id,
+          signedInUserId,
+          query
+        ).then(video => receivePart(platform, video, raw));
+        const video = await arrivals.track(params.id, raw, storing);
+        const shown = presentVideo(platform, video, video.ownerUserId);
+        // The uploadUrl outlives a sign-in, so it must not lead to the picture.
+        return signedInUserId === video.ownerUserId
+          ? shown
+          : { ...shown, playbackUrl: null, posterUrl: null };
+      } finally {
+        // A body that is left half read would block its connection.
+        raw.resume();
+      }
+    }
+  );
+}
+
+export async function addUploadRoutes(
+  api: Api,
+  platform: Platform
+): Promise<void> {
+  api.post(
+    '/videos',
+    {
+      schema: {
+        tags,
+        summary: 'Declare a video, or get a fresh uploadUrl for it',
+        body: declareVideoBody,
+        response: { 200: declaredVideoShape },
+      },
+    },
+    async ({ userId, body }) => {
+      const video = await actAs(platform, userId, acting =>
+        declareVideo(acting, body)
+      );
+      return withUploadUrl(platform, video);
+    }
+  );
+
+  const arrivals = new Arrivals();
+  await api.register(async scope => addContentRoute(scope, platform, arrivals));
+
+  api.post(
+    '/videos/:id/resume',
+    {
+      schema: {
+        ...oneVideo,
+        summary: 'After a cut, wait up to 10 s for what arrived to be stored',
+        response: { 200: declaredVideoShape },
+      },
+    },
+    async ({ userId, params: { id } }) => {
+      const read = (): Promise<VideoRow> =>
+        requireOwnVideo(platform.db, userId, id);
+      await arrivals.settle((await read()).id);
+      return withUploadUrl(platform, await read());
+    }
+  );
+
+  api.post(
+    '/videos/:id/complete',
+    { schema: { ...oneVideo, summary: 'Wait up to 10 s for the outcome' } },
+    async ({ userId, params }) => {
+      const video = await requireOwnVideo(platform.db, userId, params.id);
+      return presentVideo(
+        platform,
+        await awaitOutcome(platform, video),
+        userId
+      );
+    }
+  );
+
+  api.get(
+    '/videos/:id',
+    { schema: { ...oneVideo, summary: 'Read one of your own videos' } },
+    async ({ userId, params }) => {
+      const video = await requireOwnVideo(platform.db, userId, params.id);
+      return presentVideo(platform, video, userId);
+    }
+  );
+
+  api.delete(
+    '/videos/:id',
+    {
+      schema: {
+        tags,
+        summary: 'Cancel a video, and the send that waits for it',
+        params: idParams,
+      },
+    },
+    async ({ userId, params }, reply) => {
+      await actAs(platform, userId, acting => cancelVideo(acting, params.id));
+      return reply.code(204).send();
+    }
+  );
+}
