@@ -21,6 +21,26 @@ const SERVER_LAYERS = [
   'cli',
 ];
 
+// The same holds for the app's services.
+const SERVICE_LAYERS = [
+  'storage',
+  'network',
+  'api',
+  'links',
+  'billing',
+  'handoff',
+  'company',
+  'clips',
+  'upload',
+  'outbox',
+  'greetings',
+  'threads',
+  'recorder',
+  'push',
+  'sync',
+  'session',
+];
+
 // Each app folder, with the folders that it must not import.
 const APP_LAYERS = {
   'app/screens': ['app/navigation', 'store', 'services'],
@@ -31,14 +51,18 @@ const APP_LAYERS = {
   utils: ['app', 'hooks', 'store', 'services'],
 };
 
+const inOrder = (folder, layers) =>
+  layers.slice(0, -1).map((layer, index) => ({
+    target: `${folder}/${layer}`,
+    from: layers.slice(index + 1).map(later => `${folder}/${later}`),
+  }));
+
 const zones = [
   { target: './mobile', from: './server' },
   { target: './server', from: './mobile' },
   { target: './contract', from: ['./mobile', './server'] },
-  ...SERVER_LAYERS.slice(0, -1).map((layer, index) => ({
-    target: `./server/src/${layer}`,
-    from: SERVER_LAYERS.slice(index + 1).map(later => `./server/src/${later}`),
-  })),
+  ...inOrder('./server/src', SERVER_LAYERS),
+  ...inOrder('./mobile/services', SERVICE_LAYERS),
   ...Object.entries(APP_LAYERS).map(([layer, barred]) => ({
     target: `./mobile/${layer}`,
     from: barred.map(folder => `./mobile/${folder}`),

@@ -2,7 +2,7 @@ import {
   hasRecordings,
   recordingPath,
   RECORDINGS,
-} from '../server/src/videos/__tests__/recordings';
+} from '../server/testing/videos/recordings';
 import { signIn, uploadVideo } from '../testing/scenarios';
 import { expectToPlay } from './support/clipPlayback';
 import { expect, test } from './support/fixtures';

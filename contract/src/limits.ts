@@ -22,6 +22,11 @@ export const LIMITS = {
   graceDays: 7,
   hiddenGreetingDays: 90,
   pageSize: 30,
+  // One account's use in a day. The operator can raise these.
+  dailyMessages: 1000,
+  dailyThreads: 100,
+  dailyUploadGib: 20,
+  dailyLinks: 10,
 } as const;
 
 /** How often the server speaks on an idle live connection. */

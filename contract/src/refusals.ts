@@ -21,6 +21,10 @@ export const REFUSALS = {
     message: 'This mailbox is not accepting messages',
   },
   rate_limited: { status: 429, message: 'Too many requests. Try again soon.' },
+  daily_limit: {
+    status: 429,
+    message: 'You have reached the limit for one day. Try again tomorrow.',
+  },
   upload_limit: {
     status: 409,
     message: 'Too many videos are still uploading. Finish or cancel one first.',
@@ -55,7 +59,9 @@ export type RefusalCode = keyof typeof REFUSALS;
 export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
-    message: string = REFUSALS[code].message
+    message: string = REFUSALS[code].message,
+    /** Travels as the `Retry-After` header. */
+    readonly retryAfterSeconds?: number
   ) {
     super(message);
     this.name = 'Refusal';

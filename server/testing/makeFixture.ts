@@ -16,4 +16,4 @@ const name = `format-${currentFormatVersion()}.tar.br`;
 mkdirSync(FIXTURES, { recursive: true });
 packFixture(dataDir, sample, name);
 rmSync(dataDir, { recursive: true });
-console.log(`Wrote server/fixtures/${name}`);
+console.log(`Wrote server/testing/fixtures/${name}`);

@@ -6,7 +6,7 @@ import type { SampleData } from './addSampleData';
 import { ROOT } from './checkout';
 
 /** One data folder for each released format. Later versions must open them all. */
-export const FIXTURES = join(ROOT, 'server/fixtures');
+export const FIXTURES = join(ROOT, 'server/testing/fixtures');
 
 export function packFixture(dataDir: string, sample: SampleData, name: string) {
   writeFileSync(join(dataDir, 'sample.json'), JSON.stringify(sample));

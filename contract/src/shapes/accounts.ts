@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { readDisplayName } from '../fields';
 import { readUsPhone } from '../phone';
 import { field, instantShape } from './common';
+import { planShape } from './subscriptions';
 
 export const roleShape = z.enum(['caller', 'holder']);
 
@@ -40,6 +41,9 @@ export const serverInfoShape = z.object({
   googleWebClientId: z.string().nullable(),
   testPurchases: z.boolean(),
   operatorContact: z.string().nullable(),
+  termsUrl: z.string().nullable(),
+  privacyUrl: z.string().nullable(),
+  prices: z.record(planShape, z.string().nullable()),
   sampleClipUrl: z.string().nullable().describe('Set in the demo only'),
   publicUrl: z.string().describe('The origin of links that people share'),
 });

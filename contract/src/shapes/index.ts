@@ -5,4 +5,5 @@ export * from './greetings';
 export * from './live';
 export * from './subscriptions';
 export * from './threads';
+export * from './uploads';
 export * from './videos';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idShape, refusalShape } from './common';
+import { refusalShape } from './common';
 
 export const videoShape = z.object({
   id: z.string(),
@@ -13,11 +13,3 @@ export const videoShape = z.object({
   posterUrl: z.string().nullable(),
   failure: refusalShape.nullable(),
 });
-
-export const declareVideoBody = z.object({
-  id: idShape,
-  durationSec: z.number().nonnegative().nullable().default(null),
-  sizeBytes: z.int().nonnegative(),
-});
-
-export const declaredVideoShape = videoShape.extend({ uploadUrl: z.string() });

@@ -61,6 +61,9 @@ export interface Api {
     body: Contract.SendMessageBody
   ): OrWaiting<Contract.Message>;
   getInboxSummary(): Promise<Contract.InboxSummary>;
+
+  reportThread(id: string, reason: string): Promise<void>;
+  reportCompany(slug: string, reason: string): Promise<void>;
 }
 
 export function isWaiting(reply: object): reply is Contract.Waiting {
@@ -137,5 +140,9 @@ export function createApi(credentials: Credentials): Api {
     listMessages: (id, query) => get(path`/threads/${id}/messages`, query),
     sendMessage: (id, body) => post(path`/threads/${id}/messages`, body),
     getInboxSummary: () => get('/me/inbox'),
+
+    reportThread: (id, reason) => post(path`/threads/${id}/report`, { reason }),
+    reportCompany: (slug, reason) =>
+      post(path`/companies/${slug}/report`, { reason }),
   };
 }

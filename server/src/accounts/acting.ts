@@ -1,13 +1,12 @@
 import { Refusal } from '@voicemail/contract';
 import { eq } from 'drizzle-orm';
-import type { Platform, Transaction } from '../platform';
+import type { Platform, Transaction, Viewer } from '../platform';
 import { users } from './tables';
 
 /** A transaction that holds the lock on the account whose work it does. */
-export interface Acting {
+export interface Acting extends Viewer {
   platform: Platform;
   tx: Transaction;
-  userId: string;
 }
 
 /**
@@ -36,11 +35,11 @@ export async function lockAccount(
 
 export function actAs<Result>(
   platform: Platform,
-  userId: string,
+  viewer: Viewer,
   work: (acting: Acting) => Promise<Result>
 ): Promise<Result> {
   return platform.db.transaction(async tx => {
-    await lockAccount(tx, userId);
-    return work({ platform, tx, userId });
+    await lockAccount(tx, viewer.userId);
+    return work({ ...viewer, platform, tx });
   });
 }

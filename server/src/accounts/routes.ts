@@ -20,9 +20,10 @@ import {
 
 export function registerAccounts(api: Api, platform: Platform): void {
   const checkIdentity = createIdentityCheck(platform);
-  api.authenticateWith(
-    async token => (await identify(platform, token))?.userId ?? null
-  );
+  api.authenticateWith(async token => {
+    const found = await identify(platform, token);
+    return found && { userId: found.userId, signInId: found.id };
+  });
   platform.sweeps.add('expired sign-ins', DAY_MS, () =>
     forgetExpiredSignIns(platform)
   );
@@ -46,8 +47,8 @@ export function registerAccounts(api: Api, platform: Platform): void {
   api.delete(
     '/auth/session',
     { schema: { summary: 'Sign this device out' } },
-    async ({ userId, bearerToken }, reply) => {
-      await actAs(platform, userId, acting =>
+    async ({ viewer, bearerToken }, reply) => {
+      await actAs(platform, viewer, acting =>
         signOut(acting, bearerToken ?? '')
       );
       return reply.code(204).send();
@@ -69,9 +70,9 @@ export function registerAccounts(api: Api, platform: Platform): void {
         response: { 200: userShape },
       },
     },
-    async ({ userId, body }) =>
+    async ({ viewer, body }) =>
       presentUser(
-        await actAs(platform, userId, acting => updateUser(acting, body))
+        await actAs(platform, viewer, acting => updateUser(acting, body))
       )
   );
 
@@ -83,8 +84,8 @@ export function registerAccounts(api: Api, platform: Platform): void {
         body: registerDeviceBody,
       },
     },
-    async ({ userId, bearerToken, body }, reply) => {
-      await actAs(platform, userId, acting =>
+    async ({ viewer, bearerToken, body }, reply) => {
+      await actAs(platform, viewer, acting =>
         registerDevice(acting, bearerToken ?? '', body)
       );
       return reply.code(204).send();

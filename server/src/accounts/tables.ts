@@ -21,6 +21,8 @@ export const signIns = pgTable(
   'sign_ins',
   {
     tokenHash: text().primaryKey(),
+    /** Names the sign-in in media URLs, which end with it. */
+    id: uuid().notNull().defaultRandom().unique('sign_ins_id'),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),

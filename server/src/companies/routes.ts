@@ -35,9 +35,9 @@ export async function registerCompanies(
         response,
       },
     },
-    async ({ userId, body }) =>
+    async ({ viewer, body }) =>
       presentCompany(
-        await actAs(platform, userId, acting => saveCompany(acting, body))
+        await actAs(platform, viewer, acting => saveCompany(acting, body))
       )
   );
 
@@ -76,15 +76,15 @@ function addLogoRoutes(api: Api, platform: Platform): void {
       bodyLimit: LIMITS.logoBytes,
       schema: { summary: 'Set the logo from raw image bytes', response },
     },
-    async ({ userId, body }) => {
-      await requireOwnCompany(platform.db, userId);
+    async ({ viewer, body }) => {
+      await requireOwnCompany(platform.db, viewer.userId);
       // Given a string, sharp would open the file of that name.
       if (!Buffer.isBuffer(body)) {
         throw new Refusal('invalid', "logo: Send the picture's own bytes.");
       }
       const image = await reencodeLogo(body);
       return presentCompany(
-        await actAs(platform, userId, acting => setLogo(acting, image))
+        await actAs(platform, viewer, acting => setLogo(acting, image))
       );
     }
   );
@@ -92,9 +92,9 @@ function addLogoRoutes(api: Api, platform: Platform): void {
   api.delete(
     '/me/company/logo',
     { schema: { summary: 'Remove the logo', response } },
-    async ({ userId }) =>
+    async ({ viewer }) =>
       presentCompany(
-        await actAs(platform, userId, acting => setLogo(acting, null))
+        await actAs(platform, viewer, acting => setLogo(acting, null))
       )
   );
 

@@ -6,7 +6,7 @@ import {
   unknownCompanyRefusal,
 } from '../companies';
 import { listGreetings } from '../greetings';
-import type { Platform } from '../platform';
+import type { Platform, Viewer } from '../platform';
 import { findMailbox } from '../subscriptions';
 
 const NO_OTHER_CHANNELS = { call: false, email: false, sms: false };
@@ -14,7 +14,7 @@ const NO_OTHER_CHANNELS = { call: false, email: false, sms: false };
 /** What callers see. The owner gets the same, as a preview. */
 export async function readCompanyPage(
   platform: Platform,
-  viewerId: string,
+  viewer: Viewer,
   slug: string
 ): Promise<CompanyPage> {
   const mailbox = await findMailbox(platform, platform.db, hasSlug(slug));
@@ -33,13 +33,13 @@ export async function readCompanyPage(
     ...presentListing(company),
     accepting,
     plan: standing.plan,
-    isOwn: company.ownerUserId === viewerId,
+    isOwn: company.ownerUserId === viewer.userId,
     channels,
     contactPhone: contactOf('call'),
     contactEmail: contactOf('email'),
     smsNumber: contactOf('sms'),
     greetings: accepting
-      ? await listGreetings(platform, mailbox, viewerId, 'callers')
+      ? await listGreetings(platform, mailbox, viewer, 'callers')
       : [],
   };
 }

@@ -31,6 +31,6 @@ export function registerDirectory(api: Api, platform: Platform): void {
         response: { 200: companyPageShape },
       },
     },
-    ({ userId, params }) => readCompanyPage(platform, userId, params.slug)
+    ({ viewer, params }) => readCompanyPage(platform, viewer, params.slug)
   );
 }

@@ -20,7 +20,7 @@ import { greetings } from './tables';
 export type NewGreeting = z.output<typeof createGreetingBody>;
 
 export async function findAddedGreeting(
-  { platform, tx, userId }: Acting,
+  { platform, tx, ...viewer }: Acting,
   { id }: NewGreeting
 ): Promise<Greeting | undefined> {
   const [slot] = await tx
@@ -29,11 +29,11 @@ export async function findAddedGreeting(
     .innerJoin(videos, eq(videos.id, greetings.videoId))
     .where(eq(greetings.id, id));
   if (!slot) return undefined;
-  if (slot.video.ownerUserId !== userId) {
+  if (slot.video.ownerUserId !== viewer.userId) {
     throw new Refusal('invalid', 'id: That id is already in use.');
   }
-  const { standing } = await requireOwnMailbox(platform, tx, userId);
-  return presentGreeting(platform, slot, standing, userId);
+  const { standing } = await requireOwnMailbox(platform, tx, viewer.userId);
+  return presentGreeting(platform, slot, standing, viewer);
 }
 
 /** Refuses the greeting, or gives the step that adds it in the last place. */
@@ -68,6 +68,6 @@ export async function judgeNewGreeting(
       await changeCompany(acting, company, { hasGreeting: true });
     }
     await publish(platform, tx, userId, { type: 'greetings' });
-    return presentGreeting(platform, { greeting, video }, standing, userId);
+    return presentGreeting(platform, { greeting, video }, standing, acting);
   };
 }

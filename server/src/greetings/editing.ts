@@ -69,7 +69,7 @@ export async function judgeGreetingEdits(
     const saved = { greeting, video };
     await renumber(tx, others.toSpliced(greeting.position - 1, 0, saved));
     await publish(platform, tx, userId, { type: 'greetings' });
-    return presentGreeting(platform, saved, lineup.standing, userId);
+    return presentGreeting(platform, saved, lineup.standing, acting);
   };
 }
 

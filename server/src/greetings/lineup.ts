@@ -4,7 +4,7 @@ import {
   type Greeting,
 } from '@voicemail/contract';
 import { eq } from 'drizzle-orm';
-import type { Database, Platform } from '../platform';
+import type { Database, Platform, Viewer } from '../platform';
 import { standingAt, type Mailbox, type Standing } from '../subscriptions';
 import { subscriptions } from '../subscriptions/tables';
 import { presentVideo } from '../videos';
@@ -59,7 +59,7 @@ export function presentGreeting(
   platform: Platform,
   { greeting, video }: Slot,
   standing: Standing | null,
-  viewerId: string
+  viewer: Viewer
 ): Greeting {
   const visibility = visibilityOf(greeting, standing, platform.clock.now());
   const hiddenUntil =
@@ -69,7 +69,7 @@ export function presentGreeting(
     position: greeting.position,
     categoryName: shownCategoryName(greeting, standing),
     prompt: greeting.prompt,
-    video: presentVideo(platform, video, viewerId),
+    video: presentVideo(platform, video, viewer),
     updatedAt: greeting.updatedAt.toISOString(),
     hiddenUntil: hiddenUntil?.toISOString() ?? null,
   };
@@ -79,7 +79,7 @@ export function presentGreeting(
 export async function listGreetings(
   platform: Platform,
   { company, standing }: Mailbox,
-  viewerId: string,
+  viewer: Viewer,
   audience: 'holder' | 'callers'
 ): Promise<Greeting[]> {
   const now = platform.clock.now();
@@ -91,7 +91,7 @@ export async function listGreetings(
         ? visibility !== 'expired'
         : visibility === 'shown';
     })
-    .map(slot => presentGreeting(platform, slot, standing, viewerId));
+    .map(slot => presentGreeting(platform, slot, standing, viewer));
 }
 
 /** Whether callers may watch this greeting's video right now. */

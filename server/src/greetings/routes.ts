@@ -24,11 +24,11 @@ export function registerGreetings(api: Api, platform: Platform): void {
         response: { 200: pageShape(greetingShape) },
       },
     },
-    async ({ userId }) => {
-      const owned = eq(companies.ownerUserId, userId);
+    async ({ viewer }) => {
+      const owned = eq(companies.ownerUserId, viewer.userId);
       const mailbox = await findMailbox(platform, platform.db, owned);
       const items = mailbox
-        ? await listGreetings(platform, mailbox, userId, 'holder')
+        ? await listGreetings(platform, mailbox, viewer, 'holder')
         : [];
       return { items, nextCursor: null };
     }
@@ -39,8 +39,8 @@ export function registerGreetings(api: Api, platform: Platform): void {
     {
       schema: { summary: 'Delete a greeting and its video', params: idParams },
     },
-    async ({ userId, params }, reply) => {
-      await actAs(platform, userId, acting =>
+    async ({ viewer, params }, reply) => {
+      await actAs(platform, viewer, acting =>
         deleteGreeting(acting, params.id)
       );
       return reply.code(204).send();

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { resolve } from 'node:path';
+import type { Plan } from '@voicemail/contract';
 import { BUNDLED_WEB_DIR } from '../paths';
 import { isLoopbackHost } from './addresses';
 import { OperatorError } from './errors';
@@ -31,6 +32,13 @@ export interface Config {
   googleKeysUrl: string;
   testPurchases: boolean;
   operatorContact: string | null;
+  termsUrl: string | null;
+  privacyUrl: string | null;
+  /** As the operator wrote them, such as "$19 a month". */
+  prices: Record<Plan, string | null>;
+  mail: { smtpUrl: string | null; from: string | null; delaySeconds: number };
+  /** What one account may use in a day. */
+  dailyLimits: Record<'messages' | 'threads' | 'uploadBytes' | 'links', number>;
   iosAppIds: string[];
   androidApp: { packageName: string; fingerprints: string[] } | null;
   webDir: string;
@@ -120,6 +128,23 @@ export function readConfig(env: Environment, flags: Flags = {}): Config {
     googleKeysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
     testPurchases: localMode || settings.TEST_PURCHASES,
     operatorContact: settings.OPERATOR_CONTACT ?? null,
+    termsUrl: settings.TERMS_URL ?? null,
+    privacyUrl: settings.PRIVACY_URL ?? null,
+    prices: {
+      single: settings.SINGLE_BOX_PRICE ?? null,
+      tree: settings.TREE_BOX_PRICE ?? null,
+    },
+    mail: {
+      smtpUrl: settings.SMTP_URL ?? null,
+      from: settings.MAIL_FROM ?? null,
+      delaySeconds: settings.MAIL_DELAY_SECONDS,
+    },
+    dailyLimits: {
+      messages: settings.DAILY_MESSAGES,
+      threads: settings.DAILY_THREADS,
+      uploadBytes: settings.DAILY_UPLOAD_GIB * 2 ** 30,
+      links: settings.DAILY_LINKS,
+    },
     iosAppIds: settings.IOS_APP_IDS,
     androidApp: settings.ANDROID_PACKAGE
       ? {

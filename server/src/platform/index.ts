@@ -10,3 +10,4 @@ export type { Platform } from './open';
 export type { Scratch } from './scratch';
 export type { Signer } from './signer';
 export type { Storage } from './storage/types';
+export type { Viewer } from './http/access';

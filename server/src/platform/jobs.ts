@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { fromDrizzle, PgBoss, type Job } from 'pg-boss';
+import { fromDrizzle, PgBoss, type Job, type SendOptions } from 'pg-boss';
 import type { Connection, Database } from './database/types';
 import { describeError, type Logger } from './log';
 
@@ -80,8 +80,13 @@ export class Jobs {
   }
 
   /** The job exists if and only if `tx` commits. */
-  async enqueue(tx: Database, queue: string, data: object): Promise<void> {
-    await this.boss.send(queue, data, { db: fromDrizzle(tx, sql) });
+  async enqueue(
+    tx: Database,
+    queue: string,
+    data: object,
+    options: SendOptions = {}
+  ): Promise<void> {
+    await this.boss.send(queue, data, { ...options, db: fromDrizzle(tx, sql) });
   }
 
   async prepareQueue(queue: string): Promise<void> {

@@ -1,12 +1,16 @@
 import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { join } from 'node:path';
+import { LIMITS } from '@voicemail/contract';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 
 export type Environment = Record<string, string | undefined>;
 
 const text = z.string().optional();
+const webPage = z
+  .url({ protocol: /^https?$/, error: 'must be an http or https address' })
+  .optional();
 
 function wholeNumber(min: number, max: number): z.ZodType<number, string> {
   const error = `must be a whole number from ${min} to ${max}`;
@@ -77,6 +81,15 @@ const settingsShape = z.object({
   ),
   TEST_PURCHASES: z.stringbool('must be true or false').default(false),
   OPERATOR_CONTACT: z.email('must be an email address').optional(),
+  TERMS_URL: webPage,
+  PRIVACY_URL: webPage,
+  SINGLE_BOX_PRICE: text,
+  TREE_BOX_PRICE: text,
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
+    .optional(),
+  MAIL_FROM: text,
+  MAIL_DELAY_SECONDS: wholeNumber(0, 86_400).default(60),
   IOS_APP_IDS: list(
     id => /^[A-Z0-9]{10}\.[\w.-]+$/.test(id),
     'ABCDE12345.com.example.voicemail'
@@ -98,6 +111,10 @@ const settingsShape = z.object({
   FFPROBE_PATH: z.string().default('ffprobe'),
   FFMPEG_TIMEOUT_SECONDS: wholeNumber(1, 7200).default(1800),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(20_000),
+  DAILY_MESSAGES: wholeNumber(1, 1e9).default(LIMITS.dailyMessages),
+  DAILY_THREADS: wholeNumber(1, 1e9).default(LIMITS.dailyThreads),
+  DAILY_UPLOAD_GIB: wholeNumber(1, 1e6).default(LIMITS.dailyUploadGib),
+  DAILY_LINKS: wholeNumber(1, 1e9).default(LIMITS.dailyLinks),
   STALL_TIMEOUT_SECONDS: wholeNumber(1, 3600).default(60),
   LOG_LEVEL: z
     .enum(

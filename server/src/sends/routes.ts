@@ -23,7 +23,7 @@ export function registerSends(api: Api, platform: Platform): void {
     reply: FastifyReply,
     send: Send<Kind>
   ): Promise<SendResult<Kind> | Waiting> {
-    const outcome = await postSend(platform, reply.request.userId, send);
+    const outcome = await postSend(platform, reply.request.viewer, send);
     if ('waitingFor' in outcome) reply.code(202);
     return outcome;
   }
@@ -61,7 +61,7 @@ export function registerSends(api: Api, platform: Platform): void {
         response: { 200: messageShape, 202: waitingShape },
       },
     },
-    async ({ userId, params: { id: threadId }, body }, reply) => {
+    async ({ viewer, params: { id: threadId }, body }, reply) => {
       const { videoId } = body;
       if (videoId) {
         return answer(reply, {
@@ -70,7 +70,7 @@ export function registerSends(api: Api, platform: Platform): void {
           body: { ...body, threadId },
         });
       }
-      return actAs(platform, userId, async acting => {
+      return actAs(platform, viewer, async acting => {
         const earlier = await findSentMessage(acting, threadId, body);
         return earlier ?? (await judgeReply(acting, threadId, body, null))();
       });
@@ -100,7 +100,7 @@ export function registerSends(api: Api, platform: Platform): void {
         response: { 200: greetingShape, 202: waitingShape },
       },
     },
-    async ({ userId, params: { id }, body }, reply) => {
+    async ({ viewer, params: { id }, body }, reply) => {
       const { videoId } = body;
       if (videoId) {
         return answer(reply, {
@@ -109,7 +109,7 @@ export function registerSends(api: Api, platform: Platform): void {
           body: { ...body, id, videoId },
         });
       }
-      return actAs(platform, userId, async acting =>
+      return actAs(platform, viewer, async acting =>
         (await judgeGreetingEdits(acting, id, body))()
       );
     }

@@ -1,7 +1,7 @@
 import { Refusal, type Waiting } from '@voicemail/contract';
 import { and, eq } from 'drizzle-orm';
 import { actAs, type Acting } from '../accounts';
-import type { Platform, Transaction } from '../platform';
+import type { Platform, Transaction, Viewer } from '../platform';
 import { lockOwnVideo } from '../videos';
 import type { VideoRow } from '../videos/tables';
 import {
@@ -19,11 +19,11 @@ import { waitingSends } from './tables';
  */
 export async function postSend<Kind extends SendKind>(
   platform: Platform,
-  userId: string,
+  viewer: Viewer,
   send: Send<Kind>
 ): Promise<SendResult<Kind> | Waiting> {
   try {
-    return await actAs(platform, userId, acting => attempt(acting, send));
+    return await actAs(platform, viewer, acting => attempt(acting, send));
   } catch (error) {
     // A sender who was told "refused" must not see it delivered after all.
     if (error instanceof Refusal) {
@@ -32,7 +32,7 @@ export async function postSend<Kind extends SendKind>(
         .where(
           and(
             eq(waitingSends.videoId, send.videoId),
-            eq(waitingSends.senderUserId, userId),
+            eq(waitingSends.senderUserId, viewer.userId),
             eq(waitingSends.key, keyOf(send))
           )
         );

@@ -23,7 +23,8 @@ export async function setPlanByOperator(
   if (!ownerUserId) {
     throw new Refusal('not_found', `No company has the link "${slug}".`);
   }
-  return actAs(platform, ownerUserId, async acting => {
+  const owner = { userId: ownerUserId };
+  return actAs(platform, owner, async acting => {
     const mailbox = await requireOwnMailbox(platform, acting.tx, ownerUserId);
     const standing = await saveSubscription(acting, mailbox.company, {
       ...startedPlan(mailbox, plan, platform.clock.now(), 'operator'),

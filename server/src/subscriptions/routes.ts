@@ -27,7 +27,7 @@ export function registerSubscriptions(api: Api, platform: Platform): void {
     userId: string,
     decide: (mailbox: Mailbox) => SubscriptionRow
   ): Promise<Subscription> {
-    return actAs(platform, userId, async acting => {
+    return actAs(platform, { userId }, async acting => {
       const mailbox = await requireOwnMailbox(platform, acting.tx, userId);
       return presentSubscription(
         await saveSubscription(acting, mailbox.company, decide(mailbox))

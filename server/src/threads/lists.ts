@@ -14,7 +14,7 @@ import { and, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../accounts/tables';
 import { companies } from '../companies/tables';
-import type { Database, Platform } from '../platform';
+import type { Database, Platform, Viewer } from '../platform';
 import { ROWS_PER_PAGE_QUERY, readCursor, toPage } from '../platform/pages';
 import { videos } from '../videos/tables';
 import { requireOwnThread } from './parties';
@@ -29,14 +29,17 @@ const messagePosition = z.int32().positive();
 
 export async function listThreads(
   platform: Platform,
-  userId: string,
+  viewer: Viewer,
   { status, category, companyId, cursor }: z.output<typeof threadsQuery>
 ): Promise<Page<Thread>> {
   const { db } = platform;
   const after = readCursor(cursor, threadPosition);
   const whose = companyId
-    ? and(eq(threads.callerUserId, userId), eq(threads.companyId, companyId))
-    : await threadsOfRole(db, userId);
+    ? and(
+        eq(threads.callerUserId, viewer.userId),
+        eq(threads.companyId, companyId)
+      )
+    : await threadsOfRole(db, viewer.userId);
   // The page is chosen first, so that nothing is joined to the other rows.
   const pageIds = db
     .select({ id: threads.id })
@@ -53,7 +56,7 @@ export async function listThreads(
     .orderBy(...NEWEST_FIRST)
     .limit(ROWS_PER_PAGE_QUERY);
   return toPage(
-    await presentThreads(platform, db, userId, inArray(threads.id, pageIds)),
+    await presentThreads(platform, db, viewer, inArray(threads.id, pageIds)),
     thread => thread,
     thread => [thread.lastMessageAt, thread.id]
   );
@@ -72,12 +75,12 @@ async function threadsOfRole(db: Database, userId: string): Promise<SQL> {
 /** The newest page first, and each page in time order. */
 export async function listMessages(
   platform: Platform,
-  userId: string,
+  viewer: Viewer,
   threadId: string,
   { cursor, beforeSeq }: z.output<typeof messagesQuery>
 ): Promise<Page<Message>> {
   const before = readCursor(cursor, messagePosition) ?? beforeSeq;
-  await requireOwnThread(platform.db, threadId, userId);
+  await requireOwnThread(platform.db, threadId, viewer.userId);
   const rows = await platform.db
     .select({ message: messages, video: videos })
     .from(messages)
@@ -92,7 +95,7 @@ export async function listMessages(
     .limit(ROWS_PER_PAGE_QUERY);
   const { items, nextCursor } = toPage(
     rows,
-    row => presentMessage(platform, row, userId),
+    row => presentMessage(platform, row, viewer),
     row => row.message.seq
   );
   return { items: items.reverse(), nextCursor };

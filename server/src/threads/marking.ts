@@ -6,7 +6,7 @@ import {
 import { and, eq, gt, ne } from 'drizzle-orm';
 import { tryLockAccount } from '../accounts';
 import { publish } from '../live';
-import type { Platform, Transaction } from '../platform';
+import type { Platform, Transaction, Viewer } from '../platform';
 import {
   UNREAD_COLUMN,
   checkRoomForOpenThread,
@@ -20,20 +20,29 @@ import { messages, threads } from './tables';
 /** Closes or reopens a thread, or marks it read or unread for the asker. */
 export function markThread(
   platform: Platform,
-  userId: string,
+  viewer: Viewer,
   threadId: string,
   marks: UpdateThreadBody
 ): Promise<Thread> {
   return platform.db.transaction(async tx => {
     if (marks.status === 'open') {
       // The limit that reopening must respect is the caller's.
-      const { callerUserId } = await requireOwnThread(tx, threadId, userId);
+      const { callerUserId } = await requireOwnThread(
+        tx,
+        threadId,
+        viewer.userId
+      );
       if (callerUserId) await tryLockAccount(tx, callerUserId);
     }
-    const conversation = await lockConversation(platform, tx, threadId, userId);
+    const conversation = await lockConversation(
+      platform,
+      tx,
+      threadId,
+      viewer.userId
+    );
     const { thread, side, parties } = conversation;
     const status = await decideStatus(tx, conversation, marks);
-    const unread = await decideUnread(tx, conversation, userId, marks);
+    const unread = await decideUnread(tx, conversation, viewer.userId, marks);
 
     const isNewStatus = status !== thread.status;
     if (isNewStatus || unread !== thread[UNREAD_COLUMN[side]]) {
@@ -41,13 +50,13 @@ export function markThread(
         .update(threads)
         .set({ status, [UNREAD_COLUMN[side]]: unread })
         .where(eq(threads.id, threadId));
-      await publish(platform, tx, userId, { type: 'thread', threadId });
+      await publish(platform, tx, viewer.userId, { type: 'thread', threadId });
     }
     if (isNewStatus && parties.caller) {
       const callerId = parties.caller.userId;
       await publish(platform, tx, callerId, { type: 'thread', threadId });
     }
-    return presentThread(platform, tx, userId, threadId);
+    return presentThread(platform, tx, viewer, threadId);
   });
 }
 

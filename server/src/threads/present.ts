@@ -8,7 +8,7 @@ import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { logoUrlOf } from '../companies';
 import { companies } from '../companies/tables';
-import type { Database, Platform } from '../platform';
+import type { Database, Platform, Viewer } from '../platform';
 import { standingAt } from '../subscriptions';
 import { subscriptions } from '../subscriptions/tables';
 import { posterUrlOf, presentVideo } from '../videos';
@@ -30,7 +30,7 @@ export function kindOf(message: Pick<MessageRow, 'videoId'>): Message['kind'] {
 export function presentMessage(
   platform: Platform,
   { message, video }: { message: MessageRow; video: VideoRow | null },
-  viewerId: string
+  viewer: Viewer
 ): Message {
   return {
     id: message.id,
@@ -39,7 +39,7 @@ export function presentMessage(
     senderUserId: message.senderUserId,
     kind: kindOf(message),
     text: message.text,
-    video: video && presentVideo(platform, video, viewerId),
+    video: video && presentVideo(platform, video, viewer),
     createdAt: message.createdAt.toISOString(),
   };
 }
@@ -48,7 +48,7 @@ export function presentMessage(
 export async function presentThreads(
   platform: Platform,
   db: Database,
-  viewerId: string,
+  viewer: Viewer,
   which: SQL | undefined
 ): Promise<Thread[]> {
   const ofThread = eq(messages.threadId, threads.id);
@@ -87,7 +87,7 @@ export async function presentThreads(
 
   const now = platform.clock.now();
   return rows.map(({ thread, company, subscription, caller, last, video }) => {
-    const side = sideOf(thread, viewerId);
+    const side = sideOf(thread, viewer.userId);
     const standing = subscription && standingAt(subscription, now);
     return {
       id: thread.id,
@@ -104,9 +104,9 @@ export async function presentThreads(
       lastMessage: last && {
         kind: kindOf(last),
         text: last.text,
-        isOwn: last.senderUserId === viewerId,
+        isOwn: last.senderUserId === viewer.userId,
       },
-      posterUrl: video && posterUrlOf(platform, video, viewerId),
+      posterUrl: video && posterUrlOf(platform, video, viewer),
       company: {
         id: company.id,
         slug: company.slug,
@@ -121,11 +121,11 @@ export async function presentThreads(
 export async function presentThread(
   platform: Platform,
   db: Database,
-  viewerId: string,
+  viewer: Viewer,
   threadId: string
 ): Promise<Thread> {
-  const which = isPartyTo(threadId, viewerId);
-  const [thread] = await presentThreads(platform, db, viewerId, which);
+  const which = isPartyTo(threadId, viewer.userId);
+  const [thread] = await presentThreads(platform, db, viewer, which);
   if (!thread) throw unknownThreadRefusal();
   return thread;
 }

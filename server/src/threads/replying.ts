@@ -18,7 +18,7 @@ import { messages, threads } from './tables';
 export type NewMessage = z.output<typeof sendMessageBody>;
 
 export async function findSentMessage(
-  { platform, tx, userId }: Acting,
+  { platform, tx, ...viewer }: Acting,
   threadId: string,
   { id }: NewMessage
 ): Promise<Message | undefined> {
@@ -29,10 +29,10 @@ export async function findSentMessage(
     .where(eq(messages.id, id));
   if (!found) return undefined;
   const { senderUserId, threadId: foundIn } = found.message;
-  if (senderUserId !== userId || foundIn !== threadId) {
+  if (senderUserId !== viewer.userId || foundIn !== threadId) {
     throw new Refusal('invalid', 'id: That message id is already in use.');
   }
-  return presentMessage(platform, found, userId);
+  return presentMessage(platform, found, viewer);
 }
 
 /** Refuses the reply, or gives the step that adds it to its thread. */
@@ -59,7 +59,7 @@ export async function judgeReply(
 }
 
 export async function appendMessage(
-  { platform, tx, userId }: Acting,
+  { platform, tx, userId, signInId }: Acting,
   { thread, side, parties }: Conversation,
   { id, text = null }: NewMessage,
   video: VideoRow | null
@@ -104,5 +104,5 @@ export async function appendMessage(
       kind: kindOf(message),
     });
   }
-  return presentMessage(platform, { message, video }, userId);
+  return presentMessage(platform, { message, video }, { userId, signInId });
 }

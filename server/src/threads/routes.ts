@@ -25,7 +25,7 @@ export function registerThreads(api: Api, platform: Platform): void {
         response: { 200: pageShape(threadShape) },
       },
     },
-    ({ userId, query }) => listThreads(platform, userId, query)
+    ({ viewer, query }) => listThreads(platform, viewer, query)
   );
 
   api.get(
@@ -37,8 +37,8 @@ export function registerThreads(api: Api, platform: Platform): void {
         response: { 200: threadShape },
       },
     },
-    ({ userId, params }) =>
-      presentThread(platform, platform.db, userId, params.id)
+    ({ viewer, params }) =>
+      presentThread(platform, platform.db, viewer, params.id)
   );
 
   api.patch(
@@ -51,7 +51,7 @@ export function registerThreads(api: Api, platform: Platform): void {
         response: { 200: threadShape },
       },
     },
-    ({ userId, params, body }) => markThread(platform, userId, params.id, body)
+    ({ viewer, params, body }) => markThread(platform, viewer, params.id, body)
   );
 
   api.get(
@@ -64,8 +64,8 @@ export function registerThreads(api: Api, platform: Platform): void {
         response: { 200: pageShape(messageShape) },
       },
     },
-    ({ userId, params, query }) =>
-      listMessages(platform, userId, params.id, query)
+    ({ viewer, params, query }) =>
+      listMessages(platform, viewer, params.id, query)
   );
 
   api.get(

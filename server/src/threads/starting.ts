@@ -19,15 +19,15 @@ export interface NewThread extends z.output<typeof startThreadBody> {
 }
 
 export async function findStartedThread(
-  { platform, tx, userId }: Acting,
+  { platform, tx, ...viewer }: Acting,
   { id }: NewThread
 ): Promise<Thread | undefined> {
   const [thread] = await tx.select().from(threads).where(eq(threads.id, id));
   if (!thread) return undefined;
-  if (thread.callerUserId !== userId) {
+  if (thread.callerUserId !== viewer.userId) {
     throw new Refusal('invalid', 'id: That id is already in use.');
   }
-  return presentThread(platform, tx, userId, id);
+  return presentThread(platform, tx, viewer, id);
 }
 
 /** Refuses the thread, or gives the step that starts it with its message. */
@@ -58,7 +58,7 @@ export async function judgeNewThread(
     });
     const conversation = await lockConversation(platform, tx, id, userId);
     await appendMessage(acting, conversation, message, video);
-    return presentThread(platform, tx, userId, id);
+    return presentThread(platform, tx, acting, id);
   };
 }
 

@@ -1,21 +1,21 @@
 import type { Video } from '@voicemail/contract';
-import type { Platform } from '../platform';
+import type { Platform, Viewer } from '../platform';
 import { mediaUrl } from './playback/signedUrls';
 import type { VideoRow } from './tables';
 
 export function posterUrlOf(
   platform: Platform,
   video: VideoRow,
-  viewerId: string
+  viewer: Viewer
 ): string | null {
-  return mediaUrl(platform, video, viewerId, 'jpg');
+  return mediaUrl(platform, video, viewer, 'jpg');
 }
 
 /** Its URLs work for this viewer alone. It makes no query. */
 export function presentVideo(
   platform: Platform,
   video: VideoRow,
-  viewerId: string
+  viewer: Viewer
 ): Video {
   const { id, status, durationMs, sizeBytes, received, playable } = video;
   return {
@@ -27,8 +27,8 @@ export function presentVideo(
     received,
     width: playable?.width ?? null,
     height: playable?.height ?? null,
-    playbackUrl: mediaUrl(platform, video, viewerId, 'mp4'),
-    posterUrl: posterUrlOf(platform, video, viewerId),
+    playbackUrl: mediaUrl(platform, video, viewer, 'mp4'),
+    posterUrl: posterUrlOf(platform, video, viewer),
     failure: video.failure,
   };
 }

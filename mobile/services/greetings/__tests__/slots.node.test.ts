@@ -1,7 +1,7 @@
 import type { Greeting } from '@voicemail/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { videoSend } from '../../outbox/__tests__/items';
+import { videoSend } from '../../../testing/outbox/sends';
 import type { Send } from '../../outbox/types';
 import { arrangeSlots, withGreetingAt } from '../slots';
 

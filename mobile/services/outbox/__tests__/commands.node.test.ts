@@ -9,8 +9,8 @@ import {
   openBusiness,
   startThread,
 } from '../../../../testing/scenarios';
-import { replyTo } from './items';
-import { writePaddedClip } from './paddedClip';
+import { replyTo } from '../../../testing/outbox/sends';
+import { writePaddedClip } from '../../../testing/outbox/paddedClip';
 import {
   isUpload,
   MIB,
@@ -18,7 +18,7 @@ import {
   onceOn,
   openRig,
   setUpWorld,
-} from './rig';
+} from '../../../testing/outbox/rig';
 
 const world = setUpWorld();
 const clip = await generateClip();

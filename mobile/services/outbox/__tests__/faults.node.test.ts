@@ -11,8 +11,8 @@ import {
 } from '../../../../testing/scenarios';
 import { Unreachable } from '../../../utils/failures';
 import { createApi } from '../../api';
-import { replyTo } from './items';
-import { writePaddedClip } from './paddedClip';
+import { replyTo } from '../../../testing/outbox/sends';
+import { writePaddedClip } from '../../../testing/outbox/paddedClip';
 import {
   isUpload,
   MIB,
@@ -20,7 +20,7 @@ import {
   onceOn,
   openRig,
   setUpWorld,
-} from './rig';
+} from '../../../testing/outbox/rig';
 
 const world = setUpWorld();
 const clip = await generateClip();

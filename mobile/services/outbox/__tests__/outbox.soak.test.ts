@@ -17,10 +17,10 @@ import {
   signIn,
   type Account,
 } from '../../../../testing/scenarios';
-import { createSkippableClock } from './controls';
-import { replyTo } from './items';
-import { writePaddedClip } from './paddedClip';
-import { isUpload, MIB, newThreadWith } from './rig';
+import { createSkippableClock } from '../../../testing/outbox/controls';
+import { replyTo } from '../../../testing/outbox/sends';
+import { writePaddedClip } from '../../../testing/outbox/paddedClip';
+import { isUpload, MIB, newThreadWith } from '../../../testing/outbox/rig';
 
 const SENDS = 200;
 const THREADS = 5;

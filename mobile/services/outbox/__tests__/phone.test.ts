@@ -24,7 +24,7 @@ import {
   setConnected,
   stopApp,
   world,
-} from './phoneRig';
+} from '../../../testing/outbox/phoneRig';
 
 const isIos = Platform.OS === 'ios';
 

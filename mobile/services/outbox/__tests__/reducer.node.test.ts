@@ -4,7 +4,7 @@ import { advance, type SendEvent } from '../reducer';
 import { blockerOf, dueSends, isOnServer, wantsAttempt } from '../queue';
 import { describeSend } from '../statusWords';
 import type { Send } from '../types';
-import { NEW_THREAD, replyTo, videoSend } from './items';
+import { NEW_THREAD, replyTo, videoSend } from '../../../testing/outbox/sends';
 
 const started = (now = 0): SendEvent => ({ type: 'started', now });
 const broke = (now = 0): SendEvent => ({ type: 'broke', now, reason: 'Cut' });

@@ -1,8 +1,12 @@
 import { expect, test, vi } from 'vitest';
 import { generateClip } from '../../../../testing/clips';
-import format1 from './format1.json';
-import { writePaddedClip } from './paddedClip';
-import { newThreadWith, openRig, setUpWorld } from './rig';
+import format1 from '../../../testing/outbox/format1.json';
+import { writePaddedClip } from '../../../testing/outbox/paddedClip';
+import {
+  newThreadWith,
+  openRig,
+  setUpWorld,
+} from '../../../testing/outbox/rig';
 
 const world = setUpWorld();
 

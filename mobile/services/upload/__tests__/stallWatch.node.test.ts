@@ -3,7 +3,7 @@ import { watchForStall } from '../stallWatch';
 import {
   createSkippableClock,
   createSwitchableDevice,
-} from '../../outbox/__tests__/controls';
+} from '../../../testing/outbox/controls';
 
 function watch(runsInBackground: boolean) {
   const [clock, device] = [createSkippableClock(), createSwitchableDevice()];

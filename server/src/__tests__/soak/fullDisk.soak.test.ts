@@ -9,8 +9,8 @@ import { sendText } from '../../../../testing/scenarios';
 import { spawnServer } from '../../../testing';
 import { EMBEDDED } from '../../../testing/backing';
 import { forThisTest, tempFolder } from '../../../testing/temporary';
-import { Upload } from '../../videos/__tests__/support';
-import { openConversation, PATIENTLY } from './support';
+import { Upload } from '../../../testing/videos/support';
+import { openConversation, PATIENTLY } from '../../../testing/soak';
 
 const MIB = 1024 * 1024;
 const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };

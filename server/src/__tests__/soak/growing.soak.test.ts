@@ -7,7 +7,7 @@ import { EMBEDDED } from '../../../testing/backing';
 import { runCommand, type Env } from '../../../testing/command';
 import { expectSampleData } from '../../../testing/expectSampleData';
 import { forThisTest, tempFolder } from '../../../testing/temporary';
-import { at, clusterForFile } from './support';
+import { at, clusterForFile } from '../../../testing/soak';
 
 const cluster = clusterForFile();
 

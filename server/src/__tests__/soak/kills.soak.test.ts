@@ -11,8 +11,8 @@ import { spawnServer } from '../../../testing';
 import { EMBEDDED } from '../../../testing/backing';
 import { startCommand, waitForPort } from '../../../testing/command';
 import { forThisTest, tempFolder } from '../../../testing/temporary';
-import { Upload } from '../../videos/__tests__/support';
-import { openConversation, PATIENTLY } from './support';
+import { Upload } from '../../../testing/videos/support';
+import { openConversation, PATIENTLY } from '../../../testing/soak';
 
 const PARTS = 12;
 

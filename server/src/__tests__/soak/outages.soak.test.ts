@@ -6,9 +6,13 @@ import { sendText } from '../../../../testing/scenarios';
 import { spawnServer } from '../../../testing';
 import { connectLive } from '../../../testing/liveClient';
 import { forThisTest } from '../../../testing/temporary';
-import { clipToConvert } from '../../videos/__tests__/recipes';
-import { unreliableFfmpeg } from '../../videos/__tests__/unreliableFfmpeg';
-import { clusterForFile, openConversation, PATIENTLY } from './support';
+import { clipToConvert } from '../../../testing/videos/recipes';
+import { unreliableFfmpeg } from '../../../testing/videos/unreliableFfmpeg';
+import {
+  clusterForFile,
+  openConversation,
+  PATIENTLY,
+} from '../../../testing/soak';
 
 const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
 

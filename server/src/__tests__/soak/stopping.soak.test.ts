@@ -6,12 +6,12 @@ import { generateClip } from '../../../../testing/clips';
 import { spawnServer } from '../../../testing';
 import { connectLive } from '../../../testing/liveClient';
 import { forThisTest } from '../../../testing/temporary';
-import { clipToConvert } from '../../videos/__tests__/recipes';
+import { clipToConvert } from '../../../testing/videos/recipes';
 import {
   isAlive,
   unreliableFfmpeg,
-} from '../../videos/__tests__/unreliableFfmpeg';
-import { openConversation, PATIENTLY } from './support';
+} from '../../../testing/videos/unreliableFfmpeg';
+import { openConversation, PATIENTLY } from '../../../testing/soak';
 
 const ffmpeg = unreliableFfmpeg();
 

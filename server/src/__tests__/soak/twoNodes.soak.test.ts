@@ -12,9 +12,9 @@ import {
 } from '../../../../testing/scenarios';
 import { spawnServer, type SpawnedServer } from '../../../testing';
 import { connectLive } from '../../../testing/liveClient';
-import { clipToConvert } from '../../videos/__tests__/recipes';
-import { unreliableFfmpeg } from '../../videos/__tests__/unreliableFfmpeg';
-import { at, clusterForFile, openConversation } from './support';
+import { clipToConvert } from '../../../testing/videos/recipes';
+import { unreliableFfmpeg } from '../../../testing/videos/unreliableFfmpeg';
+import { at, clusterForFile, openConversation } from '../../../testing/soak';
 
 const cluster = clusterForFile();
 const ffmpegs = [unreliableFfmpeg(), unreliableFfmpeg()];

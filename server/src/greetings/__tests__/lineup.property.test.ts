@@ -7,7 +7,7 @@ import {
   outcomeOf,
   startProduct,
 } from '../../../testing/product';
-import { LineupModel, anyStep, type Step } from './lineupModel';
+import { LineupModel, anyStep, type Step } from '../../../testing/lineupModel';
 
 const product = await startProduct({ memoryStorage: true });
 

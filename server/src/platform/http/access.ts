@@ -4,8 +4,13 @@ import type { FastifyRequest } from 'fastify';
 import type { Config } from '../config';
 import type { Api } from './api';
 
-/** Resolves with the id of the token's user, or null. */
-type Authenticate = (token: string) => Promise<string | null>;
+/** Whom a reply is for. Work that no request asked for has no sign-in, and gets no media URLs. */
+export interface Viewer {
+  userId: string;
+  signInId?: string;
+}
+
+type Authenticate = (token: string) => Promise<Viewer | null>;
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -20,15 +25,16 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     readonly bearerToken: string | null;
-    signedInUserId: string | null;
-    /** Reading it refuses the request as `unauthorized` if nobody is signed in. */
+    signedIn: Viewer | null;
+    /** Reading either refuses the request as `unauthorized` if nobody is signed in. */
+    readonly viewer: Viewer;
     readonly userId: string;
   }
 }
 
-function requireUserId(request: FastifyRequest): string {
-  if (request.signedInUserId === null) throw new Refusal('unauthorized');
-  return request.signedInUserId;
+function requireViewer({ signedIn }: FastifyRequest): Viewer {
+  if (!signedIn) throw new Refusal('unauthorized');
+  return signedIn;
 }
 
 /** Signs a request in and counts it, before any of its body is read. */
@@ -37,10 +43,15 @@ export async function controlAccess(api: Api, config: Config): Promise<void> {
   api.decorate('authenticateWith', (given: Authenticate) => {
     authenticate = given;
   });
-  api.decorateRequest('signedInUserId', null);
+  api.decorateRequest('signedIn', null);
+  api.decorateRequest('viewer', {
+    getter() {
+      return requireViewer(this);
+    },
+  });
   api.decorateRequest('userId', {
     getter() {
-      return requireUserId(this);
+      return requireViewer(this).userId;
     },
   });
   api.decorateRequest('bearerToken', {
@@ -54,21 +65,20 @@ export async function controlAccess(api: Api, config: Config): Promise<void> {
   const countRequest = api.createRateLimit({
     max: config.requestsPerMinute,
     timeWindow: 60_000,
-    keyGenerator: request => request.signedInUserId ?? request.ip,
+    keyGenerator: request => request.signedIn?.userId ?? request.ip,
   });
 
-  api.addHook('onRequest', async (request, reply) => {
+  api.addHook('onRequest', async request => {
     const { access } = request.routeOptions.config;
     const needsUser = access === undefined && !request.is404;
     const token = request.bearerToken;
     if (token && (needsUser || access === 'optional')) {
-      request.signedInUserId = await authenticate(token);
+      request.signedIn = await authenticate(token);
     }
     const count = await countRequest(request);
     if (!count.isAllowed && count.isExceeded) {
-      reply.header('retry-after', count.ttlInSeconds);
-      throw new Refusal('rate_limited');
+      throw new Refusal('rate_limited', undefined, count.ttlInSeconds);
     }
-    if (needsUser) requireUserId(request);
+    if (needsUser) requireViewer(request);
   });
 }

@@ -32,9 +32,10 @@ export function answerFailure(
   reply: FastifyReply
 ): void {
   const send = (
-    { code, message }: Refusal,
+    { code, message, retryAfterSeconds }: Refusal,
     status: number = REFUSALS[code].status
   ): void => {
+    if (retryAfterSeconds) void reply.header('retry-after', retryAfterSeconds);
     // A route's own response shapes and content type don't apply to a refusal.
     void reply
       .code(status)

@@ -77,6 +77,9 @@ export function addServerRoutes(api: Api, platform: Platform): void {
       googleWebClientId: settings.googleClientIds[0] ?? null,
       testPurchases: settings.testPurchases,
       operatorContact: settings.operatorContact,
+      termsUrl: settings.termsUrl,
+      privacyUrl: settings.privacyUrl,
+      prices: settings.prices,
       sampleClipUrl: settings.sampleClipPath && SAMPLE_CLIP_PATH,
       publicUrl: request.publicOrigin,
     })

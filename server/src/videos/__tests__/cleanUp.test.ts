@@ -3,9 +3,17 @@ import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
 import { openBusiness } from '../../../../testing/scenarios';
 import { partKey } from '../files';
-import { clipToConvert } from './recipes';
-import { listKeys, setStage, Upload, watchFiles } from './support';
-import { isAlive, unreliableFfmpeg } from './unreliableFfmpeg';
+import { clipToConvert } from '../../../testing/videos/recipes';
+import {
+  listKeys,
+  setStage,
+  Upload,
+  watchFiles,
+} from '../../../testing/videos/support';
+import {
+  isAlive,
+  unreliableFfmpeg,
+} from '../../../testing/videos/unreliableFfmpeg';
 
 const ffmpeg = unreliableFfmpeg();
 const stage = setStage({ env: { FFMPEG_PATH: ffmpeg.path } });

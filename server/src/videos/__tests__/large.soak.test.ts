@@ -12,7 +12,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { generateClip } from '../../../../testing/clips';
 import { signIn, type Account } from '../../../../testing/scenarios';
 import { spawnServer } from '../../../testing';
-import { setStage, tryDeclare, Upload } from './support';
+import { setStage, tryDeclare, Upload } from '../../../testing/videos/support';
 
 const MB = 1_000_000;
 const run = promisify(execFile);

@@ -1,10 +1,10 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { ByteRange } from '@voicemail/contract';
 import { idShape } from '@voicemail/contract/shapes';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import parseRange from 'range-parser';
 import { z } from 'zod';
-import { users } from '../../accounts/tables';
+import { signIns } from '../../accounts/tables';
 import type { Api, Platform } from '../../platform';
 import { MEDIA_EXTENSIONS, mediaKey } from '../files';
 import type { VideoHooks } from '../hooks';
@@ -16,7 +16,7 @@ const CONTENT_TYPES = { mp4: 'video/mp4', jpg: 'image/jpeg' };
 
 const mediaParams = z.object({
   id: idShape,
-  viewerId: idShape,
+  signInId: idShape,
   expires: z.coerce.number(),
   signature: z.string(),
   extension: z.enum(MEDIA_EXTENSIONS),
@@ -29,22 +29,22 @@ interface MediaFile {
 }
 
 async function requireMediaFile(
-  { db }: Platform,
+  { db, clock }: Platform,
   hooks: VideoHooks,
-  { id, viewerId, extension }: MediaGrant
+  { id, signInId, extension }: MediaGrant
 ): Promise<MediaFile> {
-  // A deleted owner's videos go with the account; the join finds a deleted viewer.
+  // A deleted owner's videos go with the account; the join finds an ended sign-in.
   const [found] = await db
-    .select({ video: videos })
+    .select({ video: videos, viewerId: signIns.userId })
     .from(videos)
-    .innerJoin(users, eq(users.id, viewerId))
-    .where(eq(videos.id, id));
-  const video = found?.video;
-  if (!video?.playable) throw noSuchVideo();
+    .innerJoin(signIns, eq(signIns.id, signInId))
+    .where(and(eq(videos.id, id), gt(signIns.expiresAt, clock.now())));
+  if (!found?.video.playable) throw noSuchVideo();
+  const { video, viewerId } = found;
   const isOwn = video.ownerUserId === viewerId;
   if (!isOwn && !(await hooks.mayWatch(viewerId, video))) throw noSuchVideo();
 
-  const { id: copyId, videoBytes, posterBytes } = video.playable;
+  const { id: copyId, videoBytes, posterBytes } = found.video.playable;
   return {
     key: mediaKey(video.storageKey, copyId, extension),
     size: extension === 'mp4' ? videoBytes : posterBytes,
@@ -74,7 +74,7 @@ export function addMediaRoutes(
 ): void {
   api.route({
     method: ['GET', 'HEAD'],
-    url: '/media/:id/:viewerId/:expires/:signature.:extension',
+    url: '/media/:id/:signInId/:expires/:signature.:extension',
     config: { access: 'public' },
     schema: {
       tags: ['Videos'],

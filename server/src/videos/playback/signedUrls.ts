@@ -1,5 +1,5 @@
 import { LIMITS, Refusal } from '@voicemail/contract';
-import type { Platform } from '../../platform';
+import type { Platform, Viewer } from '../../platform';
 import { addDays } from '../../platform/dates';
 import type { MediaExtension } from '../files';
 import { noSuchVideo } from '../records';
@@ -15,15 +15,15 @@ export interface Signed {
 
 export interface MediaGrant {
   id: string;
-  viewerId: string;
+  signInId: string;
   expires: number;
   extension: MediaExtension;
 }
 
 const toSeconds = (date: Date): number => Math.floor(date.getTime() / 1000);
 
-function mediaText({ id, viewerId, expires, extension }: MediaGrant): string {
-  return `watch ${id} ${viewerId} ${expires} ${extension}`;
+function mediaText({ id, signInId, expires, extension }: MediaGrant): string {
+  return `watch ${id} ${signInId} ${expires} ${extension}`;
 }
 
 function uploadText({ storageKey }: VideoRow, expires: number): string {
@@ -34,10 +34,10 @@ function uploadText({ storageKey }: VideoRow, expires: number): string {
 export function mediaUrl(
   { clock, signer }: Platform,
   video: VideoRow,
-  viewerId: string,
+  { signInId }: Viewer,
   extension: MediaExtension
 ): string | null {
-  if (video.status !== 'ready') return null;
+  if (video.status !== 'ready' || !signInId) return null;
   const readyAt = toSeconds(video.lastActiveAt);
   const hoursOld = Math.floor(
     (toSeconds(clock.now()) - readyAt) / HOUR_SECONDS
@@ -45,9 +45,9 @@ export function mediaUrl(
   const expires = readyAt + (hoursOld + 2) * HOUR_SECONDS;
   const { id } = video;
   const signature = signer.sign(
-    mediaText({ id, viewerId, expires, extension })
+    mediaText({ id, signInId, expires, extension })
   );
-  return `/media/${id}/${viewerId}/${expires}/${signature}.${extension}`;
+  return `/media/${id}/${signInId}/${expires}/${signature}.${extension}`;
 }
 
 /** Gives the seconds that the URL has left, or refuses it. */

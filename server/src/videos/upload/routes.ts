@@ -7,7 +7,7 @@ import {
 } from '@voicemail/contract/shapes';
 import { z } from 'zod';
 import { actAs } from '../../accounts/acting';
-import type { Api, Platform } from '../../platform';
+import type { Api, Platform, Viewer } from '../../platform';
 import { Arrivals } from './openParts';
 import { awaitOutcome } from './completing';
 import { declareVideo } from './declaring';
@@ -30,7 +30,7 @@ const signatureQuery = z
 async function requireUploadRight(
   platform: Platform,
   id: string,
-  signedInUserId: string | null,
+  signedInUserId: string | undefined,
   signed: Partial<Signed>
 ): Promise<VideoRow> {
   if (!signedInUserId && !signed.signature) throw new Refusal('unauthorized');
@@ -43,9 +43,13 @@ async function requireUploadRight(
     : new Refusal('unauthorized', 'That upload link is wrong or has expired.');
 }
 
-function withUploadUrl(platform: Platform, video: VideoRow): DeclaredVideo {
+function withUploadUrl(
+  platform: Platform,
+  video: VideoRow,
+  viewer: Viewer
+): DeclaredVideo {
   return {
-    ...presentVideo(platform, video, video.ownerUserId),
+    ...presentVideo(platform, video, viewer),
     uploadUrl: uploadUrl(platform, video),
   };
 }
@@ -76,20 +80,19 @@ function addContentRoute(
         querystring: signatureQuery,
       },
     },
-    async ({ params, query, signedInUserId, raw }) => {
+    async ({ params, query, signedIn, raw }) => {
       try {
         const storing = requireUploadRight(
           platform,
           params.id,
-          signedInUserId,
+          signedIn?.userId,
           query
         ).then(video => receivePart(platform, video, raw));
         const video = await arrivals.track(params.id, raw, storing);
-        const shown = presentVideo(platform, video, video.ownerUserId);
         // The uploadUrl outlives a sign-in, so it must not lead to the picture.
-        return signedInUserId === video.ownerUserId
-          ? shown
-          : { ...shown, playbackUrl: null, posterUrl: null };
+        const userId = video.ownerUserId;
+        const viewer = signedIn?.userId === userId ? signedIn : { userId };
+        return presentVideo(platform, video, viewer);
       } finally {
         // A body that is left half read would block its connection.
         raw.resume();
@@ -112,11 +115,11 @@ export async function addUploadRoutes(
         response: { 200: declaredVideoShape },
       },
     },
-    async ({ userId, body }) => {
-      const video = await actAs(platform, userId, acting =>
+    async ({ viewer, body }) => {
+      const video = await actAs(platform, viewer, acting =>
         declareVideo(acting, body)
       );
-      return withUploadUrl(platform, video);
+      return withUploadUrl(platform, video, viewer);
     }
   );
 
@@ -132,23 +135,23 @@ export async function addUploadRoutes(
         response: { 200: declaredVideoShape },
       },
     },
-    async ({ userId, params: { id } }) => {
+    async ({ userId, viewer, params: { id } }) => {
       const read = (): Promise<VideoRow> =>
         requireOwnVideo(platform.db, userId, id);
       await arrivals.settle((await read()).id);
-      return withUploadUrl(platform, await read());
+      return withUploadUrl(platform, await read(), viewer);
     }
   );
 
   api.post(
     '/videos/:id/complete',
     { schema: { ...oneVideo, summary: 'Wait up to 10 s for the outcome' } },
-    async ({ userId, params }) => {
+    async ({ userId, viewer, params }) => {
       const video = await requireOwnVideo(platform.db, userId, params.id);
       return presentVideo(
         platform,
         await awaitOutcome(platform, video),
-        userId
+        viewer
       );
     }
   );
@@ -156,9 +159,9 @@ export async function addUploadRoutes(
   api.get(
     '/videos/:id',
     { schema: { ...oneVideo, summary: 'Read one of your own videos' } },
-    async ({ userId, params }) => {
+    async ({ userId, viewer, params }) => {
       const video = await requireOwnVideo(platform.db, userId, params.id);
-      return presentVideo(platform, video, userId);
+      return presentVideo(platform, video, viewer);
     }
   );
 
@@ -171,8 +174,8 @@ export async function addUploadRoutes(
         params: idParams,
       },
     },
-    async ({ userId, params }, reply) => {
-      await actAs(platform, userId, acting => cancelVideo(acting, params.id));
+    async ({ viewer, params }, reply) => {
+      await actAs(platform, viewer, acting => cancelVideo(acting, params.id));
       return reply.code(204).send();
     }
   );

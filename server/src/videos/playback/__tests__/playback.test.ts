@@ -5,7 +5,7 @@ import {
   startThread,
   uploadVideo,
 } from '../../../../../testing/scenarios';
-import { setStage } from '../../__tests__/support';
+import { setStage } from '../../../../testing/videos/support';
 
 const MINUTE_MS = 60_000;
 const stage = setStage();

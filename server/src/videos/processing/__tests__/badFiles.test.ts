@@ -1,8 +1,12 @@
 import { createHash } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { generateClip } from '../../../../../testing/clips';
-import { cook, H264, picture, TONE } from '../../__tests__/recipes';
-import { setStage, Upload, watchFiles } from '../../__tests__/support';
+import { cook, H264, picture, TONE } from '../../../../testing/videos/recipes';
+import {
+  setStage,
+  Upload,
+  watchFiles,
+} from '../../../../testing/videos/support';
 
 const stage = setStage();
 

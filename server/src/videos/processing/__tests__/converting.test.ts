@@ -6,9 +6,9 @@ import {
   SAMPLES_PER_SECOND,
   soundSamples,
   trackHash,
-} from '../../__tests__/inspect';
-import { cook, H264, picture } from '../../__tests__/recipes';
-import { setStage, Upload } from '../../__tests__/support';
+} from '../../../../testing/videos/inspect';
+import { cook, H264, picture } from '../../../../testing/videos/recipes';
+import { setStage, Upload } from '../../../../testing/videos/support';
 
 const stage = setStage();
 

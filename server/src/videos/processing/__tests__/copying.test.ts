@@ -9,9 +9,9 @@ import {
   trackHash,
   turnedClockwise,
   withoutEditLists,
-} from '../../__tests__/inspect';
-import { cook, H264, picture, TONE } from '../../__tests__/recipes';
-import { setStage, Upload } from '../../__tests__/support';
+} from '../../../../testing/videos/inspect';
+import { cook, H264, picture, TONE } from '../../../../testing/videos/recipes';
+import { setStage, Upload } from '../../../../testing/videos/support';
 
 const stage = setStage();
 

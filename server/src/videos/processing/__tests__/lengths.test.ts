@@ -1,8 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { frameColors, probe, trackHash } from '../../__tests__/inspect';
-import { cook, H264, picture } from '../../__tests__/recipes';
-import { setStage, Upload } from '../../__tests__/support';
-import { unreliableFfmpeg } from '../../__tests__/unreliableFfmpeg';
+import {
+  frameColors,
+  probe,
+  trackHash,
+} from '../../../../testing/videos/inspect';
+import { cook, H264, picture } from '../../../../testing/videos/recipes';
+import { setStage, Upload } from '../../../../testing/videos/support';
+import { unreliableFfmpeg } from '../../../../testing/videos/unreliableFfmpeg';
 
 const ffmpeg = unreliableFfmpeg();
 const stage = setStage({ env: { FFMPEG_PATH: ffmpeg.path } });

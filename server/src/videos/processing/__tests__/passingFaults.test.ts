@@ -3,9 +3,13 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { StorageOutage } from '../../../platform/errors';
 import { findVideo } from '../../records';
 import { videos } from '../../tables';
-import { clipToConvert } from '../../__tests__/recipes';
-import { setStage, Upload, watchFiles } from '../../__tests__/support';
-import { unreliableFfmpeg } from '../../__tests__/unreliableFfmpeg';
+import { clipToConvert } from '../../../../testing/videos/recipes';
+import {
+  setStage,
+  Upload,
+  watchFiles,
+} from '../../../../testing/videos/support';
+import { unreliableFfmpeg } from '../../../../testing/videos/unreliableFfmpeg';
 
 const ffmpeg = unreliableFfmpeg();
 const stage = setStage({ env: { FFMPEG_PATH: ffmpeg.path } });

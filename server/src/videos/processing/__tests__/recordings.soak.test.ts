@@ -9,14 +9,14 @@ import {
   turnedClockwise,
   withoutEditLists,
   type Rgb,
-} from '../../__tests__/inspect';
+} from '../../../../testing/videos/inspect';
 import {
   hasRecordings,
   recordingPath,
   RECORDINGS,
   type Recording,
-} from '../../__tests__/recordings';
-import { setStage, Upload } from '../../__tests__/support';
+} from '../../../../testing/videos/recordings';
+import { setStage, Upload } from '../../../../testing/videos/support';
 
 const brightness = ([red, green, blue]: Rgb) => (red + green + blue) / 3;
 const saturation = (color: Rgb) => Math.max(...color) - Math.min(...color);

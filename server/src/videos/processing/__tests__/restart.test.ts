@@ -6,10 +6,13 @@ import { signIn } from '../../../../../testing/scenarios';
 import { spawnServer, startTestServer } from '../../../../testing';
 import { tempFolder } from '../../../../testing/temporary';
 import { findVideo } from '../../records';
-import { probe } from '../../__tests__/inspect';
-import { clipToConvert } from '../../__tests__/recipes';
-import { Upload } from '../../__tests__/support';
-import { isAlive, unreliableFfmpeg } from '../../__tests__/unreliableFfmpeg';
+import { probe } from '../../../../testing/videos/inspect';
+import { clipToConvert } from '../../../../testing/videos/recipes';
+import { Upload } from '../../../../testing/videos/support';
+import {
+  isAlive,
+  unreliableFfmpeg,
+} from '../../../../testing/videos/unreliableFfmpeg';
 
 const ffmpeg = unreliableFfmpeg();
 

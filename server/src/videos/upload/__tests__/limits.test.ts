@@ -8,7 +8,7 @@ import {
   tryDeclare,
   Upload,
   watchFiles,
-} from '../../__tests__/support';
+} from '../../../../testing/videos/support';
 
 const stage = setStage();
 

@@ -7,7 +7,7 @@ import {
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { layOutPieces } from '../pieces';
-import { setStage, Upload } from '../../__tests__/support';
+import { setStage, Upload } from '../../../../testing/videos/support';
 
 const SEED = 20270106;
 

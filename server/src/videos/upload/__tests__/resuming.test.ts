@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it, vi } from 'vitest';
 import { signIn } from '../../../../../testing/scenarios';
-import { setStage, Upload } from '../../__tests__/support';
+import { setStage, Upload } from '../../../../testing/videos/support';
 
 const SIZE = 4_000_000;
 

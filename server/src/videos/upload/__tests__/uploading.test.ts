@@ -7,7 +7,7 @@ import {
   tryDeclare,
   Upload,
   watchFiles,
-} from '../../__tests__/support';
+} from '../../../../testing/videos/support';
 
 const stage = setStage({ env: { STALL_TIMEOUT_SECONDS: '3' } });
 

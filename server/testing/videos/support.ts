@@ -3,13 +3,13 @@ import { readFile } from 'node:fs/promises';
 import { request, type ClientRequest } from 'node:http';
 import type { DeclaredVideo, Video } from '@voicemail/contract';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { ApiClient, type Reply } from '../../../../testing/apiClient';
-import { generateClip } from '../../../../testing/clips';
-import { signIn, type Account } from '../../../../testing/scenarios';
-import { startTestServer, type TestServer } from '../../../testing';
-import type { TestServerOptions } from '../../../testing/startTestServer';
-import type { Storage } from '../../platform';
-import { findVideo } from '../records';
+import { ApiClient, type Reply } from '../../../testing/apiClient';
+import { generateClip } from '../../../testing/clips';
+import { signIn, type Account } from '../../../testing/scenarios';
+import { startTestServer, type TestServer } from '..';
+import type { TestServerOptions } from '../startTestServer';
+import type { Storage } from '../../src/platform';
+import { findVideo } from '../../src/videos/records';
 
 export interface Stage {
   server: TestServer;

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ROOT } from '../../../testing/checkout';
+import { ROOT } from '../checkout';
 
 export interface Recording {
   file: string;

@@ -1,5 +1,5 @@
 import { appendFile, copyFile, stat, truncate } from 'node:fs/promises';
-import { generateClip, type ClipOptions } from '../../../../testing/clips';
+import { generateClip, type ClipOptions } from '../../../testing/clips';
 
 /** Writes a real clip, grown to `sizeBytes` by an MP4 box that players skip. */
 export async function writePaddedClip(

@@ -1,5 +1,5 @@
-import { createSignal } from '../../../utils/signal';
-import type { OutboxClock } from '../ports';
+import { createSignal } from '../../utils/signal';
+import type { OutboxClock } from '../../services/outbox/ports';
 
 /** Runs at the real speed, and can also jump ahead. */
 export function createSkippableClock() {

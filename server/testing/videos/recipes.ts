@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { generateFile } from '../../../../testing/clips';
+import { generateFile } from '../../../testing/clips';
 
 export const H264 = '-c:v libx264 -preset veryfast -pix_fmt yuv420p';
 export const TONE = '-f lavfi -i sine=r=22050';

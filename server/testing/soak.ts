@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll } from 'vitest';
-import type { ApiClient } from '../../../../testing/apiClient';
+import type { ApiClient } from '../../testing/apiClient';
 import {
   Account,
   openBusiness,
   signIn,
   startThread,
-} from '../../../../testing/scenarios';
-import { clusterEnv } from '../../../testing/backing';
-import { startCluster, type TestCluster } from '../../../testing/services';
-import { Upload } from '../../videos/__tests__/support';
+} from '../../testing/scenarios';
+import { clusterEnv } from './backing';
+import { startCluster, type TestCluster } from './services';
+import { Upload } from './videos/support';
 
 export const PATIENTLY = { timeout: 120_000, interval: 250 };
 

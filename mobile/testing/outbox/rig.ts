@@ -3,20 +3,20 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Message, Page, Thread } from '@voicemail/contract';
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
-import { startTestServer, type TestServer } from '../../../../server/testing';
+import { startTestServer, type TestServer } from '../../../server/testing';
 import {
   startFlakyProxy,
   type Fault,
   type ProxiedCall,
-} from '../../../../testing/flakyProxy';
-import { NodeDisk, startNodeOutbox } from '../../../../testing/nodeOutbox';
+} from '../../../testing/flakyProxy';
+import { NodeDisk, startNodeOutbox } from '../../../testing/nodeOutbox';
 import {
   openBusiness,
   signIn,
   type Account,
   type Business,
-} from '../../../../testing/scenarios';
-import type { SendStatusName, SendTarget } from '../types';
+} from '../../../testing/scenarios';
+import type { SendStatusName, SendTarget } from '../../services/outbox/types';
 import { createSkippableClock, createSwitchableDevice } from './controls';
 
 export const MIB = 1024 * 1024;

@@ -1,5 +1,5 @@
-import { newSend } from '../reducer';
-import type { Send, SendTarget } from '../types';
+import { newSend } from '../../services/outbox/reducer';
+import type { Send, SendTarget } from '../../services/outbox/types';
 
 export const COMPANY = {
   id: 'company',
