@@ -1,7 +1,9 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import type { ShareOutcome } from './types';
+
+/** `copied` where there is no share sheet, as in most desktop browsers. */
+export type ShareOutcome = 'offered' | 'copied';
 
 export async function shareText(text: string): Promise<ShareOutcome> {
   // Android drops `url`, so a link travels in the message.
@@ -9,12 +11,20 @@ export async function shareText(text: string): Promise<ShareOutcome> {
   return 'offered';
 }
 
-/** The share sheet takes local files only, so the image is fetched first. */
-export async function sharePng(url: string, fileName: string): Promise<void> {
-  const file = await File.downloadFileAsync(
-    url,
-    new File(Paths.cache, fileName),
-    { idempotent: true }
-  );
-  await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
+/**
+ * Offers a local or remote file to other apps and to "Save". The share sheet
+ * takes only a local file, and shows its name, so it gets a copy.
+ */
+export async function saveFile(uri: string, fileName: string): Promise<void> {
+  // Android's sheet closes before the chosen app has read the file, so each
+  // copy stays until the next one.
+  const folder = new Directory(Paths.cache, 'Shared');
+  if (folder.exists) folder.delete();
+  folder.create();
+  const copy = new File(folder, fileName);
+  if (uri.startsWith('file:')) new File(uri).copy(copy);
+  else await File.downloadFileAsync(uri, copy);
+  await shareAsync(copy.uri);
 }
+
+export const sharePng = saveFile;

@@ -1,4 +1,4 @@
-import type { ShareOutcome } from './types';
+import type { ShareOutcome } from './sharing';
 
 export async function shareText(text: string): Promise<ShareOutcome> {
   if (!navigator.share) {
@@ -14,10 +14,12 @@ export async function shareText(text: string): Promise<ShareOutcome> {
   return 'offered';
 }
 
-/** Saves the image, ready to print or attach. */
-export async function sharePng(url: string, fileName: string): Promise<void> {
+/** Downloads a URL of this origin, or a blob's. */
+export async function saveFile(uri: string, fileName: string): Promise<void> {
   const link = document.createElement('a');
-  link.href = url;
+  link.href = uri;
   link.download = fileName;
   link.click();
 }
+
+export const sharePng = saveFile;
