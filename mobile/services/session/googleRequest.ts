@@ -13,7 +13,7 @@ export function createGoogleRequest(
 ): AuthRequest {
   return new AuthRequest({
     ...config,
-    scopes: ['openid', 'profile'],
+    scopes: ['openid', 'profile', 'email'],
     extraParams: { nonce, prompt: 'select_account' },
   });
 }

@@ -1,4 +1,11 @@
-import { Refusal, readDisplayName, type SignInBody } from '@voicemail/contract';
+import { createHash } from 'node:crypto';
+import {
+  HASHED_NONCE_MARK,
+  Refusal,
+  readDisplayName,
+  readEmail,
+  type SignInBody,
+} from '@voicemail/contract';
 import { createRemoteJWKSet, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { JOSEError, JWKSNoMatchingKey } from 'jose/errors';
 import type { Platform } from '../platform';
@@ -16,6 +23,8 @@ const FIXED_TEST_USERS = new Map([
 export interface Identity {
   authSubject: string;
   displayName: string;
+  /** Null unless Google has verified that it is theirs. */
+  email: string | null;
   isLocal: boolean;
 }
 
@@ -49,8 +58,22 @@ function localIdentity(typedName: string): Identity {
   return {
     authSubject: `${LOCAL_PREFIX}${name}`,
     displayName: FIXED_TEST_USERS.get(name) ?? name,
+    email: `${name.replace(/[^\p{L}\p{N}_+-]+/gu, '-')}@example.test`,
     isLocal: true,
   };
+}
+
+/**
+ * A token that comes back in a URL can be read on the way. Its nonce is then a
+ * marked hash, and the token is worthless without the secret behind it.
+ */
+function provesNonce(given: string | undefined, inToken: unknown): boolean {
+  if (!String(inToken).startsWith(HASHED_NONCE_MARK)) {
+    return given === undefined || given === inToken;
+  }
+  if (given === undefined) return false;
+  const hash = createHash('sha256').update(given).digest('hex');
+  return inToken === HASHED_NONCE_MARK + hash;
 }
 
 function createGoogleCheck({
@@ -83,11 +106,13 @@ function createGoogleCheck({
     }).catch(error => {
       throw error instanceof JOSEError ? refusal : error;
     });
-    if (nonce !== undefined && payload.nonce !== nonce) throw refusal;
+    if (!provesNonce(nonce, payload.nonce)) throw refusal;
+    const email = readEmail(String(payload.email ?? '')).value;
     return {
       authSubject: `google:${payload.sub}`,
       displayName:
         readDisplayName(String(payload.name ?? '')).value ?? 'Customer',
+      email: (payload.email_verified === true && email) || null,
       isLocal: false,
     };
   };

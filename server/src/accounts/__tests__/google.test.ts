@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -6,6 +7,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { ApiClient } from '../../../../testing/apiClient';
 import { SUBSCRIPTION, outcome, startProduct } from '../../../testing/product';
 import { setPlanByOperator } from '../../subscriptions';
+import { createIdentityCheck } from '../identities';
 import { signIn } from '../signIns';
 
 const googleKey = await generateKeyPair('RS256');
@@ -104,10 +106,34 @@ describe('Google sign-in', () => {
     expect(await outcome(post(idToken(), 'a'))).toBe('unauthorized');
   });
 
+  test('a token with a hashed nonce is refused without its secret', async () => {
+    const nonce = `sha256.${createHash('sha256').update('kept').digest('hex')}`;
+    expect(await outcome(post(idToken({ nonce }), 'kept'))).toBe(200);
+    for (const given of [undefined, '', 'guess', nonce, nonce.slice(7)]) {
+      expect(await outcome(post(idToken({ nonce }), given))).toBe(
+        'unauthorized'
+      );
+    }
+  });
+
+  test.each([
+    [{ email: 'Pat@Example.com', email_verified: true }, 'pat@example.com'],
+    [{ email: 'pat@example.com', email_verified: false }, null],
+    [{ email: 'pat@example.com' }, null],
+    [{ email: 'a@example.com, b@example.com', email_verified: true }, null],
+    [{}, null],
+  ])('the claims %j give the address %s', async (claims, email) => {
+    const check = createIdentityCheck(product.platform);
+    expect(await check({ idToken: await idToken(claims) })).toMatchObject({
+      email,
+    });
+  });
+
   test('a sign-in left over from local mode is refused', async () => {
     const { token } = await signIn(product.platform, {
       authSubject: 'local:business',
       displayName: 'Test Business',
+      email: null,
       isLocal: true,
     });
     const leftover = new ApiClient(product.url, token);
