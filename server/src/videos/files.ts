@@ -1,10 +1,19 @@
-import type { Platform } from '../platform';
+import { gt, inArray } from 'drizzle-orm';
+import type { Database, Platform } from '../platform';
 import { findByStorageKey, isSettled } from './records';
+import { uploadParts, videos, type VideoRow } from './tables';
 
 export const MEDIA_EXTENSIONS = ['mp4', 'jpg'] as const;
 export type MediaExtension = (typeof MEDIA_EXTENSIONS)[number];
 
 const UPLOADS = 'uploads/';
+const VIDEOS_AT_ONCE = 500;
+
+export interface VideoFile {
+  videoId: string;
+  key: string;
+  size: number;
+}
 
 const partsPrefix = (storageKey: string): string => `${UPLOADS}${storageKey}/`;
 const mediaPrefix = (storageKey: string): string => `videos/${storageKey}/`;
@@ -15,10 +24,59 @@ export function partKey(storageKey: string, partId: string): string {
 
 export function mediaKey(
   storageKey: string,
-  copyId: string,
+  fileId: string,
   extension: MediaExtension
 ): string {
-  return `${mediaPrefix(storageKey)}${copyId}.${extension}`;
+  return `${mediaPrefix(storageKey)}${fileId}.${extension}`;
+}
+
+/** The copies, posters and filmstrip that a row names. */
+export function mediaFilesOf(video: VideoRow): VideoFile[] {
+  const file = (
+    id: string,
+    extension: MediaExtension,
+    size: number
+  ): VideoFile => ({
+    videoId: video.id,
+    key: mediaKey(video.storageKey, id, extension),
+    size,
+  });
+  return [video.playable, video.replaced]
+    .filter(copy => copy !== null)
+    .flatMap(({ id, videoBytes, posterBytes, filmstrip }) => [
+      file(id, 'mp4', videoBytes),
+      file(id, 'jpg', posterBytes),
+      ...(filmstrip ? [file(filmstrip.id, 'jpg', filmstrip.bytes)] : []),
+    ]);
+}
+
+/**
+ * Every file that a video's rows name: its media, and the parts of an upload or
+ * of an original that is still kept. A file is stored before a row names it.
+ */
+export async function* listVideoFiles(db: Database): AsyncIterable<VideoFile> {
+  for (let lastId: string | undefined; ;) {
+    const page: VideoRow[] = await db
+      .select()
+      .from(videos)
+      .where(lastId ? gt(videos.id, lastId) : undefined)
+      .orderBy(videos.id)
+      .limit(VIDEOS_AT_ONCE);
+    lastId = page.at(-1)?.id;
+    if (!lastId) return;
+    yield* page.flatMap(mediaFilesOf);
+
+    const storageKeys = new Map(page.map(row => [row.id, row.storageKey]));
+    const parts = await db
+      .select()
+      .from(uploadParts)
+      .where(inArray(uploadParts.videoId, [...storageKeys.keys()]));
+    yield* parts.map(({ id, videoId, startByte, endByte }) => ({
+      videoId,
+      key: partKey(storageKeys.get(videoId) ?? '', id),
+      size: endByte - startByte,
+    }));
+  }
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Video } from '@voicemail/contract';
 import type { Platform, Viewer } from '../platform';
-import { mediaUrl } from './playback/signedUrls';
+import { mediaUrl, type MediaUse } from './playback/signedUrls';
 import type { VideoRow } from './tables';
 
 export function posterUrlOf(
@@ -8,7 +8,7 @@ export function posterUrlOf(
   video: VideoRow,
   viewer: Viewer
 ): string | null {
-  return mediaUrl(platform, video, viewer, 'jpg');
+  return mediaUrl(platform, video, viewer, video.playable?.id, 'jpg');
 }
 
 /** Its URLs work for this viewer alone. It makes no query. */
@@ -18,6 +18,10 @@ export function presentVideo(
   viewer: Viewer
 ): Video {
   const { id, status, durationMs, sizeBytes, received, playable } = video;
+  const filmstrip = playable?.filmstrip;
+  const filmstripUrl = mediaUrl(platform, video, viewer, filmstrip?.id, 'jpg');
+  const copyUrl = (use: MediaUse): string | null =>
+    mediaUrl(platform, video, viewer, playable?.id, 'mp4', use);
   return {
     id,
     status,
@@ -27,8 +31,19 @@ export function presentVideo(
     received,
     width: playable?.width ?? null,
     height: playable?.height ?? null,
-    playbackUrl: mediaUrl(platform, video, viewer, 'mp4'),
+    copyId: playable?.id ?? null,
+    playbackUrl: copyUrl('watch'),
     posterUrl: posterUrlOf(platform, video, viewer),
+    downloadUrl: copyUrl('download'),
+    filmstrip:
+      filmstrip && filmstripUrl
+        ? {
+            url: filmstripUrl,
+            frames: filmstrip.frames,
+            columns: filmstrip.columns,
+          }
+        : null,
+    checked: video.checkedAt !== null,
     failure: video.failure,
   };
 }

@@ -20,6 +20,15 @@ export interface PlayableCopy {
   height: number;
   videoBytes: number;
   posterBytes: number;
+  /** Made by the check, unless the clip is short. */
+  filmstrip?: Filmstrip;
+}
+
+export interface Filmstrip {
+  id: string;
+  frames: number;
+  columns: number;
+  bytes: number;
 }
 
 export const videos = pgTable(
@@ -45,6 +54,10 @@ export const videos = pgTable(
     /** Tries at processing that broke down through no fault of the file. */
     breakdowns: integer().notNull().default(0),
     playable: jsonb().$type<PlayableCopy>(),
+    /** The copy that a repair replaced, for as long as it is kept. */
+    replaced: jsonb().$type<PlayableCopy>(),
+    /** When the check of the playable copy, and any repair, was over. */
+    checkedAt: timestamp({ withTimezone: true }),
     failure: jsonb().$type<RefusalReply>(),
     /** Set once the video belongs to a message or a greeting. */
     claimKind: text().$type<'message' | 'greeting'>(),

@@ -6,16 +6,18 @@ import parseRange from 'range-parser';
 import { z } from 'zod';
 import { signIns } from '../../accounts/tables';
 import type { Api, Platform } from '../../platform';
-import { MEDIA_EXTENSIONS, mediaKey } from '../files';
+import { MEDIA_EXTENSIONS, mediaFilesOf, mediaKey } from '../files';
 import type { VideoHooks } from '../hooks';
 import { noSuchVideo } from '../records';
-import { checkMediaUrl, type MediaGrant } from './signedUrls';
+import { checkMediaUrl, MEDIA_USES, type MediaGrant } from './signedUrls';
 import { videos } from '../tables';
 
 const CONTENT_TYPES = { mp4: 'video/mp4', jpg: 'image/jpeg' };
 
 const mediaParams = z.object({
+  use: z.enum(MEDIA_USES),
   id: idShape,
+  fileId: idShape,
   signInId: idShape,
   expires: z.coerce.number(),
   signature: z.string(),
@@ -31,7 +33,7 @@ interface MediaFile {
 async function requireMediaFile(
   { db, clock }: Platform,
   hooks: VideoHooks,
-  { id, signInId, extension }: MediaGrant
+  { id, fileId, signInId, extension }: MediaGrant
 ): Promise<MediaFile> {
   // A deleted owner's videos go with the account; the join finds an ended sign-in.
   const [found] = await db
@@ -39,17 +41,15 @@ async function requireMediaFile(
     .from(videos)
     .innerJoin(signIns, eq(signIns.id, signInId))
     .where(and(eq(videos.id, id), gt(signIns.expiresAt, clock.now())));
-  if (!found?.video.playable) throw noSuchVideo();
+  if (!found) throw noSuchVideo();
   const { video, viewerId } = found;
   const isOwn = video.ownerUserId === viewerId;
   if (!isOwn && !(await hooks.mayWatch(viewerId, video))) throw noSuchVideo();
 
-  const { id: copyId, videoBytes, posterBytes } = found.video.playable;
-  return {
-    key: mediaKey(video.storageKey, copyId, extension),
-    size: extension === 'mp4' ? videoBytes : posterBytes,
-    etag: `"${copyId}"`,
-  };
+  const key = mediaKey(video.storageKey, fileId, extension);
+  const file = mediaFilesOf(video).find(named => named.key === key);
+  if (!file) throw noSuchVideo();
+  return { key, size: file.size, etag: `"${fileId}"` };
 }
 
 /** HTTP lets a server send it all for several ranges, or for one it can't read. */
@@ -74,11 +74,11 @@ export function addMediaRoutes(
 ): void {
   api.route({
     method: ['GET', 'HEAD'],
-    url: '/media/:id/:signInId/:expires/:signature.:extension',
+    url: '/media/:use/:id/:fileId/:signInId/:expires/:signature.:extension',
     config: { access: 'public' },
     schema: {
       tags: ['Videos'],
-      summary: 'A playbackUrl or posterUrl. It answers Range.',
+      summary: "One of a Video's URLs. It answers Range.",
       params: mediaParams,
     },
     async handler({ params, headers, method }, reply) {
@@ -109,6 +109,10 @@ export function addMediaRoutes(
       if (asked !== 'all') {
         reply.code(206);
         reply.header('content-range', `bytes ${start}-${end - 1}/${file.size}`);
+      }
+      if (params.use === 'download') {
+        // A name here would override the app's, which knows who sent it and the local time.
+        reply.header('content-disposition', 'attachment');
       }
       return reply
         .headers({

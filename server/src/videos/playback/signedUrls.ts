@@ -13,8 +13,14 @@ export interface Signed {
   signature: string;
 }
 
+export const MEDIA_USES = ['watch', 'download'] as const;
+export type MediaUse = (typeof MEDIA_USES)[number];
+
 export interface MediaGrant {
+  use: MediaUse;
   id: string;
+  /** A repair makes new files, so a URL never serves another copy's bytes. */
+  fileId: string;
   signInId: string;
   expires: number;
   extension: MediaExtension;
@@ -22,8 +28,9 @@ export interface MediaGrant {
 
 const toSeconds = (date: Date): number => Math.floor(date.getTime() / 1000);
 
-function mediaText({ id, signInId, expires, extension }: MediaGrant): string {
-  return `watch ${id} ${signInId} ${expires} ${extension}`;
+function mediaText(grant: MediaGrant): string {
+  const { use, id, fileId, signInId, expires, extension } = grant;
+  return `${use} ${id} ${fileId} ${signInId} ${expires} ${extension}`;
 }
 
 function uploadText({ storageKey }: VideoRow, expires: number): string {
@@ -35,9 +42,11 @@ export function mediaUrl(
   { clock, signer }: Platform,
   video: VideoRow,
   { signInId }: Viewer,
-  extension: MediaExtension
+  fileId: string | undefined,
+  extension: MediaExtension,
+  use: MediaUse = 'watch'
 ): string | null {
-  if (video.status !== 'ready' || !signInId) return null;
+  if (!fileId || !signInId) return null;
   const readyAt = toSeconds(video.lastActiveAt);
   const hoursOld = Math.floor(
     (toSeconds(clock.now()) - readyAt) / HOUR_SECONDS
@@ -45,9 +54,9 @@ export function mediaUrl(
   const expires = readyAt + (hoursOld + 2) * HOUR_SECONDS;
   const { id } = video;
   const signature = signer.sign(
-    mediaText({ id, signInId, expires, extension })
+    mediaText({ use, id, fileId, signInId, expires, extension })
   );
-  return `/media/${id}/${signInId}/${expires}/${signature}.${extension}`;
+  return `/media/${use}/${id}/${fileId}/${signInId}/${expires}/${signature}.${extension}`;
 }
 
 /** Gives the seconds that the URL has left, or refuses it. */
