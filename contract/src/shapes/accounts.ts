@@ -11,6 +11,11 @@ export const userShape = z.object({
   role: roleShape,
   displayName: z.string(),
   phone: z.string().nullable().describe('E.164; null until the user gives it'),
+  email: z
+    .string()
+    .nullable()
+    .describe('The address that Google verified at the last sign-in'),
+  emailNotices: z.boolean().describe('Whether unread messages cause a mail'),
   createdAt: instantShape,
 });
 
@@ -27,6 +32,7 @@ export const updateUserBody = z
     displayName: field(readDisplayName),
     phone: field(readUsPhone),
     role: roleShape,
+    emailNotices: z.boolean(),
   })
   .partial();
 
@@ -40,6 +46,7 @@ export const serverInfoShape = z.object({
   pairingRequired: z.boolean(),
   googleWebClientId: z.string().nullable(),
   testPurchases: z.boolean(),
+  mailOn: z.boolean().optional().describe('Whether this server sends mail'),
   operatorContact: z.string().nullable(),
   termsUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),

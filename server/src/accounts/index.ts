@@ -1,3 +1,4 @@
 export { actAs, lockAccount, tryLockAccount, type Acting } from './acting';
 export { registerAccounts } from './routes';
 export { identify } from './signIns';
+export { identityKeyOf, liftSuspension, suspendSignIns } from './suspensions';

@@ -6,8 +6,9 @@ import type { Acting } from './acting';
 import { users, type UserRow } from './tables';
 
 export function presentUser(user: UserRow): User {
-  const { id, role, displayName, phone, createdAt } = user;
-  return { id, role, displayName, phone, createdAt: createdAt.toISOString() };
+  const { id, role, displayName, phone, email, emailNotices } = user;
+  const createdAt = user.createdAt.toISOString();
+  return { id, role, displayName, phone, email, emailNotices, createdAt };
 }
 
 export async function requireUser(

@@ -65,7 +65,7 @@ export function registerAccounts(api: Api, platform: Platform): void {
     '/me',
     {
       schema: {
-        summary: 'Change the name, phone or role',
+        summary: 'Change the name, phone, role or email notices',
         body: updateUserBody,
         response: { 200: userShape },
       },

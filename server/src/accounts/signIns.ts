@@ -6,6 +6,7 @@ import type { Platform } from '../platform';
 import { addDays } from '../platform/dates';
 import type { Acting } from './acting';
 import type { Identity } from './identities';
+import { refuseIfSuspended } from './suspensions';
 import { deviceTokens, signIns, users, type UserRow } from './tables';
 
 /** A sign-in ends when it has not been used for this long. */
@@ -19,9 +20,15 @@ function hashToken(token: string): string {
 
 /** Creates the user at their first sign-in. */
 export function signIn(
-  { db, clock }: Platform,
-  { authSubject, displayName, isLocal }: Identity
+  platform: Platform,
+  {
+    authSubject,
+    displayName,
+    isLocal,
+    email = null,
+  }: Identity & { email?: string | null }
 ): Promise<{ token: string; user: UserRow }> {
+  const { db, clock } = platform;
   const token = randomBytes(32).toString('base64url');
   const now = clock.now();
   return db.transaction(async tx => {
@@ -31,16 +38,15 @@ export function signIn(
         id: randomUUID(),
         authSubject,
         displayName,
+        email,
         role: 'caller',
         createdAt: now,
       })
-      // Changes nothing, but locks and returns a user who exists already.
-      .onConflictDoUpdate({
-        target: users.authSubject,
-        set: { createdAt: users.createdAt },
-      })
+      .onConflictDoUpdate({ target: users.authSubject, set: { email } })
       .returning();
     if (!user) throw new Refusal('unavailable');
+    // Asked with the account locked, so that no suspension slips in between.
+    await refuseIfSuspended(platform, tx, user);
     await tx.insert(signIns).values({
       tokenHash: hashToken(token),
       userId: user.id,

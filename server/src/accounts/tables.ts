@@ -14,6 +14,8 @@ export const users = pgTable('users', {
   role: text({ enum: ['caller', 'holder'] }).notNull(),
   displayName: text().notNull(),
   phone: text(),
+  email: text(),
+  emailNotices: boolean().notNull().default(true),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 
@@ -50,5 +52,13 @@ export const deviceTokens = pgTable(
     index('device_tokens_by_sign_in').on(table.signInHash),
   ]
 );
+
+/** Outlives the account, so that deleting it and signing up again is no way out. */
+export const suspensions = pgTable('suspensions', {
+  identityKey: text().primaryKey(),
+  /** The account at the time. It may since have been deleted. */
+  userId: uuid().notNull().unique('suspensions_user'),
+  createdAt: timestamp({ withTimezone: true }).notNull(),
+});
 
 export type UserRow = typeof users.$inferSelect;
