@@ -54,3 +54,11 @@ export const serverInfoShape = z.object({
   sampleClipUrl: z.string().nullable().describe('Set in the demo only'),
   publicUrl: z.string().describe('The origin of links that people share'),
 });
+
+/** The newest message of a thread that waits to be read, as a notification tells it. */
+export const unreadMessageShape = z.object({
+  threadId: z.string(),
+  messageId: z.string(),
+  senderName: z.string(),
+  kind: z.enum(['video', 'text']),
+});

@@ -43,7 +43,7 @@ const STEPS: Record<Departure, (account: Account) => unknown[]> = {
     notifier.dismissAll(),
   ],
   // Another tab may still be this user.
-  switching: () => [forgetPendingLink(), notifier.dismissAll()],
+  switching: () => [notifier.dismissAll()],
 };
 
 /** Call it once the account's screens are gone, so that none writes afterwards. */

@@ -21,12 +21,7 @@ function hashToken(token: string): string {
 /** Creates the user at their first sign-in. */
 export function signIn(
   platform: Platform,
-  {
-    authSubject,
-    displayName,
-    isLocal,
-    email = null,
-  }: Identity & { email?: string | null }
+  { authSubject, displayName, isLocal, email }: Identity
 ): Promise<{ token: string; user: UserRow }> {
   const { db, clock } = platform;
   const token = randomBytes(32).toString('base64url');
