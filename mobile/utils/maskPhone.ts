@@ -11,11 +11,17 @@ export function maskPhone(typed: string): string {
   const plain = typed.normalize('NFKC');
   const national = plain.replace(/\D/g, '').replace(/^1/, '');
   const isForeign = /^\D*\+\D*[02-9]/.test(plain);
-  const hasWords = /\p{L}/u.test(plain);
-  if (!national || isForeign || hasWords || national.length > NATIONAL_DIGITS) {
+  const hasMore = /[\p{L},;#]/u.test(plain);
+  if (!national || isForeign || hasMore || national.length > NATIONAL_DIGITS) {
     return typed;
   }
   // No area code starts with 1, and dropping a second one would hide a typo.
   if (national.startsWith('1')) return typed;
   return formatWithMask({ text: national, mask: MASK }).masked;
+}
+
+/** Whether some of the text follows the caret after this edit. */
+export function isEditInMiddle(before: string, after: string): boolean {
+  const isAtEnd = after.startsWith(before) || before.startsWith(after);
+  return !isAtEnd && after.at(-1) === before.at(-1);
 }

@@ -1,6 +1,6 @@
-import { type FieldRule, tidyLine } from '@voicemail/contract';
+import { type FieldRule, isBlank } from '@voicemail/contract';
 
 /** The same rule for a field that may be left blank, which reads as ''. */
 export function optionalRule(rule: FieldRule): FieldRule {
-  return typed => (tidyLine(typed) === '' ? { value: '' } : rule(typed));
+  return typed => (isBlank(typed) ? { value: '' } : rule(typed));
 }

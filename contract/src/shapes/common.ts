@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { FieldRule } from '../fields';
 import { REFUSALS, type RefusalCode } from '../refusals';
-import { tidyLine } from '../text';
+import { isBlank } from '../text';
 
 /** iOS writes UUIDs in capitals, and PostgreSQL reads them back in lower case. */
 export const idShape = z.guid().toLowerCase();
@@ -49,8 +49,6 @@ export function clearableField(
     .string()
     .nullable()
     .transform((typed, ctx) =>
-      typed === null || tidyLine(typed) === ''
-        ? null
-        : applyRule(rule, typed, ctx)
+      typed === null || isBlank(typed) ? null : applyRule(rule, typed, ctx)
     );
 }

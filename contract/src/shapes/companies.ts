@@ -7,7 +7,7 @@ import {
   readSlug,
   readState,
 } from '../fields';
-import { readUsPhone } from '../phone';
+import { readBusinessPhone, readUsPhone } from '../phone';
 import { clearableField, field, pageQuery } from './common';
 import { greetingShape } from './greetings';
 import { planShape } from './subscriptions';
@@ -27,17 +27,23 @@ export const listingShape = z.object({
   city: z.string(),
   state: z.string(),
   logoUrl: z.string().nullable(),
+  logoAspect: z
+    .number()
+    .optional()
+    .describe("The logo's width over its height"),
 });
 
 /** A company as its owner sees it. */
 export const companyShape = listingShape.extend({
   ownerUserId: z.string(),
   contactPhone: z.string().nullable(),
+  contactPhoneExtension: z.string().nullable(),
   contactEmail: z.string().nullable(),
   smsNumber: z.string().nullable(),
   channels: channelsShape,
   listed: z.boolean(),
   qrCodeUrl: z.string(),
+  signUrl: z.string().describe('A page to print, with the QR code'),
 });
 
 export const companyPageShape = listingShape.extend({
@@ -46,6 +52,7 @@ export const companyPageShape = listingShape.extend({
   isOwn: z.boolean(),
   channels: channelsShape,
   contactPhone: z.string().optional(),
+  contactPhoneExtension: z.string().optional(),
   contactEmail: z.string().optional(),
   smsNumber: z.string().optional(),
   greetings: z.array(greetingShape),
@@ -58,7 +65,7 @@ export const saveCompanyBody = z
     serviceType: field(readServiceType),
     city: field(readCity),
     state: field(readState),
-    contactPhone: clearableField(readUsPhone),
+    contactPhone: clearableField(readBusinessPhone),
     contactEmail: clearableField(readEmail),
     smsNumber: clearableField(readUsPhone),
     channels: channelsShape.partial(),

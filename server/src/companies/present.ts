@@ -4,7 +4,7 @@ import type { CompanyRow } from './tables';
 type ListingRow = Pick<
   CompanyRow,
   'id' | 'slug' | 'name' | 'serviceType' | 'city' | 'state' | 'logoId'
->;
+> & { logoAspect?: number };
 
 export function logoUrlOf(company: Pick<CompanyRow, 'logoId'>): string | null {
   return company.logoId && `/logos/${company.logoId}/logo.webp`;
@@ -28,6 +28,7 @@ export function presentListing(company: ListingRow): Listing {
     city: company.city,
     state: company.state,
     logoUrl: logoUrlOf(company),
+    logoAspect: company.logoAspect,
   };
 }
 
@@ -36,10 +37,12 @@ export function presentCompany(company: CompanyRow): Company {
     ...presentListing(company),
     ownerUserId: company.ownerUserId ?? '',
     contactPhone: company.contactPhone,
+    contactPhoneExtension: company.contactPhoneExtension,
     contactEmail: company.contactEmail,
     smsNumber: company.smsNumber,
     channels: channelsOf(company),
     listed: company.listed,
     qrCodeUrl: `/companies/${company.slug}/qr.png`,
+    signUrl: `/companies/${company.slug}/sign`,
   };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { CHANNEL_CONTACTS, Refusal } from '@voicemail/contract';
+import { CHANNEL_CONTACTS, Refusal, splitExtension } from '@voicemail/contract';
 import type { saveCompanyBody } from '@voicemail/contract/shapes';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -43,7 +43,16 @@ export async function saveCompany(
   edits: CompanyEdits
 ): Promise<CompanyRow> {
   const { tx, userId } = acting;
-  const { slug: chosenSlug, channels: _channels, ...fields } = edits;
+  const {
+    slug: chosenSlug,
+    channels: _channels,
+    contactPhone,
+    ...plain
+  } = edits;
+  const fields = {
+    ...plain,
+    ...(contactPhone !== undefined && phoneColumns(contactPhone)),
+  };
   const before =
     (await findOwnCompany(tx, userId)) ?? (await insertCompany(acting, edits));
   const edited = { ...before, ...fields };
@@ -58,6 +67,13 @@ export async function saveCompany(
     emailChannel: isChannelOn('email', edited, edits),
     smsChannel: isChannelOn('sms', edited, edits),
   });
+}
+
+function phoneColumns(
+  dialed: string | null
+): Pick<CompanyRow, 'contactPhone' | 'contactPhoneExtension'> {
+  const { number, extension } = splitExtension(dialed ?? '');
+  return { contactPhone: number || null, contactPhoneExtension: extension };
 }
 
 /** Also tells the owner's other devices. */

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Modal, View } from 'react-native';
+import { useBrowserBack } from '../../../hooks/common/useBrowserBack';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
 import { type Dialog, dialogs } from '../../../utils/showDialog.web';
@@ -16,11 +17,12 @@ export function ConfirmHost(): ReactElement | null {
   );
 
   const [dialog] = queue;
-  if (!dialog) return null;
   const answer = (accepted: boolean): void => {
     setQueue(waiting => waiting.filter(other => other !== dialog));
-    dialog.onAnswer(accepted);
+    dialog?.onAnswer(accepted);
   };
+  useBrowserBack(dialog && (() => answer(false)));
+  if (!dialog) return null;
   return (
     <Modal
       transparent

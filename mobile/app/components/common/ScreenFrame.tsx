@@ -9,9 +9,10 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
+import { ConnectionNotice } from './ConnectionNotice';
 import { KeyboardFrame } from './KeyboardFrame';
-import { OfflineNotice } from './OfflineNotice';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SubmitContext } from './TextField';
 
 /** App-wide notices, which every screen shows under its header. */
 export const ScreenNotices = createContext<ReactNode>(null);
@@ -23,15 +24,18 @@ interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
   flush?: boolean;
   /** Stays at the bottom, above the keyboard: the screen's main action. */
   footer?: ReactNode;
+  /** What Enter does in the screen's one-line fields. */
+  onSubmit?: () => void;
   children?: ReactNode;
 }
 
-/** Safe areas, header, offline notice and keyboard avoidance for any screen. */
+/** Safe areas, header, connection notice and keyboard avoidance for any screen. */
 export function ScreenFrame({
   title,
   scroll,
   flush,
   footer,
+  onSubmit,
   children,
   ...header
 }: ScreenFrameProps): ReactElement {
@@ -55,14 +59,14 @@ export function ScreenFrame({
         ]}
       >
         {title !== undefined && <ScreenHeader title={title} {...header} />}
-        <OfflineNotice />
+        <ConnectionNotice />
         {notices}
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps='handled'
             contentContainerStyle={[styles.scrolled, !flush && styles.gutter]}
           >
-            {children}
+            <SubmitContext value={onSubmit}>{children}</SubmitContext>
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>

@@ -1,21 +1,32 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '../../../hooks/common/useBrowserBack';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
 import { AppText } from './AppText';
 import { KeyboardFrame } from './KeyboardFrame';
 import { RoundButton } from './RoundButton';
+import { SubmitContext } from './TextField';
 
 interface SheetProps {
   visible: boolean;
   title: string;
-  /** Called by Close, the scrim, Escape and Android's back button. */
+  /** Called by Close, the scrim, Escape and Back. */
   onClose: () => void;
   /** For a sheet of rows, which bring their own padding. */
   flush?: boolean;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
+  /** What Enter does in the sheet's one-line fields. */
+  onSubmit?: () => void;
   children: ReactNode;
 }
 
@@ -25,10 +36,12 @@ export function Sheet({
   onClose,
   flush,
   footer,
+  onSubmit,
   children,
 }: SheetProps): ReactElement | null {
   const styles = useThemedStyles(sheetStyles);
   const insets = useSafeAreaInsets();
+  useBrowserBack(visible ? onClose : undefined);
   if (!visible) return null;
   return (
     <Modal
@@ -43,11 +56,11 @@ export function Sheet({
     >
       <KeyboardFrame bottomInset={insets.bottom} style={styles.scrim}>
         <View style={[styles.stage, { paddingTop: insets.top }]}>
-          <View
+          <Pressable
             aria-hidden
+            tabIndex={-1}
             style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={() => onClose()}
+            onPress={() => onClose()}
           />
           <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
             <View style={styles.header}>
@@ -62,7 +75,7 @@ export function Sheet({
               keyboardShouldPersistTaps='handled'
               contentContainerStyle={flush ? styles.rows : styles.content}
             >
-              {children}
+              <SubmitContext value={onSubmit}>{children}</SubmitContext>
             </ScrollView>
             {!!footer && <View style={styles.footer}>{footer}</View>}
           </View>

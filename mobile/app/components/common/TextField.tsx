@@ -1,11 +1,21 @@
 import { countCharacters } from '@voicemail/contract';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useState,
+} from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useLook, useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
 import { AppText } from './AppText';
 import { FieldFrame, fieldStyles, type FieldWords } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
+
+/** What Enter does in a one-line field. Screens and sheets give it as `onSubmit`. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
 export interface TextFieldProps extends FieldWords, TextInputProps {
   value: string;
@@ -53,6 +63,7 @@ export function TextField({
   const { colors, isDark } = useLook();
   const field = useThemedStyles(fieldStyles);
   const styles = useThemedStyles(textFieldStyles);
+  const submit = useContext(SubmitContext);
   const [isFocused, setFocused] = useState(false);
   return (
     <FieldFrame
@@ -85,6 +96,7 @@ export function TextField({
           placeholderTextColor={colors.secondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
+          onSubmitEditing={input.multiline ? undefined : () => submit?.()}
           {...input}
           onFocus={event => {
             setFocused(true);
