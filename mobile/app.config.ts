@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = process.env.APP_ID || 'com.videovoicemail.app';
 const ACCENT = '#0B6FB8';
@@ -13,12 +14,17 @@ const server = new URL(
 );
 const linkHosts = server.protocol === 'https:' ? [server.hostname] : [];
 
+const ANDROID_LINK_PATHS = [
+  { pathPrefix: '/c/' },
+  { pathPrefix: '/t/' },
+  { path: '/android/signed-in' },
+];
+
 const config: ExpoConfig = {
   name: 'Video Voicemail',
   slug: 'video-voicemail',
   version: '0.1.0',
-  // Google's sign-in returns to the app's id as a scheme.
-  scheme: ['videovoicemail', APP_ID],
+  scheme: 'videovoicemail',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
@@ -45,16 +51,17 @@ const config: ExpoConfig = {
       action: 'VIEW',
       autoVerify: true,
       category: ['BROWSABLE', 'DEFAULT'],
-      data: ['/c/', '/t/'].map(pathPrefix => ({
+      data: ANDROID_LINK_PATHS.map(path => ({
         scheme: 'https',
         host,
-        pathPrefix,
+        ...path,
       })),
     })),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-av', { microphonePermission: MICROPHONE_REASON }],
+    'expo-background-task',
     [
       'expo-camera',
       {
@@ -86,4 +93,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications asks for remote push, which we don't use and a free Apple account can't sign.
+export default withEntitlementsPlist(config, mod => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});

@@ -6,6 +6,10 @@ export const LIMITS = {
   clipSeconds: 300,
   clipBytes: 3 * GIB,
   clipSidePixels: 8192,
+  /** Five minutes at 250 frames a second. */
+  clipFrames: 75_000,
+  /** A shorter video has no filmstrip. */
+  filmstripSeconds: 15,
   unfinishedUploads: 20,
   unfinishedUploadBytes: 6 * GIB,
   partsPerUpload: 4096,

@@ -70,3 +70,12 @@ function foldCase(text: string): string {
   const folded = text.normalize('NFKC').toLowerCase().toUpperCase();
   return tidyLine(folded.toLowerCase().replace(/ς/g, 'σ').replace(SHAPERS, ''));
 }
+
+export function initialsOf(name: string): string {
+  return name
+    .split(/\s+/)
+    .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
+}

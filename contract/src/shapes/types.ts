@@ -10,6 +10,7 @@ export type Role = z.output<typeof shapes.roleShape>;
 export type User = z.output<typeof shapes.userShape>;
 export type SignIn = z.output<typeof shapes.signInShape>;
 export type ServerInfo = z.output<typeof shapes.serverInfoShape>;
+export type UnreadMessage = z.output<typeof shapes.unreadMessageShape>;
 export type Video = z.output<typeof shapes.videoShape>;
 export type DeclaredVideo = z.output<typeof shapes.declaredVideoShape>;
 export type Waiting = z.output<typeof shapes.waitingShape>;

@@ -41,7 +41,13 @@ test('iOS asks only for the camera, the microphone and the photo library', () =>
   expect(plist.NSAppTransportSecurity).toEqual({
     NSAllowsLocalNetworking: true,
   });
-  expect(plist.UIBackgroundModes).toBeUndefined();
+  expect(plist.UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
+});
+
+test('iOS has no entitlement for remote push, which a free account cannot sign', () => {
+  expect(Object.keys(entitlements)).toEqual([
+    'com.apple.developer.associated-domains',
+  ]);
 });
 
 test('Android asks only for what recording, playing and sending need', () => {
@@ -58,9 +64,8 @@ test('Android asks only for what recording, playing and sending need', () => {
 });
 
 test("both platforms open the app's scheme, Google's return and the server's links", () => {
-  const schemes = [APP_SCHEME, 'com.example.app'];
   expect(plist.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(
-    expect.arrayContaining(schemes)
+    expect.arrayContaining([APP_SCHEME, 'com.example.app'])
   );
   expect(entitlements['com.apple.developer.associated-domains']).toEqual([
     'applinks:voicemail.example',
@@ -71,9 +76,11 @@ test("both platforms open the app's scheme, Google's return and the server's lin
     .map(({ $ }: any) => Object.values($).join(' '));
   expect(links).toEqual(
     expect.arrayContaining([
-      ...schemes,
+      APP_SCHEME,
+      'https voicemail.example /android/signed-in',
       'https voicemail.example /c/',
       'https voicemail.example /t/',
     ])
   );
+  expect(links).not.toContain('com.example.app');
 });

@@ -1,3 +1,4 @@
+import { initialsOf } from '@voicemail/contract';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -16,15 +17,6 @@ interface AvatarProps {
 }
 
 const WIDEST_ASPECT = 3;
-
-function initialsOf(name: string): string {
-  return name
-    .split(/\s+/)
-    .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])
-    .slice(0, 2)
-    .join('')
-    .toUpperCase();
-}
 
 /** Decoration: the name is always written beside it. */
 export function Avatar({

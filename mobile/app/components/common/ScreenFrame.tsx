@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
   createContext,
   type ReactElement,
@@ -16,6 +15,9 @@ import { SubmitContext } from './TextField';
 
 /** App-wide notices, which every screen shows under its header. */
 export const ScreenNotices = createContext<ReactNode>(null);
+
+/** True in the tabs, whose bar already keeps clear of the home bar. */
+export const AboveTabBar = createContext(false);
 
 interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
   /** Scrolls the content, with a gutter around it and a gap between its parts. */
@@ -42,7 +44,7 @@ export function ScreenFrame({
   const styles = useThemedStyles(frameStyles);
   const notices = useContext(ScreenNotices);
   const insets = useSafeAreaInsets();
-  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTabs = useContext(AboveTabBar);
   const bottomInset = isInTabs ? 0 : insets.bottom;
   return (
     <KeyboardFrame bottomInset={bottomInset} style={styles.page}>
