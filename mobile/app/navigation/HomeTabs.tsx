@@ -1,24 +1,36 @@
 import {
   BottomTabBar,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { TabActions, useIsFocused } from '@react-navigation/native';
 import type { Role } from '@voicemail/contract';
-import { type ComponentType, type ReactElement, useState } from 'react';
+import {
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '../../constants/routes';
 import { useLook } from '../../hooks/common/useLook';
 import { useSession } from '../../hooks/account/useSession';
 import { useUnreadCounts } from '../../hooks/threads/useUnreadCounts';
+import { AppColumn } from '../components/common/AppColumn';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { Icon, type IconName } from '../components/common/Icon';
+import { AboveTabBar } from '../components/common/ScreenFrame';
 import { DraftNotice } from '../components/recorder/DraftNotice';
+import { PanesContext, TAB_RAIL_WIDTH } from '../components/threads/panes';
 import { SCREENS } from './screens';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 58;
 const MOST_COUNTED = 99;
+const AS_ROLE = { caller: 'as a customer', holder: 'for your business' };
 
 interface Tab {
   name: keyof TabRoutes;
@@ -46,40 +58,98 @@ const TABS: Record<Role, Tab[]> = {
   ],
 };
 
-function tabOptions(
-  { name, icon, screen }: Tab,
-  unread: number
-): BottomTabNavigationOptions {
-  const count = screen === SCREENS.Conversations ? unread : 0;
+const isList = (name: string): boolean =>
+  name === 'Inbox' || name === 'Conversations';
+
+type Badge = Pick<
+  BottomTabNavigationOptions,
+  'tabBarAccessibilityLabel' | 'tabBarBadge'
+>;
+
+/** The list counts what is unread in it. Settings, where the role is switched, counts the rest. */
+function badgeOf(
+  name: Tab['name'],
+  role: Role,
+  unread: Record<Role, number>
+): Badge {
+  const otherRole = role === 'holder' ? 'caller' : 'holder';
+  const count = isList(name)
+    ? unread[role]
+    : name === 'Settings' && unread[otherRole];
+  if (!count) return { tabBarAccessibilityLabel: name };
+  const where = isList(name) ? '' : ` ${AS_ROLE[otherRole]}`;
   return {
-    tabBarIcon: ({ focused }) => (
-      <Icon name={icon} size={22} color={focused ? 'accent' : 'secondary'} />
-    ),
-    tabBarAccessibilityLabel: count ? `${name}, ${count} unread` : name,
-    tabBarBadge: count > MOST_COUNTED ? `${MOST_COUNTED}+` : count || undefined,
+    tabBarAccessibilityLabel: `${name}, ${count} unread${where}`,
+    tabBarBadge: count > MOST_COUNTED ? `${MOST_COUNTED}+` : count,
   };
+}
+
+function TabBar(props: BottomTabBarProps): ReactElement {
+  const { isSplit, openThreadId } = useContext(PanesContext);
+  const { state, navigation } = props;
+  const list = state.routeNames.find(isList);
+
+  // However a thread was opened, the list is the tab beside it.
+  useEffect(() => {
+    if (openThreadId && list) navigation.dispatch(TabActions.jumpTo(list));
+  }, [openThreadId, list, navigation]);
+
+  return (
+    <>
+      {!isSplit && <DraftNotice />}
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+function TabScene({
+  name,
+  children,
+}: {
+  name: string;
+  children: ReactNode;
+}): ReactElement {
+  const { isSplit } = useContext(PanesContext);
+  const isFocused = useIsFocused();
+  return (
+    <AppColumn wide={isSplit && isList(name)}>
+      <AboveTabBar value>
+        <CrashBoundary>{children}</CrashBoundary>
+      </AboveTabBar>
+      {isSplit && isFocused && <DraftNotice />}
+    </AppColumn>
+  );
 }
 
 export function HomeTabs(): ReactElement | null {
   const { colors } = useLook();
   const insets = useSafeAreaInsets();
   const { role } = useSession().user;
-  const unread = useUnreadCounts()[role];
+  const unread = useUnreadCounts();
+  const { isSplit, openThreadId } = useContext(PanesContext);
 
   // Beneath a linked screen, Home waits its turn to load its script and lists.
-  const isFocused = useIsFocused();
-  const [wasShown, setShown] = useState(isFocused);
-  if (isFocused && !wasShown) setShown(true);
+  const isShown = useIsFocused() || openThreadId !== null;
+  const [wasShown, setShown] = useState(isShown);
+  if (isShown && !wasShown) setShown(true);
   if (!wasShown) return null;
 
   return (
     <Tabs.Navigator
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenLayout={({ children, route }) => (
+        <TabScene name={route.name}>{children}</TabScene>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colors.secondary,
-        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        ...(isSplit
+          ? {
+              tabBarPosition: 'left',
+              tabBarVariant: 'material',
+              tabBarStyle: { width: TAB_RAIL_WIDTH },
+            }
+          : { tabBarStyle: { height: BAR_HEIGHT + insets.bottom } }),
         tabBarLabelStyle: {
           fontFamily: 'System',
           fontSize: 12,
@@ -94,19 +164,23 @@ export function HomeTabs(): ReactElement | null {
           end: -8,
         },
       }}
-      tabBar={props => (
-        <>
-          <DraftNotice />
-          <BottomTabBar {...props} />
-        </>
-      )}
+      tabBar={props => <TabBar {...props} />}
     >
       {TABS[role].map(tab => (
         <Tabs.Screen
           key={tab.name}
           name={tab.name}
           component={tab.screen}
-          options={tabOptions(tab, unread)}
+          options={{
+            ...badgeOf(tab.name, role, unread),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={tab.icon}
+                size={22}
+                color={focused ? 'accent' : 'secondary'}
+              />
+            ),
+          }}
         />
       ))}
     </Tabs.Navigator>

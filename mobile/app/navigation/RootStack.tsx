@@ -6,26 +6,33 @@ import {
   type Theme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { Platform } from 'react-native';
 import type { StackRoutes } from '../../constants/routes';
 import { useLiveThreads } from '../../hooks/threads/useLiveThreads';
 import { useLook } from '../../hooks/common/useLook';
 import { usePushDelivery } from '../../hooks/account/usePushDelivery';
+import { useUnreadInTitle } from '../../hooks/account/useUnreadInTitle';
 import type { Look } from '../../styles/look';
+import { AppColumn } from '../components/common/AppColumn';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { ScreenNotices } from '../components/common/ScreenFrame';
 import { OutboxNotice } from '../components/outbox/OutboxNotice';
+import { PanesContext } from '../components/threads/panes';
 import CompanyPageScreen from '../screens/CompanyPageScreen';
 import { HomeTabs } from './HomeTabs';
 import { LINKING } from './linking';
 import { prepareForOffline, SCREENS } from './screens';
+import { Stack } from './stack';
 
-const Stack = createNativeStackNavigator<StackRoutes>();
 const NOTICES = <OutboxNotice />;
 
 // Not a modal: iOS would present the thread that replaces it as one too.
@@ -58,6 +65,24 @@ function subjectOf(params: object | undefined): string | undefined {
   return threadId ?? slug;
 }
 
+function Scene({
+  name,
+  children,
+}: {
+  name: keyof StackRoutes;
+  children: ReactNode;
+}): ReactElement {
+  const { isSplit } = useContext(PanesContext);
+  const isPane = isSplit && (name === 'Home' || name === 'Thread');
+  // Beside the list, a thread leaves the app's notices to it.
+  const notices = isSplit && name === 'Thread' ? null : NOTICES;
+  return (
+    <AppColumn wide={isPane || name === 'CompanyPage'}>
+      <ScreenNotices value={notices}>{children}</ScreenNotices>
+    </AppColumn>
+  );
+}
+
 export function RootStack(): ReactElement {
   const look = useLook();
   const theme = useMemo(() => navigationTheme(look), [look]);
@@ -76,6 +101,7 @@ export function RootStack(): ReactElement {
     return { isShowing, show };
   }, [navigation]);
   usePushDelivery(isReady ? threads : null);
+  useUnreadInTitle();
   useLiveThreads();
   useEffect(prepareForOffline, []);
 
@@ -96,7 +122,7 @@ export function RootStack(): ReactElement {
             key={subjectOf(route.params)}
             onBack={route.name === 'Home' ? undefined : screen.goBack}
           >
-            <ScreenNotices value={NOTICES}>{children}</ScreenNotices>
+            <Scene name={route.name}>{children}</Scene>
           </CrashBoundary>
         )}
       >
