@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { resolveUrl } from '../../../utils/resolveUrl';
+import type { PictureProps } from './Picture';
+
+/** A browser caches and fits pictures itself, which spares it expo-image's 11 KB. */
+export function Picture({
+  url,
+  contentFit = 'cover',
+  blurRadius,
+  onLoad,
+  onError,
+}: PictureProps): ReactElement {
+  return (
+    <img
+      // A recycled row must not show the last row's picture while its own loads.
+      key={url.split('?')[0]}
+      src={resolveUrl(url)}
+      alt=''
+      draggable={false}
+      onLoad={({ currentTarget: { naturalWidth, naturalHeight } }) =>
+        onLoad?.({ source: { width: naturalWidth, height: naturalHeight } })
+      }
+      onError={() => onError?.()}
+      style={{
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        top: 0,
+        left: 0,
+        objectFit: contentFit,
+        filter: blurRadius ? `blur(${blurRadius}px)` : undefined,
+      }}
+    />
+  );
+}
