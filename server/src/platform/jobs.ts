@@ -2,7 +2,8 @@ import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { fromDrizzle, PgBoss, type Job, type SendOptions } from 'pg-boss';
 import type { Connection, Database } from './database/types';
-import { describeError, type Logger } from './log';
+import { errorCode } from './errors';
+import type { Logger } from './log';
 
 const QUEUE_OPTIONS = {
   notify: true,
@@ -143,8 +144,8 @@ export class Jobs {
       await run;
     } catch (err) {
       this.log.warn({ err, queue: worker.queue, attempt }, 'A job will retry');
-      // pg-boss stores what is thrown, and the original may quote a user's text.
-      throw new Error(describeError(err));
+      // pg-boss stores what is thrown, and a message may quote a user's data.
+      throw new Error(errorCode(err) ?? 'failed');
     } finally {
       this.running.delete(run);
     }

@@ -1,7 +1,13 @@
+import { basename } from 'node:path';
 import { gt, inArray } from 'drizzle-orm';
 import type { Database, Platform } from '../platform';
 import { findByStorageKey, isSettled } from './records';
-import { uploadParts, videos, type VideoRow } from './tables';
+import {
+  uploadParts,
+  videos,
+  type PlayableCopy,
+  type VideoRow,
+} from './tables';
 
 export const MEDIA_EXTENSIONS = ['mp4', 'jpg'] as const;
 export type MediaExtension = (typeof MEDIA_EXTENSIONS)[number];
@@ -13,6 +19,7 @@ export interface VideoFile {
   videoId: string;
   key: string;
   size: number;
+  sha256?: string;
 }
 
 const partsPrefix = (storageKey: string): string => `${UPLOADS}${storageKey}/`;
@@ -30,24 +37,32 @@ export function mediaKey(
   return `${mediaPrefix(storageKey)}${fileId}.${extension}`;
 }
 
-/** The copies, posters and filmstrip that a row names. */
-export function mediaFilesOf(video: VideoRow): VideoFile[] {
+/** A copy, its poster and its filmstrip. */
+export function filesOf(
+  video: VideoRow,
+  copy: PlayableCopy | null = video.playable
+): VideoFile[] {
+  if (!copy) return [];
   const file = (
     id: string,
     extension: MediaExtension,
     size: number
-  ): VideoFile => ({
-    videoId: video.id,
-    key: mediaKey(video.storageKey, id, extension),
-    size,
-  });
-  return [video.playable, video.replaced]
-    .filter(copy => copy !== null)
-    .flatMap(({ id, videoBytes, posterBytes, filmstrip }) => [
-      file(id, 'mp4', videoBytes),
-      file(id, 'jpg', posterBytes),
-      ...(filmstrip ? [file(filmstrip.id, 'jpg', filmstrip.bytes)] : []),
-    ]);
+  ): VideoFile => {
+    const key = mediaKey(video.storageKey, id, extension);
+    const sha256 = copy.checksums?.[basename(key)];
+    return { videoId: video.id, key, size, sha256 };
+  };
+  const { id, videoBytes, posterBytes, filmstrip } = copy;
+  return [
+    file(id, 'mp4', videoBytes),
+    file(id, 'jpg', posterBytes),
+    ...(filmstrip ? [file(filmstrip.id, 'jpg', filmstrip.bytes)] : []),
+  ];
+}
+
+/** Those of the playable copy, and of the one that it replaced. */
+export function mediaFilesOf(video: VideoRow): VideoFile[] {
+  return [...filesOf(video), ...filesOf(video, video.replaced)];
 }
 
 /**

@@ -6,7 +6,7 @@ import { startProcessing } from './processing/processVideo';
 import { addUploadRoutes } from './upload/routes';
 
 export { eraseVideos, eraseVideosOf } from './erasing';
-export { listVideoFiles, type VideoFile } from './files';
+export { filesOf, listVideoFiles, type VideoFile } from './files';
 export type { VideoHooks } from './hooks';
 export { posterUrlOf, presentVideo } from './present';
 export { claimVideo, lockOwnVideo } from './records';

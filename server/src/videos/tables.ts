@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   bigserial,
+  boolean,
   index,
   integer,
   jsonb,
@@ -22,6 +23,8 @@ export interface PlayableCopy {
   posterBytes: number;
   /** Made by the check, unless the clip is short. */
   filmstrip?: Filmstrip;
+  /** Each file's SHA-256 by its name, recorded by the check. */
+  checksums?: Record<string, string>;
 }
 
 export interface Filmstrip {
@@ -51,11 +54,17 @@ export const videos = pgTable(
     partCount: integer().notNull().default(0),
     /** The sum of the parts' sizes, overlaps included. */
     partBytes: bigint({ mode: 'number' }).notNull().default(0),
+    /** A sealed upload whose key has not come. Its `sizeBytes` is the bytes that it holds so far. */
+    isKeyless: boolean().notNull().default(false),
+    /** Opens a sealed upload. It is erased with the original. */
+    seal: jsonb().$type<{ key: string; checksum: string }>(),
     /** Tries at processing that broke down through no fault of the file. */
     breakdowns: integer().notNull().default(0),
     playable: jsonb().$type<PlayableCopy>(),
     /** The copy that a repair replaced, for as long as it is kept. */
     replaced: jsonb().$type<PlayableCopy>(),
+    /** Null keeps it for good, as the only original that there is. */
+    replacedUntil: timestamp({ withTimezone: true }),
     /** When the check of the playable copy, and any repair, was over. */
     checkedAt: timestamp({ withTimezone: true }),
     failure: jsonb().$type<RefusalReply>(),
