@@ -18,6 +18,9 @@ export const subscriptionShape = z.object({
   pendingPlan: planShape.nullable().describe('Starts at currentPeriodEnd'),
   renews: z.boolean().describe('False once the holder has canceled'),
   graceEndsAt: instantShape.nullable().describe('Set during grace'),
+  hiddenGreetingsExpireAt: instantShape
+    .nullable()
+    .describe('When the greetings that a downgrade hid are erased'),
   storeRef: z.string(),
 });
 

@@ -1,9 +1,17 @@
+import pLimit from 'p-limit';
 import QRCode from 'qrcode';
 
 const PIXELS_PER_MODULE = 24;
 
+// sharp works on the threads that read and write files.
+const oneAtATime = pLimit(1);
+
+export function drawQrCode(link: string): Promise<Buffer> {
+  return oneAtATime(draw, link);
+}
+
 /** Enlarged by sharp, off the main thread: qrcode alone would stall every request. */
-export async function drawQrCode(link: string): Promise<Buffer> {
+async function draw(link: string): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
   const small = sharp(await QRCode.toBuffer(link, { scale: 1 }));
   const { width } = await small.metadata();

@@ -6,13 +6,16 @@ import {
 } from '@voicemail/contract/shapes';
 import { actAs } from '../accounts';
 import type { Api, Platform } from '../platform';
-import { readLogo, reencodeLogo, setLogo } from './logo';
+import { readLogo, setLogo } from './logo';
+import { reencodeLogo } from './logoImage';
 import { presentCompany } from './present';
 import { requireOwnCompany, saveCompany } from './profile';
 import { drawQrCode } from './qrCode';
+import { drawSign } from './sign';
 import { hasSlug, slugParams, unknownCompanyRefusal } from './slugs';
-import { companies } from './tables';
+import { companies, type CompanyRow } from './tables';
 
+const config = { access: 'public' } as const;
 const response = { 200: companyShape };
 
 export async function registerCompanies(
@@ -41,23 +44,45 @@ export async function registerCompanies(
       )
   );
 
+  async function requireLink(
+    slug: string,
+    origin: string
+  ): Promise<{ company: CompanyRow; link: string }> {
+    const [company] = await platform.db
+      .select()
+      .from(companies)
+      .where(hasSlug(slug));
+    if (!company?.slug) throw unknownCompanyRefusal();
+    return { company, link: origin + companyPath(company.slug) };
+  }
+
   api.get(
     '/companies/:slug/qr.png',
     {
-      config: { access: 'public' },
+      config,
       schema: {
         summary: "A QR code of the company's link",
         params: slugParams,
       },
     },
     async ({ params, publicOrigin }, reply) => {
-      const [company] = await platform.db
-        .select({ slug: companies.slug })
-        .from(companies)
-        .where(hasSlug(params.slug));
-      if (!company?.slug) throw unknownCompanyRefusal();
-      const link = publicOrigin + companyPath(company.slug);
+      const { link } = await requireLink(params.slug, publicOrigin);
       return reply.type('image/png').send(await drawQrCode(link));
+    }
+  );
+
+  api.get(
+    '/companies/:slug/sign',
+    {
+      config,
+      schema: { summary: 'A sign to print, as HTML', params: slugParams },
+    },
+    async ({ params, publicOrigin }, reply) => {
+      const { company, link } = await requireLink(params.slug, publicOrigin);
+      if (!company.openUntil) throw unknownCompanyRefusal();
+      return reply
+        .type('text/html; charset=utf-8')
+        .send(drawSign(company, link));
     }
   );
 
@@ -82,7 +107,7 @@ function addLogoRoutes(api: Api, platform: Platform): void {
       if (!Buffer.isBuffer(body)) {
         throw new Refusal('invalid', "logo: Send the picture's own bytes.");
       }
-      const image = await reencodeLogo(body);
+      const image = await reencodeLogo(viewer.userId, body);
       return presentCompany(
         await actAs(platform, viewer, acting => setLogo(acting, image))
       );
@@ -101,7 +126,7 @@ function addLogoRoutes(api: Api, platform: Platform): void {
   api.get(
     '/logos/:id/logo.webp',
     {
-      config: { access: 'public' },
+      config,
       schema: { summary: "A company's logo", params: idParams },
     },
     async ({ params }, reply) => {

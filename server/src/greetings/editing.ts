@@ -8,16 +8,17 @@ import { publish } from '../live';
 import type { Transaction } from '../platform';
 import { claimVideo, eraseVideos } from '../videos';
 import type { VideoRow } from '../videos/tables';
+import { rememberCategory } from './category';
 import { eraseSlots, openLineup, type Lineup } from './expiry';
 import { presentGreeting, type Slot } from './lineup';
 import { checkCategoryName } from './naming';
 import { greetings } from './tables';
 
-const REMEMBERED_TAKES = 100;
+const REMEMBERED_VIDEOS = 100;
 
 export type GreetingEdits = z.output<typeof updateGreetingBody>;
 
-/** Whether the greeting has already taken this video, or passed it over. */
+/** Whether the greeting has already had this video, or passed it over. */
 export async function hasHadVideo(
   { tx }: Acting,
   greetingId: string,
@@ -36,7 +37,7 @@ export async function judgeGreetingEdits(
   acting: Acting,
   id: string,
   { categoryName, prompt, position }: GreetingEdits,
-  newTake?: VideoRow
+  newVideo?: VideoRow
 ): Promise<() => Promise<Greeting>> {
   const { platform, tx, userId } = acting;
   const lineup = await openLineup(acting);
@@ -52,16 +53,16 @@ export async function judgeGreetingEdits(
   };
 
   return async () => {
-    const [video, discarded] = chooseTake(slot.video, newTake);
+    const [video, discarded] = chooseVideo(slot.video, newVideo);
     const discardedIds = discarded ? [discarded.id] : [];
     const greeting = {
       ...edited,
       videoId: video.id,
       pastVideoIds: [...edited.pastVideoIds, ...discardedIds].slice(
-        -REMEMBERED_TAKES
+        -REMEMBERED_VIDEOS
       ),
     };
-    if (video === newTake) {
+    if (video === newVideo) {
       await claimVideo(tx, video, { kind: 'greeting', id });
     }
     await tx.update(greetings).set(greeting).where(eq(greetings.id, id));
@@ -82,6 +83,7 @@ export async function deleteGreeting(
   const slot = requireSlot(lineup, id);
   const others = lineup.slots.filter(other => other !== slot);
   await eraseSlots(acting, [slot]);
+  await rememberCategory(tx, userId, slot.greeting);
   await renumber(tx, others);
   if (others.length === 0) {
     await changeCompany(acting, lineup.company, { hasGreeting: false });
@@ -95,8 +97,8 @@ function requireSlot({ slots }: Lineup, id: string): Slot {
   return slot;
 }
 
-/** The take that was declared later wins, whichever became ready first. */
-function chooseTake(
+/** The video that was declared later wins, whichever became ready first. */
+function chooseVideo(
   current: VideoRow,
   offered: VideoRow | undefined
 ): [kept: VideoRow, discarded?: VideoRow] {

@@ -10,7 +10,7 @@ import { listGreetings } from './lineup';
 
 const EXPIRY_SWEEP_MS = 60 * 60 * 1000;
 
-/** Adding and editing may wait for a video, so `deliveries` has those routes. */
+/** Adding and editing may wait for a video, so `sends` has those routes. */
 export function registerGreetings(api: Api, platform: Platform): void {
   platform.sweeps.add('expired greetings', EXPIRY_SWEEP_MS, () =>
     eraseExpiredGreetings(platform)

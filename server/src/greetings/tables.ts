@@ -1,4 +1,5 @@
 import {
+  index,
   integer,
   pgTable,
   text,
@@ -6,6 +7,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
 import { companies } from '../companies/tables';
 import { videos } from '../videos/tables';
 
@@ -25,11 +27,24 @@ export const greetings = pgTable(
       .notNull()
       .unique('greetings_video')
       .references(() => videos.id),
-    /** Erased takes, so that a repeat of their replacement changes nothing. */
+    /** Erased videos, so that a repeat of their replacement changes nothing. */
     pastVideoIds: uuid().array().notNull(),
     updatedAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [unique('greetings_category').on(table.companyId, table.categoryKey)]
+);
+
+/** A caller may still be filming for a category when it is deleted. */
+export const deletedCategories = pgTable(
+  'deleted_categories',
+  {
+    greetingId: uuid().primaryKey(),
+    ownerUserId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    categoryName: text().notNull(),
+  },
+  table => [index('deleted_categories_by_owner').on(table.ownerUserId)]
 );
 
 export type GreetingRow = typeof greetings.$inferSelect;

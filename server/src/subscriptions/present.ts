@@ -12,6 +12,8 @@ export function presentSubscription(standing: Standing): Subscription {
     renews: standing.renews,
     graceEndsAt:
       standing.status === 'grace' ? runsUntil(standing).toISOString() : null,
+    hiddenGreetingsExpireAt:
+      standing.hiddenGreetingsExpireAt?.toISOString() ?? null,
     storeRef: standing.storeRef,
   };
 }

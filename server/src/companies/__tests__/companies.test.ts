@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -62,6 +63,30 @@ describe('the profile', () => {
     expect(on.body.channels).toMatchObject({ sms: true, video: true });
     expect((await save({ city: 'Waco' })).body.channels.sms).toBe(true);
     expect((await save({ smsNumber: '' })).body.channels.sms).toBe(false);
+  });
+
+  test("a business's number keeps its extension, and letters become digits", async () => {
+    const { holder, company } = await open({
+      contactPhone: '512-555-0147 ext 204',
+      smsNumber: '1-800-FLOWERS',
+      channels: { call: true },
+    });
+    const withExtension = {
+      contactPhone: '+15125550147',
+      contactPhoneExtension: '204',
+    };
+    const save = (edits: object) => holder.ok('PUT', '/me/company', edits);
+    expect(company).toMatchObject({
+      ...withExtension,
+      smsNumber: '+18003569377',
+    });
+    expect(await save({ city: 'Waco' })).toMatchObject(withExtension);
+    expect(await holder.ok('GET', `/companies/${company.slug}`)).toMatchObject(
+      withExtension
+    );
+    expect(await save({ contactPhone: '512 555 0100' })).toMatchObject({
+      contactPhoneExtension: null,
+    });
   });
 
   test('callers get the contact fields of channels that are on, and no others', async () => {
@@ -137,6 +162,14 @@ describe('links', () => {
     }
   );
 
+  test('the sign shows the name as text, with the link and its QR code', async () => {
+    const { company } = await open({ name: '<b>Smith</b> & Sons' });
+    const html = String((await anyone.call('GET', company.signUrl)).bytes);
+    expect(html).toContain('<h1>&lt;b&gt;Smith&lt;/b&gt; &amp; Sons</h1>');
+    expect(html).toContain(`/c/${company.slug}<`);
+    expect(html).toContain('src="qr.png"');
+  });
+
   test('the QR code holds the whole link', async () => {
     const { company } = await open();
     const image = await anyone.call('GET', company.qrCodeUrl);
@@ -170,6 +203,61 @@ describe('the logo', () => {
     expect([width, height, exif]).toEqual([256, 512, undefined]);
     expect(photo.includes('Taken at home')).toBe(true);
     expect(bytes.includes('Taken at home')).toBe(false);
+  });
+
+  test.each([
+    ['black', [0, 0, 0, 0]],
+    ['white', [21, 32, 43, 255]],
+  ])(
+    'a %s wordmark stays whole, on a ground where it shows',
+    async (ink, corner) => {
+      const { holder } = await open();
+      const wordmark = await sharp({
+        create: { width: 1000, height: 100, channels: 4, background: ink },
+      })
+        .extend({
+          top: 100,
+          bottom: 100,
+          left: 100,
+          right: 100,
+          background: '#0000',
+        })
+        .png()
+        .toBuffer();
+      const { logoUrl, logoAspect } = await holder.ok(
+        'PUT',
+        '/me/company/logo',
+        wordmark
+      );
+      const { bytes } = await anyone.call('GET', logoUrl);
+      const { data, info } = await sharp(bytes)
+        .ensureAlpha()
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+      expect([info.width, info.height, logoAspect]).toEqual([512, 128, 4]);
+      expect([...data.subarray(0, 4)]).toEqual(
+        corner.map(value => expect.closeTo(value, -1))
+      );
+    }
+  );
+
+  test("an iPhone's HEIC photo is accepted, and a cut-off one refused", async () => {
+    const { holder } = await open();
+    const heic = await readFile(
+      new URL('../../../testing/teal.heic', import.meta.url)
+    );
+    const { logoUrl } = await holder.ok('PUT', '/me/company/logo', heic);
+    const { channels } = await sharp(
+      (await anyone.call('GET', logoUrl)).bytes
+    ).stats();
+    expect(channels.map(({ mean }) => mean)).toEqual(
+      [0, 128, 128].map(value => expect.closeTo(value, -1))
+    );
+    expect(
+      await outcome(
+        holder.call('PUT', '/me/company/logo', heic.subarray(0, -30))
+      )
+    ).toBe('invalid');
   });
 
   test('a replaced or removed one is no longer served', async () => {
