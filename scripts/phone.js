@@ -1,7 +1,9 @@
 // Usage: npm run phone -- ios|android [options of `expo run`]
+import { spawnSync } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { runOrExit } from './setup/programs.js';
 import { installPackages } from './setup/steps.js';
+import { xcodeProblem } from './setup/xcode.js';
 
 const [platform, ...options] = process.argv.slice(2);
 if (platform !== 'ios' && platform !== 'android') {
@@ -9,6 +11,16 @@ if (platform !== 'ios' && platform !== 'android') {
     'Name the platform: npm run phone -- ios, or npm run phone -- android'
   );
   process.exit(2);
+}
+
+const problem =
+  platform === 'ios' &&
+  xcodeProblem(
+    spawnSync('xcodebuild', ['-version'], { encoding: 'utf8' }).stdout
+  );
+if (problem) {
+  console.error(problem);
+  process.exit(1);
 }
 
 // To a phone, localhost is the phone.

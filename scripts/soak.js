@@ -2,6 +2,7 @@ import { runOrExit } from './setup/programs.js';
 import {
   installChromium,
   installClusterServers,
+  installFirefox,
   prepareToRun,
 } from './setup/steps.js';
 
@@ -12,6 +13,7 @@ function run(command, env) {
 
 prepareToRun();
 installChromium();
+installFirefox();
 installClusterServers();
 run('npm run export --workspace mobile', { EXPO_OFFLINE: '1' });
 run('npx playwright test --project screens');

@@ -6,6 +6,7 @@ import { delimiter, join } from 'node:path';
 const MAC_CHROMIUM = '/Applications/Chromium.app/Contents/MacOS/Chromium';
 const MAC_CHROME =
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+const MAC_FIREFOX = '/Applications/Firefox.app/Contents/MacOS/firefox';
 
 /** @param {string} name @returns {string | undefined} */
 export function findProgram(name) {
@@ -23,6 +24,15 @@ export function findChromium() {
       .map(findProgram)
       .find(Boolean) ??
     [MAC_CHROMIUM, MAC_CHROME].find(existsSync)
+  );
+}
+
+/** @returns {string | undefined} */
+export function findFirefox() {
+  return (
+    process.env.FIREFOX_PATH ??
+    ['firefox-esr', 'firefox'].map(findProgram).find(Boolean) ??
+    [MAC_FIREFOX].find(existsSync)
   );
 }
 

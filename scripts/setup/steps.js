@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { makeIfStale } from './freshness.js';
 import {
   findChromium,
+  findFirefox,
   findProgram,
   installProgram,
   runOrExit,
@@ -14,6 +15,8 @@ const SEAWEED_DIR = '.cache/seaweedfs';
 
 process.chdir(fileURLToPath(new URL('../..', import.meta.url)));
 process.env.EXPO_NO_TELEMETRY = '1';
+// Where Debian puts nginx and PgBouncer.
+process.env.PATH += ':/usr/sbin';
 
 /** @param {string} script @param {string[]} words */
 export function runTypeScript(script, ...words) {
@@ -49,11 +52,25 @@ export function installChromium() {
   });
 }
 
+export function installFirefox() {
+  if (findFirefox()) return;
+  installProgram('Firefox', {
+    apt: 'firefox-esr',
+    brew: ['--cask', 'firefox'],
+  });
+}
+
+/** For a program whose packages are named after it. @param {string} name @param {string} [apt] */
+export function installIfMissing(name, apt = name) {
+  if (!findProgram(name)) installProgram(name, { apt, brew: [name] });
+}
+
 /** The servers that the tests start to try more than one machine. */
 export function installClusterServers() {
   if (!existsSync('/usr/lib/postgresql') && !findProgram('initdb')) {
     installProgram('PostgreSQL', { apt: 'postgresql', brew: ['postgresql'] });
   }
+  installIfMissing('pgbouncer');
   if (findProgram('weed') || existsSync(`${SEAWEED_DIR}/bin/weed`)) return;
   if (!findProgram('micromamba')) {
     console.error(

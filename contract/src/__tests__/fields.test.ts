@@ -1,15 +1,22 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   readCategoryName,
   readCompanyName,
+  readDisplayName,
   readEmail,
+  readPrompt,
   readServiceType,
   readSlug,
   readState,
 } from '../fields';
-import { readUsPhone } from '../phone';
+import { readBusinessPhone, readUsPhone } from '../phone';
 import { formatUsPhone } from '../phoneDisplay';
-import { sendMessageBody, updateGreetingBody } from '../shapes';
+import {
+  saveCompanyBody,
+  sendMessageBody,
+  updateGreetingBody,
+  updateUserBody,
+} from '../shapes';
 import { categoryKey } from '../text';
 import { SERVICE_TYPES, suggestedCategories } from '../trades';
 
@@ -44,12 +51,80 @@ describe('phones', () => {
     expect(readUsPhone(typed).problem).toContain(words);
   });
 
+  test.each([
+    ' ext 204',
+    'ext. 204',
+    ' x204',
+    ' #204',
+    ',204',
+    ', Extension 204',
+    ';ext=204',
+    ' (ext 204)',
+  ])("a business's number keeps the extension in %j", extension => {
+    const typed = `512-555-0147${extension}`;
+    expect(readBusinessPhone(typed).value).toBe('+15125550147,204');
+    expect(readUsPhone(typed).value).toBe('+15125550147');
+  });
+
+  test.each([
+    ['1-800-FLOWERS', '+18003569377'],
+    ['(800flowers', '+18003569377'],
+    ['1-800-CONTACTS', '+18002668228'],
+    ['512-555-ROOF', '+15125557663'],
+    ['800-GO-FEDEX', '+18004633339'],
+    ['512-555-0147 cell', '+15125550147'],
+    ['512-555-01O7', undefined],
+    ['512-555-014 cell', undefined],
+  ])('the letters in %s give %s', (typed, number) => {
+    expect(readBusinessPhone(typed).value).toBe(number);
+  });
+
   test('a stored number is shown as people write it', () => {
     expect(formatUsPhone('+14155550132')).toBe('(415) 555-0132');
+    expect(formatUsPhone('+14155550132,204')).toBe('(415) 555-0132 ext. 204');
   });
 });
 
 describe('text fields', () => {
+  test('no field normalizes a text that is far too long', () => {
+    const pile = `a${'\u0301\u0316'.repeat(16_000)}`;
+    const normalize = vi.spyOn(String.prototype, 'normalize');
+    const bodies = [
+      saveCompanyBody,
+      updateUserBody,
+      updateGreetingBody,
+      sendMessageBody,
+    ];
+    const accepted = bodies.flatMap(({ shape }) =>
+      Object.entries(shape).filter(([, rule]) => rule.safeParse(pile).success)
+    );
+    const longest = Math.max(
+      0,
+      ...normalize.mock.contexts.map(text => String(text).length)
+    );
+    normalize.mockRestore();
+    expect(accepted).toEqual([]);
+    expect(longest).toBeLessThan(100);
+  });
+
+  test.each([
+    '\u3164',
+    '\u2800\u2800',
+    '\uFFA0 \u115F',
+    'Deleted account',
+    ' DELETED\u200B  Account. ',
+    'Ｄｅｌｅｔｅｄ\u3164account',
+  ])('nobody can be called %j', name => {
+    expect(readDisplayName(name).problem).toBeDefined();
+    expect(readCompanyName(name).problem).toBeDefined();
+  });
+
+  test('a prompt keeps its lines', () => {
+    expect(readPrompt(' Stain \r\n\r\nAttic\nRoof\u2028Gutter\n').value).toBe(
+      'Stain\nAttic\nRoof\nGutter'
+    );
+  });
+
   test('lengths are counted after tidying', () => {
     expect(readCategoryName(` ${'e\u0301'.repeat(40)} `).value).toBe(
       'é'.repeat(40)

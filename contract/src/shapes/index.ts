@@ -3,6 +3,7 @@ export * from './common';
 export * from './companies';
 export * from './greetings';
 export * from './live';
+export * from './previews';
 export * from './subscriptions';
 export * from './threads';
 export * from './uploads';

@@ -22,6 +22,7 @@ export type Channels = z.output<typeof shapes.channelsShape>;
 export type Listing = z.output<typeof shapes.listingShape>;
 export type Company = z.output<typeof shapes.companyShape>;
 export type CompanyPage = z.output<typeof shapes.companyPageShape>;
+export type CompanyPreview = z.output<typeof shapes.companyPreviewShape>;
 export type Greeting = z.output<typeof shapes.greetingShape>;
 export type ThreadStatus = z.output<typeof shapes.threadStatusShape>;
 export type Message = z.output<typeof shapes.messageShape>;

@@ -4,7 +4,7 @@ import {
   openMailApp,
   openSmsApp,
 } from '../../services/handoff/contactApps';
-import { sharePng, shareText } from '../../services/handoff/sharing';
+import { saveFile, shareText } from '../../services/handoff/sharing';
 import { tell } from '../../utils/confirm';
 import { resolveUrl } from '../../utils/resolveUrl';
 
@@ -48,7 +48,7 @@ const HANDOFF: Handoff = {
       () => tell({ title: 'Copy this to share it', message: text })
     ),
   shareImage: (url, fileName) =>
-    sharePng(resolveUrl(url), fileName).catch(() =>
+    saveFile(resolveUrl(url), fileName).catch(() =>
       tell({
         title: "Couldn't share the image",
         message: 'Check your connection and try again.',

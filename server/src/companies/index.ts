@@ -3,3 +3,5 @@ export { changeCompany, noCompanyRefusal } from './profile';
 export { registerCompanies } from './routes';
 export { divideAt, gramsToFind, searchColumns } from './searchColumns';
 export { hasSlug, slugParams, unknownCompanyRefusal } from './slugs';
+export { readLogo } from './logo';
+export { drawInTurn } from './qrCode';

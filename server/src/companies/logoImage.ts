@@ -36,6 +36,7 @@ async function decodeHeic(buffer: Buffer): Promise<Pixels> {
   const worker = new Worker(HEIC_WORKER, {
     eval: true,
     execArgv: [],
+    stdout: true,
     workerData: { decoder, buffer },
   });
   const [pixels] = await once(worker, 'message').finally(() =>

@@ -3,11 +3,11 @@ import QRCode from 'qrcode';
 
 const PIXELS_PER_MODULE = 24;
 
-// sharp works on the threads that read and write files.
-const oneAtATime = pLimit(1);
+/** For quick drawings. sharp works on the threads that read and write files. */
+export const drawInTurn = pLimit(1);
 
 export function drawQrCode(link: string): Promise<Buffer> {
-  return oneAtATime(draw, link);
+  return drawInTurn(draw, link);
 }
 
 /** Enlarged by sharp, off the main thread: qrcode alone would stall every request. */

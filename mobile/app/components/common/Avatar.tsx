@@ -1,11 +1,10 @@
 import { initialsOf } from '@voicemail/contract';
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import { themed } from '../../../styles/themed';
-import { resolveUrl } from '../../../utils/resolveUrl';
 import { AppText } from './AppText';
+import { Picture } from './Picture';
 
 interface AvatarProps {
   name: string;
@@ -34,14 +33,13 @@ export function Avatar({
         aria-hidden
         style={[styles.plate, { width, height: size, padding: size / 18 }]}
       >
-        <Image
-          source={resolveUrl(imageUrl)}
-          recyclingKey={imageUrl}
-          accessibilityLabel={name}
-          contentFit='contain'
-          onError={() => setUnreadableUrl(imageUrl)}
-          style={styles.logo}
-        />
+        <View style={styles.logo}>
+          <Picture
+            url={imageUrl}
+            contentFit='contain'
+            onError={() => setUnreadableUrl(imageUrl)}
+          />
+        </View>
       </View>
     );
   }

@@ -31,6 +31,18 @@ async function fileCounter(videoId: string) {
   };
 }
 
+async function categoryOfSend({ company }: Business, greeting: { id: string }) {
+  const caller = await product.signIn();
+  const video = await product.uploadVideo(caller);
+  const thread = await caller.ok('POST', '/threads', {
+    id: randomUUID(),
+    companyId: company.id,
+    greetingId: greeting.id,
+    message: { id: randomUUID(), videoId: video.id },
+  });
+  return thread.categoryName;
+}
+
 async function downgraded() {
   const business = await product.openBusiness({
     categories: ['Leak', 'Gutters'],
@@ -93,7 +105,7 @@ describe('slots', () => {
     await edit({ prompt: ' The stain,\nthen the roof ' });
     expect(await edit({ categoryName: 'ROOF REPAIR' })).toMatchObject({
       categoryName: 'ROOF REPAIR',
-      prompt: 'The stain, then the roof',
+      prompt: 'The stain,\nthen the roof',
     });
     expect((await edit({ prompt: '' })).prompt).toBeNull();
   });
@@ -114,6 +126,24 @@ describe('slots', () => {
     expect((await caller.ok('GET', `/threads/${thread.id}`)).categoryName).toBe(
       'Roof repair'
     );
+  });
+
+  test('a send for a category that was deleted meanwhile keeps its name', async () => {
+    const business = await product.openBusiness({
+      categories: ['Leak', 'Gutters'],
+    });
+    const other = await product.openBusiness();
+    const greeting = business.greetings[1]!;
+    await business.holder.ok('DELETE', `/greetings/${greeting.id}`);
+    expect(await categoryOfSend(business, greeting)).toBe('Gutters');
+    expect(await categoryOfSend(other, greeting)).toBeNull();
+  });
+
+  test('after a downgrade, a send from any old link has no category', async () => {
+    const { business } = await downgraded();
+    for (const greeting of business.greetings) {
+      expect(await categoryOfSend(business, greeting)).toBeNull();
+    }
   });
 
   test('an unnamed greeting is "General" after an upgrade, and holds that name', async () => {
