@@ -5,6 +5,12 @@ CREATE TABLE "suspensions" (
 	CONSTRAINT "suspensions_user" UNIQUE("user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_categories" (
+	"greeting_id" uuid PRIMARY KEY NOT NULL,
+	"owner_user_id" uuid NOT NULL,
+	"category_name" text NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "email" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "email_notices" boolean DEFAULT true NOT NULL;--> statement-breakpoint
@@ -15,4 +21,14 @@ ALTER TABLE "videos" ADD COLUMN "seal" jsonb;--> statement-breakpoint
 ALTER TABLE "videos" ADD COLUMN "replaced" jsonb;--> statement-breakpoint
 ALTER TABLE "videos" ADD COLUMN "replaced_until" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "videos" ADD COLUMN "checked_at" timestamp with time zone;--> statement-breakpoint
-ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_id" UNIQUE("id");
+ALTER TABLE "deleted_categories" ADD CONSTRAINT "deleted_categories_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "deleted_categories_by_owner" ON "deleted_categories" USING btree ("owner_user_id");--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_id" UNIQUE("id");--> statement-breakpoint
+-- A waiting send used to carry its own copy of the category's name.
+INSERT INTO "deleted_categories" ("greeting_id", "owner_user_id", "category_name")
+SELECT ("picked"->>'greetingId')::uuid, "companies"."owner_user_id", "picked"->>'categoryName'
+FROM (SELECT "send"->'body'->'categoryWhenPosted' AS "picked", "send"->'body'->>'companyId' AS "company_id" FROM "waiting_sends") AS "waiting"
+JOIN "companies" ON "companies"."id"::text = "waiting"."company_id"
+WHERE "picked"->>'categoryName' IS NOT NULL AND "companies"."owner_user_id" IS NOT NULL
+  AND NOT EXISTS (SELECT FROM "greetings" WHERE "greetings"."id"::text = "picked"->>'greetingId')
+ON CONFLICT DO NOTHING;
