@@ -5,6 +5,14 @@ CREATE TABLE "suspensions" (
 	CONSTRAINT "suspensions_user" UNIQUE("user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "daily_use" (
+	"identity_key" text NOT NULL,
+	"kind" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "daily_use_identity_key_kind_pk" PRIMARY KEY("identity_key","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_categories" (
 	"greeting_id" uuid PRIMARY KEY NOT NULL,
 	"owner_user_id" uuid NOT NULL,
