@@ -61,6 +61,9 @@ export interface Api {
     body: Contract.SendMessageBody
   ): OrWaiting<Contract.Message>;
   getInboxSummary(): Promise<Contract.InboxSummary>;
+  listUnreadMessages(): Page<Contract.UnreadMessage>;
+  /** Those of the threads whose other party's account has been erased. */
+  findErasedThreads(threadIds: string[]): Promise<{ threadIds: string[] }>;
 
   reportThread(id: string, reason: string): Promise<void>;
   reportCompany(slug: string, reason: string): Promise<void>;
@@ -140,6 +143,8 @@ export function createApi(credentials: Credentials): Api {
     listMessages: (id, query) => get(path`/threads/${id}/messages`, query),
     sendMessage: (id, body) => post(path`/threads/${id}/messages`, body),
     getInboxSummary: () => get('/me/inbox'),
+    listUnreadMessages: () => get('/me/unread'),
+    findErasedThreads: threadIds => post('/me/inbox/erased', { threadIds }),
 
     reportThread: (id, reason) => post(path`/threads/${id}/report`, { reason }),
     reportCompany: (slug, reason) =>

@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { eq } from 'drizzle-orm';
-import type { Platform } from '../../platform';
+import { mergeRanges } from '@voicemail/contract';
+import { eq, inArray } from 'drizzle-orm';
+import type { Platform, Transaction } from '../../platform';
 import {
   fileSource,
   slicedSource,
@@ -11,6 +12,7 @@ import {
 } from '../processing/ffmpeg';
 import { openForWriting } from '../../platform/files';
 import { partKey } from '../files';
+import { changeVideo, findVideo, isSettled } from '../records';
 import { layOutPieces } from './pieces';
 import { uploadParts, type VideoRow } from '../tables';
 
@@ -67,4 +69,37 @@ export async function openOriginal(
     { signal }
   );
   return fileSource(joined);
+}
+
+/** Lets go of the parts. `tidyFiles` then removes their objects. */
+export async function forgetOriginal(
+  tx: Transaction,
+  video: VideoRow
+): Promise<void> {
+  await tx.delete(uploadParts).where(eq(uploadParts.videoId, video.id));
+}
+
+/** For parts whose objects are lost: an unfinished upload asks for those bytes again. */
+export async function forgetParts(
+  tx: Transaction,
+  partIds: string[]
+): Promise<void> {
+  const lost = await tx
+    .delete(uploadParts)
+    .where(inArray(uploadParts.id, partIds))
+    .returning();
+  for (const videoId of new Set(lost.map(part => part.videoId))) {
+    const video = await findVideo(tx, videoId);
+    if (!video || isSettled(video)) continue;
+    const left = await tx
+      .select()
+      .from(uploadParts)
+      .where(eq(uploadParts.videoId, videoId));
+    // `partCount` stays, since it numbers the next part.
+    await changeVideo(tx, video, {
+      status: left.length > 0 ? 'uploading' : 'queued',
+      received: mergeRanges(left.map(part => [part.startByte, part.endByte])),
+      partBytes: left.reduce((sum, p) => sum + p.endByte - p.startByte, 0),
+    });
+  }
 }
