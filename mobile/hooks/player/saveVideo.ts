@@ -9,25 +9,22 @@ import { tell } from '../../utils/confirm';
 import { resolveUrl } from '../../utils/resolveUrl';
 
 export type { VideoLabel };
-
-/** Safari reads a blob's URL only once the user has agreed to the download. */
-const DOWNLOAD_QUESTION_MS = 60_000;
+export type SavedClip = Pick<LocalClip, 'id' | 'mimeType'>;
 
 /**
- * Saves or shares a clip on this device, or a video by its `downloadUrl`. It
- * tells the user if it can't.
+ * Saves or shares a clip on this device, or a video whose `downloadUrl`
+ * `source` fetches. It tells the user if it can't.
  */
 export async function saveVideo(
-  source: Pick<LocalClip, 'id' | 'mimeType'> | string,
+  source: SavedClip | (() => Promise<string>),
   label: VideoLabel
 ): Promise<void> {
   try {
-    if (typeof source === 'string') {
-      await saveFile(resolveUrl(source), videoFileName(label));
+    if (typeof source === 'function') {
+      await saveFile(resolveUrl(await source()), videoFileName(label));
     } else {
       const { uri, release } = await openClipPlayback(source);
-      setTimeout(release, DOWNLOAD_QUESTION_MS);
-      await saveFile(uri, videoFileName(label, source.mimeType));
+      await saveFile(uri, videoFileName(label, source.mimeType), release);
     }
   } catch {
     await tell({

@@ -15,7 +15,11 @@ export async function shareText(text: string): Promise<ShareOutcome> {
  * Offers a local or remote file to other apps and to "Save". The share sheet
  * takes only a local file, and shows its name, so it gets a copy.
  */
-export async function saveFile(uri: string, fileName: string): Promise<void> {
+export async function saveFile(
+  uri: string,
+  fileName: string,
+  releaseUri?: () => void
+): Promise<void> {
   // Android's sheet closes before the chosen app has read the file, so each
   // copy stays until the next one.
   const folder = new Directory(Paths.cache, 'Shared');
@@ -24,6 +28,7 @@ export async function saveFile(uri: string, fileName: string): Promise<void> {
   const copy = new File(folder, fileName);
   if (uri.startsWith('file:')) new File(uri).copy(copy);
   else await File.downloadFileAsync(uri, copy);
+  releaseUri?.();
   await shareAsync(copy.uri);
 }
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import { Icon } from '../common/Icon';
+import { Picture } from '../common/Picture';
 import { LengthTag } from './PlayerOverlays';
 import { playerStyles } from './playerStyles';
-import { PosterImage } from './PosterImage';
 
 interface ClipPosterProps {
   /** A poster's URL from the API, or a thumbnail on this device. */
@@ -24,7 +24,7 @@ export function ClipPoster({
   return (
     <View aria-hidden style={[styles.still, style]}>
       <Icon name='video-camera' size={18} color='secondary' />
-      {url ? <PosterImage url={url} contentFit='cover' /> : null}
+      {url ? <Picture url={url} contentFit='cover' /> : null}
       {durationSec ? <LengthTag seconds={durationSec} /> : null}
     </View>
   );

@@ -5,16 +5,25 @@ import { useThemedStyles } from '../../../hooks/common/useLook';
 import { useOnline } from '../../../hooks/common/useOnline';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
 import { Spinner } from '../common/Spinner';
 import { playerStyles } from './playerStyles';
 
 const SPINNER_DELAY_MS = 600;
 
-export function LengthTag({ seconds }: { seconds: number }): ReactElement {
+/** With `leftAt`, it also says where playing will go on from. */
+export function LengthTag({
+  seconds,
+  leftAt = 0,
+}: {
+  seconds: number;
+  leftAt?: number;
+}): ReactElement {
   const styles = useThemedStyles(playerStyles);
   return (
     <View style={styles.length}>
       <AppText variant='caption' color='onMedia' style={styles.digits}>
+        {leftAt > 0 && `${formatClock(leftAt)} / `}
         {formatClock(seconds)}
       </AppText>
     </View>
@@ -55,6 +64,25 @@ export function PlayerTool({
     >
       <View style={styles.toolFace}>{children}</View>
     </Pressable>
+  );
+}
+
+export function SaveTool({ save }: { save(): Promise<void> }): ReactElement {
+  const [isBusy, setBusy] = useState(false);
+  async function saveOnce(): Promise<void> {
+    if (isBusy) return;
+    setBusy(true);
+    await save();
+    setBusy(false);
+  }
+  return (
+    <PlayerTool label='Save video' onPress={saveOnce}>
+      {isBusy ? (
+        <Spinner color='onMedia' />
+      ) : (
+        <Icon name='download' size={14} color='onMedia' />
+      )}
+    </PlayerTool>
   );
 }
 

@@ -9,20 +9,14 @@ interface SeekBarProps {
   positionMs: number;
   durationMs: number;
   onSeek(positionMs: number): void;
+  onStep(direction: 1 | -1): void;
 }
-
-const STEP_MS = 5000;
-const STEPS: Record<string, number> = {
-  increment: STEP_MS,
-  ArrowRight: STEP_MS,
-  decrement: -STEP_MS,
-  ArrowLeft: -STEP_MS,
-};
 
 export function SeekBar({
   positionMs,
   durationMs,
   onSeek,
+  onStep,
 }: SeekBarProps): ReactElement {
   const styles = useThemedStyles(playerStyles);
   const track = useRef({ x: 0, width: 1 });
@@ -41,14 +35,6 @@ export function SeekBar({
     return within(along * durationMs);
   }
 
-  function step(name: string): void {
-    const by = STEPS[name];
-    if (by) onSeek(within(positionMs + by));
-  }
-
-  // Only the web has this handler, so React Native's types leave it out.
-  const keyboard = { onKeyDown: ({ key }: { key: string }) => step(key) };
-
   return (
     <View
       accessible
@@ -61,8 +47,9 @@ export function SeekBar({
       aria-valuenow={Math.floor(shownMs / 1000)}
       aria-valuetext={`${elapsed} of ${length}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-      {...keyboard}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={event => {

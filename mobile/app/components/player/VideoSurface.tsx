@@ -19,12 +19,14 @@ import {
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useScreenAwake } from '../../../hooks/common/useScreenAwake';
+import type { PlaybackEvent } from '../../../hooks/player/playbackState';
 import { isRunning, watchMediaElement } from './mediaElement';
-import type { PlaybackEvent } from './playbackState';
 
 export interface VideoSurfaceHandle {
   seek(positionMs: number): void;
   enterFullScreen(): void;
+  /** Reports an event that removes this surface. */
+  end(event: PlaybackEvent): void;
 }
 
 interface VideoSurfaceProps {
@@ -35,7 +37,6 @@ interface VideoSurfaceProps {
   wantsToPlay: boolean;
   speed: number;
   onEvent(event: PlaybackEvent): void;
-  onDuration(durationMs: number): void;
 }
 
 const AUDIBLE_WITH_RINGER_OFF = {
@@ -61,7 +62,6 @@ export function VideoSurface({
   wantsToPlay,
   speed,
   onEvent,
-  onDuration,
 }: VideoSurfaceProps): ReactElement {
   const frame = useRef<View>(null);
   const video = useRef<Video>(null);
@@ -109,28 +109,27 @@ export function VideoSurface({
     seek(positionMillis) {
       video.current?.setStatusAsync({ positionMillis }).catch(ignore);
     },
+    end,
     enterFullScreen() {
       video.current?.presentFullscreenPlayer().catch(ignore);
     },
   }));
 
-  /** These events remove the surface, which must not strand the full screen. */
-  async function end(type: 'finish' | 'error'): Promise<void> {
+  /** Removing the surface must not strand the full screen. */
+  async function end(event: PlaybackEvent): Promise<void> {
     if (isFullScreen.current) {
       isFullScreen.current = false;
       await video.current?.dismissFullscreenPlayer().catch(ignore);
     }
-    onEvent({ type });
+    onEvent(event);
   }
 
   function report(status: AVPlaybackStatus): void {
     if (!status.isLoaded) return;
-    if (status.didJustFinish) return void end('finish');
+    if (status.didJustFinish) return void end({ type: 'finish' });
     const { durationMillis, positionMillis, isPlaying } = status;
-    // A browser's recording has no length in its header, and reads as infinite.
-    if (durationMillis && Number.isFinite(durationMillis)) {
-      onDuration(durationMillis);
-    }
+    // The web says `isLoaded` from the start, but has no length until it is.
+    if (durationMillis) onEvent({ type: 'loaded', durationMs: durationMillis });
     onEvent({ type: 'progress', positionMs: positionMillis, isPlaying });
     if (wasRunning.current && !isRunning(status)) onEvent({ type: 'pause' });
     wasRunning.current = isRunning(status);
@@ -146,7 +145,7 @@ export function VideoSurface({
         style={StyleSheet.absoluteFill}
         videoStyle={{ width: '100%', height: '100%' }}
         onPlaybackStatusUpdate={report}
-        onError={() => void end('error')}
+        onError={() => void end({ type: 'error' })}
         onFullscreenUpdate={({ fullscreenUpdate }) => {
           isFullScreen.current =
             fullscreenUpdate === VideoFullscreenUpdate.PLAYER_DID_PRESENT;

@@ -16,3 +16,13 @@ export function watchMediaElement(
 export function isRunning(status: AVPlaybackStatusSuccess): boolean {
   return status.shouldPlay && (status.isPlaying || status.isBuffering);
 }
+
+export interface PlayerKeys {
+  toggle(): void;
+  step(direction: 1 | -1): void;
+}
+
+/** Only the web has keys to watch. */
+export function watchPlayerKeys(_keys: () => PlayerKeys): () => void {
+  return () => undefined;
+}

@@ -2,9 +2,14 @@ import type { Video } from '@voicemail/contract';
 
 export type FrameSize = Partial<Pick<Video, 'width' | 'height'>>;
 
-/** A video from the API, or a take on this device described the same way. */
+/** A video from the API, or a clip on this device described the same way. */
 export type PlayableClip = Pick<Video, 'id' | 'playbackUrl'> &
-  Partial<Pick<Video, 'posterUrl' | 'durationSec'>> &
+  Partial<
+    Pick<
+      Video,
+      'posterUrl' | 'durationSec' | 'copyId' | 'downloadUrl' | 'filmstrip'
+    >
+  > &
   FrameSize;
 
 const WIDEST = 16 / 9;

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { themed } from '../../../styles/themed';
 
 const THUMB = 12;
+export const FILMSTRIP_HEIGHT = 56;
 
 export const playerStyles = themed(({ colors, space, radius, size }) => ({
   frame: {
@@ -11,6 +12,14 @@ export const playerStyles = themed(({ colors, space, radius, size }) => ({
     backgroundColor: colors.media,
   },
   fill: { flex: 1, overflow: 'hidden', backgroundColor: colors.media },
+  filmstrip: {
+    height: FILMSTRIP_HEIGHT,
+    flexDirection: 'row',
+    gap: 1,
+    marginTop: 1,
+  },
+  cell: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  cellTime: { backgroundColor: colors.mediaScrim },
   shade: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
   cover: {
     ...StyleSheet.absoluteFillObject,
