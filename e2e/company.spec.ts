@@ -136,21 +136,28 @@ test('a logo reaches the Company Page, a bad file is refused, and the QR code do
       .evaluate((image: HTMLImageElement) => image.naturalWidth);
 
   await pick(Buffer.from('not a picture'));
-  await expect(page.getByRole('alert')).toHaveText(
-    /^Choose a JPEG, PNG or WebP/
+  await tap(page, 'Save changes');
+  await expect(page.getByRole('alert').first()).toHaveText(
+    /^Choose a JPEG, PNG, WebP or HEIC/
   );
+  await tap(page, 'Discard');
   await pick(Buffer.alloc(10_000_001));
   await expect(page.getByRole('alert')).toHaveText(
     'That image is over the 10 MB limit.'
   );
   const create = {
-    width: 300,
-    height: 200,
+    width: 1200,
+    height: 300,
     channels: 3,
     background: 'teal',
   } as const;
   await pick(await sharp({ create }).png().toBuffer());
+  await tap(page, 'Save changes');
   await expect.poll(logoWidth).toBeGreaterThan(0);
+  await expect(page.locator('img[src*="/logos/"]')).toHaveCSS(
+    'object-fit',
+    'contain'
+  );
 
   await tap(page, 'QR code');
   await expectAccessible(page);
@@ -165,6 +172,135 @@ test('a logo reaches the Company Page, a bad file is refused, and the QR code do
   await expect.poll(logoWidth).toBeGreaterThan(0);
   await page.goto('/app/company');
   await tap(page, 'Remove logo');
+  await tap(page, 'Discard');
+  await expect.poll(logoWidth).toBeGreaterThan(0);
+  await tap(page, 'Remove logo');
+  await tap(page, 'Save changes');
+  await expect(button(page, 'Save changes')).toBeHidden();
   await expect(button(page, 'Add a logo')).toBeVisible();
   expect((await holder.ok('GET', '/me/company')).logoUrl).toBeNull();
+});
+
+test('the form takes a number, a trade and Enter as people type them', async ({
+  product,
+  openAs,
+}) => {
+  const { holder } = await openBusiness(product.url, {
+    company: { smsNumber: '512 555 0163' },
+  });
+  const page = await openAs(holder, '/app/company');
+
+  const sms = field(page, 'SMS number');
+  await sms.focus();
+  await sms.evaluate((input: HTMLInputElement) =>
+    input.setSelectionRange(4, 4)
+  );
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type('415');
+  await expect(sms).toHaveValue('(415) 555-0163');
+
+  await choose(page, 'Service type', 'Other');
+  await field(page, 'Your trade').pressSequentially('Roofing and tile');
+  await field(page, 'Business phone').pressSequentially('512-555-0147 ext 204');
+  await page.keyboard.press('Enter');
+
+  await expect(field(page, 'Business phone')).toHaveValue(
+    '(512) 555-0147 ext. 204'
+  );
+  expect(await holder.ok('GET', '/me/company')).toMatchObject({
+    serviceType: 'Roofing and tile',
+    smsNumber: '+14155550163',
+    contactPhone: '+15125550147',
+    contactPhoneExtension: '204',
+  });
+});
+
+test('only a link that works is shared, also as a sign and as a button', async ({
+  product,
+  openAs,
+}) => {
+  const { holder } = await openBusiness(product.url, { plan: null });
+  const page = await openAs(holder, '/app/company', {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const ways = [
+    'Share link',
+    'QR code',
+    'Sign to print',
+    'Button for your website',
+  ].map(name => button(page, name));
+
+  for (const way of ways) await expect(way).toBeDisabled();
+  await holder.ok('POST', '/me/company/subscription', { plan: 'single' });
+  for (const way of ways) await expect(way).toBeEnabled();
+  await field(page, 'Direct link').fill('ridgeline-atx');
+  for (const way of ways) await expect(way).toBeDisabled();
+  await tap(page, 'Save changes');
+
+  const opening = page.context().waitForEvent('page');
+  await tap(page, 'Sign to print');
+  const sign = await opening;
+  await expect(sign.getByRole('main')).toContainText(
+    /Ridgeline Roofing[^]*\/c\/ridgeline-atx/
+  );
+  await expect(sign.getByAltText(/QR code/)).not.toHaveJSProperty(
+    'naturalWidth',
+    0
+  );
+  await sign.close();
+
+  await tap(page, 'Button for your website');
+  await tap(page, 'Copy HTML');
+  await tap(page, 'OK');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    `<a href="${product.url}/c/ridgeline-atx"`
+  );
+});
+
+test("the browser's Back closes a sheet, and the next one leaves the screen", async ({
+  product,
+  openAs,
+}) => {
+  const { holder } = await openBusiness(product.url);
+  const page = await openAs(holder, '/app/company');
+  await tap(page, /Plan\s*Tree Box/);
+  await tap(page, 'Change to Single Box');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL(/\/app\/plan$/);
+  await expect(page.getByTestId('current-plan')).toBeVisible();
+  await page.goBack();
+  await expect(field(page, 'Company name')).toBeVisible();
+});
+
+test('a screen says when it shows the cache, until Try again gets an answer', async ({
+  product,
+  openAs,
+}) => {
+  const { holder } = await openBusiness(product.url);
+  const page = await openAs(holder, '/app/company');
+  await expect.poll(() => savedText(page)).toContain('Roof repair');
+  await page.route(/\/(greetings|me\/company.*)$/, route =>
+    route.request().isNavigationRequest() ? route.fallback() : route.abort()
+  );
+  await page.reload();
+
+  const notice = shown(page, 'No answer from the server');
+  await expect(notice).toBeVisible();
+  await expect(field(page, 'Company name')).toHaveValue('Ridgeline Roofing');
+  await tab(page, 'Greetings').click();
+  await expect(button(page, /^Roof repair/)).toBeVisible();
+  await expect(notice).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await expect(async () => {
+    if (await notice.isVisible())
+      await button(page, 'Try again').click({ timeout: 2000 });
+    await expect(notice).toBeHidden({ timeout: 2000 });
+  }).toPass();
 });

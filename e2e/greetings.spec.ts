@@ -154,3 +154,24 @@ test('preview, rename, replace and delete', async ({ product, openAs }) => {
   await expectGreetings(page, ['Downspouts', 'Skylights']);
   await expectSavedOrder(holder, ['Downspouts', 'Skylights']);
 });
+
+test("a prompt keeps its lines, and saving it leaves another device's rename alone", async ({
+  product,
+  openAs,
+}) => {
+  const { holder, greetings } = await openBusiness(product.url);
+  const page = await openAs(holder, '/app/greetings');
+  const prompt = 'The stain\nThe attic\nThe roof\nThe gutter';
+  await greetingButton(page, 'Roof repair').click();
+  await tap(page, 'Rename or edit prompt');
+  await field(page, 'What to show us (optional)').fill(prompt);
+  await holder.ok('PATCH', `/greetings/${greetings[0]!.id}`, {
+    categoryName: 'Leaks',
+  });
+  await tap(page, 'Save');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await savedGreetings(holder)).toMatchObject([
+    { categoryName: 'Leaks', prompt },
+  ]);
+});

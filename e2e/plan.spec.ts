@@ -132,9 +132,76 @@ test('a downgrade hides greetings from every route, and an upgrade restores them
   }
 });
 
+test('each sheet says all that it will do, and each screen gives the date', async ({
+  product,
+  openAs,
+}) => {
+  const { holder } = await openBusiness(product.url, { plan: 'single' });
+  const date = longDate(
+    (await holder.ok('GET', SUBSCRIPTION)).currentPeriodEnd
+  );
+  const page = await openAs(holder, '/app/greetings');
+  const dialog = page.getByRole('dialog');
+  async function expectOnBothTabs(words: string) {
+    await tap(page, 'Back');
+    await tab(page, 'Greetings').click();
+    await expect(shown(page, words)).toBeVisible();
+    await tab(page, 'Company').click();
+    await tap(page, new RegExp(`Single Box · ${words}`));
+  }
+
+  await tap(page, 'Plan: Single Box');
+  await buy(page, 'Change to Tree Box');
+  await expectOnBothTabs(`Tree Box starts on ${date}`);
+  await tap(page, 'Cancel plan');
+  await expect(dialog).toContainText('Your change to Tree Box is dropped');
+  await dialog.getByRole('button', { name: 'Cancel plan' }).click();
+  await expectOnBothTabs(`Ends on ${date}`);
+  await tap(page, 'Change to Tree Box');
+  await expect(dialog).toContainText(
+    `undoes your cancel. Your plan renews on ${date}`
+  );
+});
+
+test('the date on which hidden greetings go is the same everywhere', async ({
+  product,
+  openAs,
+}) => {
+  const { holder } = await openBusiness(product.url, {
+    categories: ['Roof repair', 'Gutters', 'Skylights'],
+  });
+  const page = await openAs(holder, '/app/plan');
+  const dialog = page.getByRole('dialog');
+  await tap(page, 'Change to Single Box');
+  const [promise] = /erased on \w+ \d+, \d+/.exec(await dialog.innerText())!;
+  await tap(page, 'Confirm test purchase');
+  await expect(shown(page, 'Changing to Single Box')).toBeVisible();
+
+  product.clock.advanceDays(32);
+  const { hiddenUntil } = (await savedGreetings(holder))[1]!;
+  expect(promise).toBe(`erased on ${longDate(hiddenUntil!)}`);
+  await page.reload();
+  await expect(page.getByTestId('current-plan')).toContainText(promise);
+  await tap(page, 'Cancel plan');
+  await expect(dialog).toContainText(promise);
+  await dialog.getByRole('button', { name: 'Cancel plan' }).click();
+  await expect(button(page, 'Keep my plan')).toBeVisible();
+
+  product.clock.advanceDays(84);
+  await page.reload();
+  await expect(page.getByTestId('current-plan')).toContainText(
+    new RegExp(`Your plan ended.*${promise}`)
+  );
+  await tap(page, 'Subscribe to Single Box');
+  await expect(dialog).toContainText(promise);
+});
+
 testWithGoogle.describe('with test purchases off', () => {
   testWithGoogle.use({
-    serverEnv: { OPERATOR_CONTACT: 'plans@operator.example' },
+    serverEnv: {
+      OPERATOR_CONTACT: 'plans@operator.example',
+      TREE_BOX_PRICE: '$49 a month',
+    },
   });
 
   testWithGoogle(
@@ -159,6 +226,7 @@ testWithGoogle.describe('with test purchases off', () => {
         state: 'TX',
       });
       const page = await openAs(holder, '/app/plan');
+      await expect(shown(page, '$49 a month')).toBeVisible();
       await tap(page, 'Subscribe to Tree Box');
       await expect(
         shown(page, 'Contact plans@operator.example to get Tree Box.')

@@ -14,6 +14,7 @@ export const companyScreenStyles = themed(({ radius, space }) => ({
     width: 240,
     height: 240,
     alignSelf: 'center',
+    overflow: 'hidden',
     borderRadius: radius.md,
   },
 }));

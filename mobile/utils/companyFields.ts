@@ -1,6 +1,9 @@
 import {
   CHANNEL_CONTACTS,
   type Company,
+  dialString,
+  formatUsPhone,
+  isBlank,
   readCity,
   readCompanyName,
   readEmail,
@@ -8,9 +11,8 @@ import {
   readSlug,
   readState,
   type SaveCompanyBody,
-  tidyLine,
 } from '@voicemail/contract';
-import { readUsPhone } from '@voicemail/contract/phone';
+import { readBusinessPhone, readUsPhone } from '@voicemail/contract/phone';
 import { fieldProblems } from './fieldProblems';
 import { optionalRule } from './optionalRule';
 
@@ -24,14 +26,15 @@ const PROFILE_RULES = {
 const TEXT_RULES = {
   ...PROFILE_RULES,
   slug: readSlug,
-  contactPhone: optionalRule(readUsPhone),
+  contactPhone: optionalRule(readBusinessPhone),
   contactEmail: optionalRule(readEmail),
   smsNumber: optionalRule(readUsPhone),
 };
 
 export type TextName = keyof typeof TEXT_RULES;
 
-export const FIELD_LABELS: Record<TextName, string> = {
+export const FIELD_LABELS: Record<TextName | 'logo', string> = {
+  logo: 'Logo',
   name: 'Company name',
   serviceType: 'Service type',
   city: 'City',
@@ -54,7 +57,9 @@ export function companyValues(company: Company | null): CompanyValues {
     city: company?.city ?? '',
     state: company?.state ?? '',
     slug: company?.slug ?? '',
-    contactPhone: company?.contactPhone ?? '',
+    contactPhone: formatUsPhone(
+      dialString(company?.contactPhone ?? '', company?.contactPhoneExtension)
+    ),
     contactEmail: company?.contactEmail ?? '',
     smsNumber: company?.smsNumber ?? '',
     call: company?.channels.call ?? false,
@@ -75,7 +80,7 @@ export function companyProblems(
 }
 
 export function hasContact(values: CompanyValues, channel: Channel): boolean {
-  return tidyLine(values[CHANNEL_CONTACTS[channel]]) !== '';
+  return !isBlank(values[CHANNEL_CONTACTS[channel]]);
 }
 
 /** Only what was edited, so that a change made on another device survives. */

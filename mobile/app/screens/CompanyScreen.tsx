@@ -1,3 +1,4 @@
+import { isPlanRunning } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCompanyForm } from '../../hooks/company/useCompanyForm';
@@ -47,6 +48,7 @@ export default function CompanyScreen(): ReactElement {
         scroll
         title='Company'
         subtitle={describeStep('company')}
+        onSubmit={form.save}
         footer={
           <>
             {failure}
@@ -70,6 +72,7 @@ export default function CompanyScreen(): ReactElement {
     <ScreenFrame
       scroll
       title='Company'
+      onSubmit={form.isChanged ? form.save : undefined}
       footer={
         form.isChanged && (
           <>
@@ -100,7 +103,7 @@ export default function CompanyScreen(): ReactElement {
         />
       )}
       {heading('Profile')}
-      <LogoField company={company} />
+      <LogoField form={form} />
       <ProfileFields form={form} />
       {heading('Reply channels')}
       <AppText variant='detail' color='secondary'>
@@ -108,7 +111,11 @@ export default function CompanyScreen(): ReactElement {
       </AppText>
       <ChannelFields form={form} />
       {heading('Your link')}
-      <LinkFields company={company} form={form} />
+      <LinkFields
+        company={company}
+        form={form}
+        isOpen={isPlanRunning(subscription?.status)}
+      />
     </ScreenFrame>
   );
 }

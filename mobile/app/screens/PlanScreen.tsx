@@ -5,7 +5,7 @@ import type { StackScreenProps } from '../../constants/routes';
 import { useBilling } from '../../hooks/plan/useBilling';
 import { useMailbox } from '../../hooks/company/useMailbox';
 import { confirm } from '../../utils/confirm';
-import { formatLongDate } from '../../utils/longDate';
+import { describeCancel } from '../../utils/planWords';
 import { Button } from '../components/common/Button';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { Section } from '../components/common/Section';
@@ -18,20 +18,6 @@ import {
 import { CurrentPlanCard } from '../components/plan/CurrentPlanCard';
 import { PlanOffers } from '../components/plan/PlanOffers';
 import { PurchaseSheet } from '../components/plan/PurchaseSheet';
-
-function confirmCancel(subscription: Subscription): Promise<boolean> {
-  const closing =
-    subscription.status === 'grace'
-      ? 'now'
-      : `on ${formatLongDate(subscription.currentPeriodEnd)}`;
-  return confirm({
-    title: 'Cancel your plan?',
-    message: `Your mailbox closes to new messages ${closing}. You can still read your conversations after that.`,
-    confirmLabel: 'Cancel plan',
-    cancelLabel: 'Keep plan',
-    destructive: true,
-  });
-}
 
 export default function PlanScreen({
   navigation,
@@ -49,9 +35,14 @@ export default function PlanScreen({
   }
 
   async function cancel(running: Subscription): Promise<void> {
-    if (await confirmCancel(running)) {
-      billing.run(service => service.setRenewal(false));
-    }
+    const isSure = await confirm({
+      title: 'Cancel your plan?',
+      message: describeCancel(running, greetings),
+      confirmLabel: 'Cancel plan',
+      cancelLabel: 'Keep plan',
+      destructive: true,
+    });
+    if (isSure) billing.run(service => service.setRenewal(false));
   }
 
   return (
@@ -62,7 +53,7 @@ export default function PlanScreen({
       <NextStepNotice step='greeting' />
       {subscription && (
         <Section title='Your plan'>
-          <CurrentPlanCard subscription={subscription} billing={billing} />
+          <CurrentPlanCard {...{ subscription, greetings, billing }} />
         </Section>
       )}
       <PlanOffers subscription={subscription} billing={billing} />
@@ -83,7 +74,7 @@ export default function PlanScreen({
         )}
       </View>
       {billing.sheet && (
-        <PurchaseSheet {...billing.sheet} greetingCount={greetings.length} />
+        <PurchaseSheet {...billing.sheet} {...{ subscription, greetings }} />
       )}
     </ScreenFrame>
   );

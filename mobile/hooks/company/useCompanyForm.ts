@@ -2,7 +2,9 @@ import type { Company } from '@voicemail/contract';
 import { useFormik } from 'formik';
 import { useEffect, useRef, useState } from 'react';
 import { queryKeys } from '../../services/api/queryKeys';
+import { type PickedLogo, pickLogo } from '../../services/company/pickLogo';
 import { loadDraft, saveDraft } from '../../services/threads/drafts';
+import { changedFields } from '../../utils/changedFields';
 import {
   companyChanges,
   type CompanyProblems,
@@ -35,20 +37,19 @@ export interface CompanyForm {
     onChangeText: (typed: string) => void;
     onBlur: () => void;
   };
+  logo: {
+    url: string | null;
+    aspect: number | undefined;
+    error: string | undefined;
+    choose: () => void;
+    remove: () => void;
+  };
   isChanged: boolean;
   isSaving: boolean;
   /** Why the last save didn't happen. */
   failure: string | undefined;
   save: () => void;
   discard: () => void;
-}
-
-function editsBeyond(base: Edits, edits: Edits): Edits {
-  return Object.fromEntries(
-    Object.entries(edits).filter(
-      ([name, value]) => base[name as keyof Edits] !== value
-    )
-  );
 }
 
 /**
@@ -62,9 +63,16 @@ export function useCompanyForm(
   const { api, queryClient, accountKey } = useSession();
   const [saveError, setSaveError] = useState<unknown>();
   const [isDraftRead, setDraftRead] = useState(false);
+  // Null removes the saved logo.
+  const [newLogo, setNewLogo] = useState<PickedLogo | null>();
   const saved = companyValues(company);
   const problemsOf = (edits: Edits): CompanyProblems =>
     companyProblems({ ...saved, ...edits }, !company);
+
+  async function showSaved(result: Company): Promise<void> {
+    await queryClient.cancelQueries({ queryKey: queryKeys.ownCompany });
+    queryClient.setQueryData(queryKeys.ownCompany, result);
+  }
 
   const formik = useFormik<Edits>({
     initialValues: {},
@@ -74,10 +82,14 @@ export function useCompanyForm(
     onSubmit: async (sent, { resetForm }) => {
       setSaveError(undefined);
       try {
-        const result = await api.saveOwnCompany(companyChanges(saved, sent));
-        await queryClient.cancelQueries({ queryKey: queryKeys.ownCompany });
-        queryClient.setQueryData(queryKeys.ownCompany, result);
-        resetForm({ values: editsBeyond(sent, latest.current) });
+        if (newLogo !== undefined) {
+          await showSaved(
+            await (newLogo ? api.putLogo(newLogo.bytes) : api.deleteLogo())
+          );
+          setNewLogo(now => (now === newLogo ? undefined : now));
+        }
+        await showSaved(await api.saveOwnCompany(companyChanges(saved, sent)));
+        resetForm({ values: changedFields(sent, latest.current) });
         haptics.success();
         if (!company) onCreated();
       } catch (error) {
@@ -113,6 +125,11 @@ export function useCompanyForm(
     void formik.setFieldValue(name, value === saved[name] ? undefined : value);
   };
 
+  function changeLogo(logo: PickedLogo | null): void {
+    setSaveError(undefined);
+    setNewLogo(logo ?? (company?.logoUrl ? null : undefined));
+  }
+
   return {
     values,
     change,
@@ -125,7 +142,15 @@ export function useCompanyForm(
       onChangeText: typed => change(name, typed),
       onBlur: () => void formik.setFieldTouched(name),
     }),
-    isChanged: Object.keys(edits).length > 0,
+    logo: {
+      url: (newLogo === undefined ? company?.logoUrl : newLogo?.uri) ?? null,
+      aspect: newLogo?.aspect ?? company?.logoAspect,
+      error: refused.logo,
+      choose: () =>
+        void pickLogo().then(logo => logo && changeLogo(logo), setSaveError),
+      remove: () => changeLogo(null),
+    },
+    isChanged: Object.keys(edits).length > 0 || newLogo !== undefined,
     isSaving: formik.isSubmitting,
     failure:
       summarizeProblems(blocking) ??
@@ -133,6 +158,7 @@ export function useCompanyForm(
     save: () => void formik.submitForm(),
     discard: () => {
       setSaveError(undefined);
+      setNewLogo(undefined);
       formik.resetForm({ values: {} });
     },
   };

@@ -9,7 +9,7 @@ export type SetupStep = (typeof SETUP_STEPS)[number];
 export interface NextStep {
   step: SetupStep;
   /** Goes to the step's screen, or shares the link. */
-  take: () => void;
+  go: () => void;
 }
 
 /** The first thing that stands between a holder and their first customer. */
@@ -21,12 +21,12 @@ export function useNextStep(): NextStep | null {
     navigation.popTo('Home', { screen });
 
   if (awaited) return null;
-  if (!company) return { step: 'company', take: openTab('Company') };
+  if (!company) return { step: 'company', go: openTab('Company') };
   if (!isPlanRunning(subscription?.status)) {
-    return { step: 'plan', take: () => navigation.navigate('Plan') };
+    return { step: 'plan', go: () => navigation.navigate('Plan') };
   }
   if (greetings.length === 0) {
-    return { step: 'greeting', take: openTab('Greetings') };
+    return { step: 'greeting', go: openTab('Greetings') };
   }
-  return { step: 'share', take: () => void shareCompany(company) };
+  return { step: 'share', go: () => void shareCompany(company) };
 }

@@ -1,7 +1,13 @@
-import { type Greeting, readPrompt, tidyLine } from '@voicemail/contract';
+import {
+  type Greeting,
+  readPrompt,
+  tidyLine,
+  tidyLines,
+} from '@voicemail/contract';
 import { useFormik } from 'formik';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { queryKeys } from '../../services/api/queryKeys';
+import { changedFields } from '../../utils/changedFields';
 import { describeFailure } from '../../utils/failures';
 import { fieldProblems } from '../../utils/fieldProblems';
 import { unusedCategoryRule } from '../../utils/greetingWords';
@@ -48,7 +54,7 @@ function useWords(
         ...(naming.needsName && {
           categoryName: tidyLine(values.categoryName),
         }),
-        prompt: tidyLine(values.prompt),
+        prompt: tidyLines(values.prompt),
       }),
   });
   const { values, submitCount, setFieldValue } = formik;
@@ -120,23 +126,20 @@ export function useEditGreetingForm(
   onSaved: () => void
 ): EditGreetingForm {
   const { api, queryClient } = useSession();
-  const [form, formik] = useWords(
-    {
-      categoryName: greeting.categoryName ?? '',
-      prompt: greeting.prompt ?? '',
-    },
-    naming,
-    async words => {
-      formik.setStatus(undefined);
-      try {
-        await api.updateGreeting(greeting.id, words);
-        await queryClient.invalidateQueries({ queryKey: queryKeys.greetings });
-        onSaved();
-      } catch (error) {
-        formik.setStatus(describeFailure(error));
-      }
+  const [opened] = useState<Words>({
+    categoryName: greeting.categoryName ?? '',
+    prompt: greeting.prompt ?? '',
+  });
+  const [form, formik] = useWords(opened, naming, async words => {
+    formik.setStatus(undefined);
+    try {
+      await api.updateGreeting(greeting.id, changedFields(opened, words));
+      await queryClient.invalidateQueries({ queryKey: queryKeys.greetings });
+      onSaved();
+    } catch (error) {
+      formik.setStatus(describeFailure(error));
     }
-  );
+  });
   return {
     ...form,
     save: () => void formik.submitForm(),

@@ -1,24 +1,37 @@
 import { LIMITS, Refusal } from '@voicemail/contract';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
+} from 'expo-image-picker';
 import { readPickedImage } from './pickedImage';
 
-/** The bytes of an image from the gallery, or null if none was chosen. */
-export async function pickLogo(): Promise<Blob | ArrayBuffer | null> {
+export interface PickedLogo {
+  uri: string;
+  aspect: number;
+  bytes: Blob | ArrayBuffer;
+}
+
+/** An image from the gallery, uncropped, or null if none was chosen. */
+export async function pickLogo(): Promise<PickedLogo | null> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
-    // Cropping also turns an iPhone's HEIC photo into a JPEG.
-    allowsEditing: true,
-    aspect: [1, 1],
+    preferredAssetRepresentationMode: Representation.Compatible,
   }).catch(() => {
-    throw new Refusal('invalid', "That file couldn't be opened as an image.");
+    throw new Refusal(
+      'invalid',
+      "logo: That file couldn't be opened as an image."
+    );
   });
   const [image] = assets ?? [];
   if (!image) return null;
   if ((image.fileSize ?? 0) > LIMITS.logoBytes) {
     throw new Refusal(
       'invalid',
-      `That image is over the ${LIMITS.logoBytes / 1_000_000} MB limit.`
+      `logo: That image is over the ${LIMITS.logoBytes / 1_000_000} MB limit.`
     );
   }
-  return readPickedImage(image);
+  const bytes = await readPickedImage(image);
+  return (
+    bytes && { uri: image.uri, aspect: image.width / image.height || 1, bytes }
+  );
 }

@@ -3,7 +3,7 @@ import type { Send } from '../outbox/types';
 
 export interface FilledSlot {
   greeting: Greeting;
-  /** New takes on their way. Callers get the old one until they arrive. */
+  /** New videos on their way. Callers get the old one until they arrive. */
   replacements: Send[];
 }
 

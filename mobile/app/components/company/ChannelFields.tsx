@@ -26,7 +26,7 @@ const CHANNELS: {
 export function ChannelFields({ form }: { form: CompanyForm }): ReactElement {
   return (
     <>
-      <PhoneField {...form.field('contactPhone')} />
+      <PhoneField keepsExtension {...form.field('contactPhone')} />
       <TextField
         inputMode='email'
         autoComplete='email'

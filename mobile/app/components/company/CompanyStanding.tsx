@@ -6,7 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useStack } from '../../../hooks/common/useStack';
 import { describeFindability } from '../../../utils/findability';
-import { STATUS_NAMES } from '../../../utils/planWords';
+import { describeComingChange, STATUS_NAMES } from '../../../utils/planWords';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -38,7 +38,7 @@ export function CompanyStanding({
           title='Plan'
           subtitle={
             subscription
-              ? `${PLAN_NAMES[subscription.plan]} · ${STATUS_NAMES[subscription.status]}`
+              ? `${PLAN_NAMES[subscription.plan]} · ${describeComingChange(subscription) ?? STATUS_NAMES[subscription.status]}`
               : 'Choose one to open your mailbox'
           }
           onPress={() => navigation.navigate('Plan')}

@@ -1,7 +1,6 @@
-import type { Company } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLogo } from '../../../hooks/company/useLogo';
+import type { CompanyForm } from '../../../hooks/company/useCompanyForm';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import { companyScreenStyles } from '../../../styles/CompanyScreenStyles';
 import { Avatar } from '../common/Avatar';
@@ -9,25 +8,31 @@ import { Button } from '../common/Button';
 import { FieldFrame } from '../common/FieldFrame';
 import { RoundButton } from '../common/RoundButton';
 
-export function LogoField({ company }: { company: Company }): ReactElement {
+export function LogoField({
+  form: { values, logo },
+}: {
+  form: CompanyForm;
+}): ReactElement {
   const styles = useThemedStyles(companyScreenStyles);
-  const logo = useLogo();
   return (
-    <FieldFrame label='Logo' hideLabel error={logo.failure}>
+    <FieldFrame label='Logo' hideLabel error={logo.error}>
       <View style={styles.row}>
-        <Avatar name={company.name} imageUrl={company.logoUrl} size={64} />
+        <Avatar
+          name={values.name}
+          imageUrl={logo.url}
+          aspect={logo.aspect}
+          size={56}
+        />
         <Button
           compact
           variant='tinted'
-          label={company.logoUrl ? 'Change logo' : 'Add a logo'}
-          busy={logo.isBusy}
+          label={logo.url ? 'Change logo' : 'Add a logo'}
           onPress={logo.choose}
         />
-        {!!company.logoUrl && (
+        {!!logo.url && (
           <RoundButton
             icon='trash-o'
             label='Remove logo'
-            disabled={logo.isBusy}
             onPress={logo.remove}
           />
         )}

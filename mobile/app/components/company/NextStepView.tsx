@@ -60,7 +60,7 @@ export function NextStepView(): ReactElement | null {
   const { action, ...words } = WORDS[next.step];
   return (
     <EmptyView {...words}>
-      <Button label={action} onPress={next.take} />
+      <Button label={action} onPress={next.go} />
       <View style={styles.progress}>
         <Meter
           label='Setup'
@@ -89,7 +89,7 @@ export function NextStepNotice({
       title={`${describeStep(step)}: ${title}`}
       message={hint}
     >
-      <Button compact label={action} onPress={next.take} />
+      <Button compact label={action} onPress={next.go} />
     </Notice>
   );
 }

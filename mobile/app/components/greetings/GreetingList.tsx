@@ -2,7 +2,7 @@ import {
   type Company,
   greetingLimit,
   isPlanRunning,
-  LIMITS,
+  PLAN_NAMES,
   type Subscription,
 } from '@voicemail/contract';
 import { type ReactElement, useRef } from 'react';
@@ -15,6 +15,7 @@ import { useStack } from '../../../hooks/common/useStack';
 import { greetingsScreenStyles } from '../../../styles/GreetingsScreenStyles';
 import { greetingTitle } from '../../../utils/greetingWords';
 import { formatLongDate } from '../../../utils/longDate';
+import { describeComingChange, erasureDate } from '../../../utils/planWords';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -59,24 +60,32 @@ export function GreetingList(props: GreetingListProps): ReactElement {
 }
 
 function AboveGreetings({
-  subscription: { plan, pendingPlan, status, currentPeriodEnd },
+  subscription,
   board: { live, queued, used },
 }: GreetingListProps): ReactElement {
   const styles = useThemedStyles(greetingsScreenStyles);
+  const { plan, pendingPlan, currentPeriodEnd } = subscription;
   const limit = greetingLimit(plan);
   const [first, second] = live;
-  const isDowngrading = status === 'active' && pendingPlan === 'single';
+  const comingChange = describeComingChange(subscription);
   return (
     <>
       <PlanWarning />
-      {isDowngrading && first && second && (
-        <Notice
-          tone='warning'
-          icon='clock-o'
-          title={`Single Box starts on ${formatLongDate(currentPeriodEnd)}`}
-          message={`Only "${greetingTitle(first.greeting)}" will remain. Move another to the top to keep it instead. The rest are hidden, and erased after ${LIMITS.hiddenGreetingDays} days.`}
-        />
-      )}
+      {comingChange &&
+        (pendingPlan === 'single' && first && second ? (
+          <Notice
+            tone='warning'
+            icon='clock-o'
+            title={comingChange}
+            message={`Only "${greetingTitle(first.greeting)}" will remain. Move another to the top to keep it instead. The rest are hidden, and erased on ${erasureDate(subscription, currentPeriodEnd)}.`}
+          />
+        ) : (
+          <Notice
+            icon='clock-o'
+            title={`Your plan: ${PLAN_NAMES[plan]}`}
+            message={comingChange}
+          />
+        ))}
       <View style={styles.usage}>
         <View style={styles.usageWords}>
           <AppText variant='label'>

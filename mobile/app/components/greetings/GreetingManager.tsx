@@ -94,7 +94,8 @@ export function GreetingManager({
       />
       {opened && (
         <GreetingSheet
-          {...{ company, board, isTree, naming }}
+          {...{ company, board, naming }}
+          hasLink={isTree && isPlanRunning(subscription.status)}
           greeting={opened}
           onClose={close}
         />

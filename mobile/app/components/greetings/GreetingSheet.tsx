@@ -21,7 +21,8 @@ interface GreetingSheetProps {
   greeting: Greeting;
   company: Company;
   board: GreetingBoard;
-  isTree: boolean;
+  /** Whether the greeting has a link of its own that works. */
+  hasLink: boolean;
   naming: Naming;
   onClose: () => void;
 }
@@ -31,7 +32,7 @@ export function GreetingSheet({
   greeting,
   company,
   board,
-  isTree,
+  hasLink,
   naming,
   onClose,
 }: GreetingSheetProps): ReactElement {
@@ -109,7 +110,7 @@ export function GreetingSheet({
         <>
           <ListRow
             icon='pencil'
-            title={isTree ? 'Rename or edit prompt' : 'Edit prompt'}
+            title={naming.needsName ? 'Rename or edit prompt' : 'Edit prompt'}
             onPress={() => setEditing(true)}
           />
           <ListRow
@@ -122,7 +123,7 @@ export function GreetingSheet({
             title='Upload a new video'
             onPress={() => replace('gallery')}
           />
-          {isTree && (
+          {hasLink && (
             <ListRow
               icon='share-alt'
               title="Share this category's link"

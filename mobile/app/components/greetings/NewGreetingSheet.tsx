@@ -33,6 +33,7 @@ export function NewGreetingSheet({
       visible={visible}
       title='New greeting'
       onClose={onClose}
+      onSubmit={() => form.proceed()}
       footer={
         <View style={styles.pair}>
           <Button

@@ -36,6 +36,7 @@ export function useEditGreetingSheet(
     visible: true,
     title: 'Edit greeting',
     onClose: () => void leave(),
+    onSubmit: form.save,
     footer: (
       <>
         {!!form.failure && <Notice tone='danger' message={form.failure} />}

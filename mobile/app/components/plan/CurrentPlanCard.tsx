@@ -1,4 +1,5 @@
 import {
+  type Greeting,
   PLAN_NAMES,
   type PlanStatus,
   type Subscription,
@@ -10,7 +11,11 @@ import { useThemedStyles } from '../../../hooks/common/useLook';
 import type { Tone } from '../../../styles/look';
 import { planScreenStyles } from '../../../styles/PlanScreenStyles';
 import { formatLongDate } from '../../../utils/longDate';
-import { describeTerm, STATUS_NAMES } from '../../../utils/planWords';
+import {
+  describeHiddenGreetings,
+  describeTerm,
+  STATUS_NAMES,
+} from '../../../utils/planWords';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
@@ -27,16 +32,20 @@ const STATUS_TONES: Record<PlanStatus, Tone> = {
 
 interface CurrentPlanCardProps {
   subscription: Subscription;
+  greetings: Greeting[];
   billing: Billing;
 }
 
 export function CurrentPlanCard({
   subscription,
+  greetings,
   billing,
 }: CurrentPlanCardProps): ReactElement {
   const styles = useThemedStyles(planScreenStyles);
   const { plan, status, pendingPlan, renews, currentPeriodEnd } = subscription;
   const isActive = status === 'active';
+  const hiddenGreetings =
+    pendingPlan !== 'tree' && describeHiddenGreetings(greetings);
   return (
     <Card testID='current-plan'>
       <View style={styles.titleRow}>
@@ -47,6 +56,7 @@ export function CurrentPlanCard({
       </View>
       <AppText color='secondary'>{describeTerm(subscription)}</AppText>
       {isActive && <PlanLimits plan={plan} />}
+      {hiddenGreetings && <Notice tone='warning' message={hiddenGreetings} />}
       {isActive && pendingPlan && (
         <Notice
           icon='clock-o'

@@ -50,6 +50,9 @@ export function PlanOffers({
           <AppText variant='heading' level={3}>
             {PLAN_NAMES[plan]}
           </AppText>
+          {!!server.prices?.[plan] && (
+            <AppText variant='strong'>{server.prices[plan]}</AppText>
+          )}
           <AppText color='secondary'>{PITCHES[plan]}</AppText>
           <PlanLimits plan={plan} />
           <Button

@@ -1,7 +1,13 @@
-import { LIMITS, PLAN_NAMES } from '@voicemail/contract';
+import {
+  type Greeting,
+  LIMITS,
+  PLAN_NAMES,
+  type Subscription,
+} from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import type { OpenOffer } from '../../../hooks/plan/useBilling';
 import { formatLongDate } from '../../../utils/longDate';
+import { erasureDate } from '../../../utils/planWords';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -10,17 +16,23 @@ import { Sheet } from '../common/Sheet';
 import { PlanLimits } from './PlanLimits';
 
 interface PurchaseSheetProps extends OpenOffer {
-  greetingCount: number;
+  subscription: Subscription | null;
+  greetings: Greeting[];
 }
 
 /** Stands in for the app store's purchase sheet. */
 export function PurchaseSheet({
   offer,
   answer,
-  greetingCount,
+  subscription,
+  greetings,
 }: PurchaseSheetProps): ReactElement {
   const hidesGreetings =
-    offer.plan === 'single' && greetingCount > LIMITS.singleBoxGreetings;
+    offer.plan === 'single' && greetings.length > LIMITS.singleBoxGreetings;
+  const restoresGreetings =
+    offer.plan === 'tree' && greetings.some(({ hiddenUntil }) => hiddenUntil);
+  const startsAt =
+    offer.kind === 'change' ? offer.takesEffectAt : new Date().toISOString();
   return (
     <Sheet
       visible
@@ -44,7 +56,7 @@ export function PurchaseSheet({
         <AppText variant='heading'>{PLAN_NAMES[offer.plan]}</AppText>
         <AppText variant='strong'>
           {offer.kind === 'change'
-            ? `Takes effect on ${formatLongDate(offer.takesEffectAt)}`
+            ? `Takes effect on ${formatLongDate(startsAt)}`
             : 'Starts today'}
         </AppText>
         <PlanLimits plan={offer.plan} />
@@ -52,10 +64,19 @@ export function PurchaseSheet({
           Renews monthly until you cancel.
         </AppText>
       </Card>
-      {hidesGreetings && (
+      {offer.kind === 'change' && subscription?.renews === false && (
         <Notice
           tone='warning'
-          message={`Customers will see only your first greeting. The others are kept for ${LIMITS.hiddenGreetingDays} days, in case you come back to Tree Box.`}
+          message={`This also undoes your cancel. Your plan renews on ${formatLongDate(startsAt)} instead of ending.`}
+        />
+      )}
+      {restoresGreetings && (
+        <Notice message='Your hidden greetings come back when Tree Box starts.' />
+      )}
+      {hidesGreetings && subscription && (
+        <Notice
+          tone='warning'
+          message={`Customers will see only your first greeting. The others are erased on ${erasureDate(subscription, startsAt)}, unless you choose Tree Box before then.`}
         />
       )}
     </Sheet>
