@@ -7,6 +7,7 @@ export * from './links';
 export * from './phoneDisplay';
 export * from './plans';
 export * from './refusals';
+export * from './search';
 export * from './states';
 export * from './text';
 export * from './trades';

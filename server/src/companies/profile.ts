@@ -4,6 +4,7 @@ import type { saveCompanyBody } from '@voicemail/contract/shapes';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Acting } from '../accounts';
+import { spendAllowance } from '../allowances';
 import { publish } from '../live';
 import type { Database } from '../platform';
 import { channelsOf } from './present';
@@ -57,7 +58,7 @@ export async function saveCompany(
     (await findOwnCompany(tx, userId)) ?? (await insertCompany(acting, edits));
   const edited = { ...before, ...fields };
   const slug = chosenSlug
-    ? await reserveChosenSlug(tx, before.id, chosenSlug)
+    ? await reserveChosenSlug(acting, before.id, chosenSlug)
     : (before.slug ?? (await reserveSlugFromName(tx, edited)));
   return changeCompany(acting, before, {
     ...fields,
@@ -88,9 +89,10 @@ export async function changeCompany(
 }
 
 async function insertCompany(
-  { tx, userId }: Acting,
+  acting: Acting,
   edits: CompanyEdits
 ): Promise<CompanyRow> {
+  const { tx, userId } = acting;
   const required = (
     field: 'name' | 'serviceType' | 'city' | 'state'
   ): string => {
@@ -104,6 +106,8 @@ async function insertCompany(
     city: required('city'),
     state: required('state'),
   };
+  // Its first link. The count outlives the account, so deleting it frees nothing.
+  await spendAllowance(acting, 'links');
   await tx.insert(companies).values({
     id: randomUUID(),
     ownerUserId: userId,

@@ -2,6 +2,8 @@ import { randomInt } from 'node:crypto';
 import { Refusal, readSlug, slugify } from '@voicemail/contract';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Acting } from '../accounts';
+import { spendAllowance } from '../allowances';
 import type { Transaction } from '../platform';
 import { companies, slugs, type CompanyRow } from './tables';
 
@@ -22,11 +24,13 @@ export function hasSlug(typed: string): SQL {
 }
 
 export async function reserveChosenSlug(
-  tx: Transaction,
+  acting: Acting,
   companyId: string,
   slug: string
 ): Promise<string> {
-  if (await reserve(tx, companyId, slug)) return slug;
+  const isNew = (await acting.tx.$count(slugs, eq(slugs.slug, slug))) === 0;
+  if (isNew) await spendAllowance(acting, 'links');
+  if (await reserve(acting.tx, companyId, slug)) return slug;
   throw new Refusal('invalid', 'slug: That link is taken. Try another.');
 }
 

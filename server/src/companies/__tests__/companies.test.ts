@@ -162,6 +162,16 @@ describe('links', () => {
     }
   );
 
+  test('an account gets ten new links a day, and may always go back to an old one', async () => {
+    const { holder, company } = await open();
+    const choose = (slug: string) =>
+      outcome(holder.call('PUT', '/me/company', { slug }));
+    for (let count = 2; count <= 10; count++)
+      expect(await choose(`many-${count}`)).toBe(200);
+    expect(await choose('many-11')).toBe('daily_limit');
+    expect(await choose(company.slug)).toBe(200);
+  });
+
   test('the sign shows the name as text, with the link and its QR code', async () => {
     const { company } = await open({ name: '<b>Smith</b> & Sons' });
     const html = String((await anyone.call('GET', company.signUrl)).bytes);
