@@ -73,7 +73,7 @@ test('a name is checked before recording, and a queued greeting holds its name a
   release();
   await expectGreetings(page, [...categories, 'Leak', 'Gutters']);
   await expect(queued).toHaveCount(0);
-  expect((await savedGreetings(holder))[8]!.prompt).toBe('The stain indoors');
+  expect((await savedGreetings(holder))[8]!.prompt).toBe('The stain\nindoors');
 });
 
 test('a greeting that failed to upload goes through on Retry', async ({

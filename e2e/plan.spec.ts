@@ -145,7 +145,7 @@ test('each sheet says all that it will do, and each screen gives the date', asyn
   async function expectOnBothTabs(words: string) {
     await tap(page, 'Back');
     await tab(page, 'Greetings').click();
-    await expect(shown(page, words)).toBeVisible();
+    await expect(page.getByRole('status').getByText(words)).toBeVisible();
     await tab(page, 'Company').click();
     await tap(page, new RegExp(`Single Box · ${words}`));
   }

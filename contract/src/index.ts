@@ -11,4 +11,5 @@ export * from './search';
 export * from './states';
 export * from './text';
 export * from './trades';
+export type * from './sends';
 export type * from './shapes/types';
