@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { addFeatures } from './features';
+import { RESTORED } from './platform/bus';
 import { requireSignInMethod, type Config } from './platform/config';
 import { errorCode, OperatorError } from './platform/errors';
 import { createApi, type Api } from './platform/http/api';
@@ -35,6 +36,16 @@ async function listen(api: Api, { host, port }: Config): Promise<number> {
   return (api.server.address() as AddressInfo).port;
 }
 
+async function startSweeps({ sweeps, bus, log }: Platform): Promise<void> {
+  bus.subscribe(RESTORED, () =>
+    sweeps
+      .runCatchUps()
+      .catch(err => log.error({ err }, 'Restart to finish the restore'))
+  );
+  await sweeps.runCatchUps();
+  sweeps.start();
+}
+
 export async function startServer(
   config: Config,
   { googleKeysUrl = config.googleKeysUrl, ...parts }: ServerOptions = {}
@@ -45,7 +56,7 @@ export async function startServer(
     const api = await createApi(platform);
     await addFeatures(api, platform);
     await platform.jobs.start({ isOnlyNode: config.databaseUrl === null });
-    platform.sweeps.start();
+    await startSweeps(platform);
     const port = await listen(api, config);
     return {
       port,

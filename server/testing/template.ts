@@ -9,12 +9,15 @@ const CACHE = join(ROOT, '.cache/test-database');
 
 function schemaHash(): string {
   const migrations = join(ROOT, 'server/migrations');
+  const readMigrations = () =>
+    readdirSync(migrations)
+      .filter(name => name.endsWith('.sql'))
+      .map(name => readFileSync(join(migrations, name), 'utf8'));
   const { dependencies } = JSON.parse(
     readFileSync(join(ROOT, 'package.json'), 'utf8')
   );
   return createHash('sha256')
-    .update(readFileSync(join(migrations, 'meta/_journal.json')))
-    .update(readdirSync(migrations).join())
+    .update(JSON.stringify(readMigrations()))
     .update(dependencies['@electric-sql/pglite'] + dependencies['pg-boss'])
     .digest('hex')
     .slice(0, 16);

@@ -18,7 +18,7 @@ import { forThisTest, tempFolder } from '../../testing/temporary';
 import { runOperation } from '../cli/operations';
 import { backUp } from '../platform/backup/backUp';
 import { restore } from '../platform/backup/restore';
-import { SECRET_CHANGED } from '../platform/signer';
+import { RESTORED } from '../platform/bus';
 import { createMemoryStorage } from '../platform/storage/memory';
 import { installation } from '../platform/tables';
 import { videos } from '../videos';
@@ -34,7 +34,7 @@ beforeAll(async () => {
   target = await startTestServer();
   // Test servers are copies of one database, so their secrets start out alike.
   await target.platform.db.update(installation).set({ signingSecret: 'other' });
-  await target.platform.bus.publish(target.platform.db, SECRET_CHANGED, null);
+  await target.platform.bus.publish(target.platform.db, RESTORED, null);
 
   sample = await addSampleData(source.url);
   caller = await signIn(source.url, 'customer');

@@ -5,6 +5,9 @@ import type { Database } from './database/types';
 
 const CHANNEL = 'voicemail';
 
+/** The topic on which a restore tells running nodes that all the data is new. */
+export const RESTORED = 'restored';
+
 type Unsubscribe = () => void;
 
 /** Messages between nodes, this one included. Nothing is stored. */

@@ -112,6 +112,11 @@ export function readConfig(env: Environment, flags: Flags = {}): Config {
   if (settings.SAMPLE_CLIP && !localMode) {
     throw new OperatorError('SAMPLE_CLIP works in local mode only.');
   }
+  if (settings.SMTP_URL && !settings.PUBLIC_URL && !localMode) {
+    throw new OperatorError(
+      'SMTP_URL is set, so PUBLIC_URL must be set too: a mail links to its thread.'
+    );
+  }
   requireTogether(settings, ['ANDROID_PACKAGE', 'ANDROID_CERT_FINGERPRINTS']);
 
   return {

@@ -11,7 +11,7 @@ import { dirname, join } from 'node:path';
 import { StorageOutage } from './errors';
 
 /** Uploads leave this much free, so that the embedded database can still write. */
-const RESERVED_BYTES = 128 * 1024 * 1024;
+export const RESERVED_BYTES = 128 * 1024 * 1024;
 
 export async function requireFreeSpace(
   folder: string,

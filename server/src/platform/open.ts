@@ -89,9 +89,9 @@ export async function openPlatform(
     closers.push(() => jobs.stop(JOB_DRAIN_MS));
     const bus = await openBus(boss);
     closers.push(bus.close);
-    const sweeps = new Sweeps(log);
+    const sweeps = new Sweeps(clock, log);
     closers.push(() => sweeps.stop());
-    if (connection.tidy) sweeps.add('database', TIDY_EVERY_MS, connection.tidy);
+    if (connection.tidy) sweeps.addUpkeep('database', TIDY_EVERY_MS, connection.tidy);
 
     const { db } = connection;
     const signer = await openSigner({ db, bus, log });

@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { RESTORED } from './bus';
 import type { Platform } from './open';
 import { installation } from './tables';
 
@@ -13,9 +14,6 @@ export function isSameSecret(given: string, expected: string): boolean {
   return left.length === right.length && timingSafeEqual(left, right);
 }
 
-/** The topic on which a restore tells running nodes to read the secret again. */
-export const SECRET_CHANGED = 'secret';
-
 export async function openSigner({
   db,
   bus,
@@ -27,7 +25,7 @@ export async function openSigner({
     return row.signingSecret;
   };
   let secret = await readSecret();
-  bus.subscribe(SECRET_CHANGED, () =>
+  bus.subscribe(RESTORED, () =>
     readSecret().then(
       restored => (secret = restored),
       (err: unknown) => log.error({ err }, 'Restart to use the restored secret')

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { currentFormatVersion, refuseNewerFormat } from '../database/format';
 import { OperatorError } from '../errors';
 import type { Platform } from '../open';
-import { SECRET_CHANGED } from '../signer';
+import { RESTORED } from '../bus';
 import { openDiskStorage } from '../storage/disk';
 import type { Storage } from '../storage/types';
 import { eachObject } from './eachObject';
@@ -70,7 +70,7 @@ export async function restore(
     await loadTables(tx, folder, manifest);
     for (const job of manifest.jobs)
       await jobs.enqueue(tx, job.queue, job.data);
-    await bus.publish(tx, SECRET_CHANGED, null);
+    await bus.publish(tx, RESTORED, null);
   });
   return manifest;
 }
