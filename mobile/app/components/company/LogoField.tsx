@@ -21,7 +21,7 @@ export function LogoField({
           name={values.name}
           imageUrl={logo.url}
           aspect={logo.aspect}
-          size={56}
+          size={48}
         />
         <Button
           compact
