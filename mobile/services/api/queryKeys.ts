@@ -17,9 +17,13 @@ export const queryKeys = {
   directory: (search: string) => ['directory', search] as const,
   companyPages: ['companyPage'],
   companyPage: (slug: string) => ['companyPage', slug] as const,
+  companyPreview: (slug: string) => ['companyPreview', slug] as const,
   threadLists: ['threadList'],
   threadList: (filter: ThreadListFilter) => ['threadList', filter] as const,
   threads: ['thread'],
   thread: (threadId: string) => ['thread', threadId] as const,
+  histories: ['messages'],
   messages: (threadId: string) => ['messages', threadId] as const,
+  /** What was read here that the server hasn't heard of. Nothing fetches it. */
+  readMarks: ['readMarks'],
 } as const;
