@@ -42,16 +42,22 @@ async function loadPage(request: Request): Promise<Response> {
 }
 
 async function serveTab(request: WorkerRequest, tabId: string): Promise<void> {
+  const { accountKey } = request;
   if (request.type === 'show') {
     const { title, body, threadId } = request.message;
-    return self.registration.showNotification(title, {
+    const options = {
       body,
-      tag: threadId ? `${tabId}/${threadId}` : undefined,
+      icon: '/icon-192.png',
+      // A thread's newest notification replaces its older one, and alerts again.
+      tag: `${accountKey}/${threadId}`,
+      renotify: true,
       data: { tabId, threadId },
-    });
+    };
+    return self.registration.showNotification(title, options);
   }
   for (const shown of await self.registration.getNotifications()) {
-    if (shown.data.tabId === tabId) shown.close();
+    const { threadId = shown.data.threadId } = request;
+    if (shown.tag === `${accountKey}/${threadId}`) shown.close();
   }
 }
 

@@ -12,6 +12,9 @@ const PICTURES = {
   'logo.png': { size: 288, mark: 0.84, corner: 0.23 },
   'favicon.png': { size: 96, mark: 1, corner: 0.23 },
   'notification-icon.png': { size: 96, mark: 1 },
+  // The web manifest's. The mark stays inside the circle that a launcher may cut.
+  '../public/icon-192.png': { size: 192, mark: 0.76, corner: 0 },
+  '../public/icon-512.png': { size: 512, mark: 0.76, corner: 0 },
 };
 
 const beside = name => fileURLToPath(new URL(name, import.meta.url));

@@ -12,6 +12,7 @@ import { postSignIn } from '../services/api/publicApi';
 import { type Account, openAccount } from '../services/session/account';
 import { type Departure, leaveAccount } from '../services/session/leaveAccount';
 import { signInStore } from '../services/session/signInStore';
+import { sendPendingSignOuts } from '../services/session/signOuts';
 import {
   type SessionEvent,
   sessionReducer,
@@ -69,6 +70,10 @@ export function SessionProvider({
       );
     }
   }, [state]);
+
+  // Starts anew after each departure, which may have left a sign-out to send.
+  const isLeaving = state.phase === 'leaving';
+  useEffect(() => (isLeaving ? undefined : sendPendingSignOuts()), [isLeaving]);
 
   const control = useMemo<SessionControl>(
     () => ({

@@ -11,6 +11,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 jest.mock('expo-av', () => require('./fakes/av'));
+jest.mock('expo-background-task', () => require('./fakes/backgroundTask'));
 jest.mock('expo-camera', () => require('./fakes/camera'));
 jest.mock('expo-crypto', () => require('./fakes/crypto'));
 jest.mock('expo-file-system', () => require('./fakes/fileSystem'));
@@ -21,6 +22,7 @@ jest.mock('expo-linking', () => require('./fakes/linking'));
 jest.mock('expo-network', () => require('./fakes/network'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
+jest.mock('expo-task-manager', () => require('./fakes/backgroundTask'));
 jest.mock('expo-video-thumbnails', () => require('./fakes/videoThumbnails'));
 
 // Nothing is laid out here, so lists are given a window and a row size.

@@ -61,4 +61,5 @@ export const unreadMessageShape = z.object({
   messageId: z.string(),
   senderName: z.string(),
   kind: z.enum(['video', 'text']),
+  createdAt: instantShape,
 });

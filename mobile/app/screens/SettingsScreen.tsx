@@ -1,5 +1,6 @@
-import { formatUsPhone, PLAN_NAMES } from '@voicemail/contract';
+import { formatUsPhone, PLAN_NAMES, type Role } from '@voicemail/contract';
 import { type ReactElement, useState } from 'react';
+import { useUnreadCounts } from '../../hooks/threads/useUnreadCounts';
 import { usePlan } from '../../hooks/plan/usePlan';
 import { useSession } from '../../hooks/account/useSession';
 import { useStack } from '../../hooks/common/useStack';
@@ -7,6 +8,7 @@ import { useUpdateUser } from '../../hooks/account/useUpdateUser';
 import { describeFailure } from '../../utils/failures';
 import { AccountRows } from '../components/account/AccountRows';
 import { NotificationRows } from '../components/account/NotificationRows';
+import { OperatorLinks } from '../components/account/OperatorLinks';
 import { ProfileSheet } from '../components/account/ProfileSheet';
 import { RoleChoice } from '../components/account/RoleChoice';
 import { Avatar } from '../components/common/Avatar';
@@ -30,9 +32,28 @@ function PlanRow(): ReactElement {
   );
 }
 
+/** The role decides which threads are listed, so the other side's could be missed. */
+function OtherSideNotice({ role }: { role: Role }): ReactElement | null {
+  const count = useUnreadCounts()[role === 'holder' ? 'caller' : 'holder'];
+  if (count === 0) return null;
+  const unread =
+    count === 1 ? '1 unread conversation' : `${count} unread conversations`;
+  return (
+    <Notice
+      icon='comment'
+      message={
+        role === 'holder'
+          ? `You have ${unread} as a customer. Choose “I'm a customer” to open the list.`
+          : `Your business has ${unread}. Choose “I run a business” to open the list.`
+      }
+    />
+  );
+}
+
 export default function SettingsScreen(): ReactElement {
   const { displayName, phone, role } = useSession().user;
   const roleChange = useUpdateUser();
+  const shownRole = roleChange.isPending ? roleChange.variables.role : role;
   const [isEditing, setEditing] = useState(false);
   const shownPhone = formatUsPhone(phone ?? '');
   return (
@@ -51,9 +72,12 @@ export default function SettingsScreen(): ReactElement {
       </Card>
       <Section title='How you use the app'>
         <RoleChoice
-          role={roleChange.isPending ? roleChange.variables.role : role}
-          onChange={chosen => roleChange.mutate({ role: chosen })}
+          role={shownRole}
+          onChange={chosen => {
+            if (chosen !== shownRole) roleChange.mutate({ role: chosen });
+          }}
         />
+        <OtherSideNotice role={role} />
         {roleChange.isError && (
           <Notice tone='danger' message={describeFailure(roleChange.error)} />
         )}
@@ -64,6 +88,7 @@ export default function SettingsScreen(): ReactElement {
       <Section title='Account'>
         <AccountRows />
       </Section>
+      <OperatorLinks />
       {isEditing && <ProfileSheet onClose={() => setEditing(false)} />}
     </ScreenFrame>
   );

@@ -1,5 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { mayArriveAnyway } from '../../services/outbox/queue';
+import { deleteAccount } from '../../services/session/deleteAccount';
+import type { Departure } from '../../services/session/leaveAccount';
 import { useSessionControl } from '../../store/session';
 import { confirm, tell } from '../../utils/confirm';
 import { describeFailure } from '../../utils/failures';
@@ -13,6 +16,8 @@ export interface LeaveAccount {
   switchAccount: () => void;
   deleteAccount: () => Promise<void>;
   isDeleting: boolean;
+  /** The reply to a deletion was lost, and the server is being asked. */
+  isInDoubt: boolean;
 }
 
 function confirmLosing(unsent: number, mayArrive: boolean): Promise<boolean> {
@@ -45,27 +50,40 @@ function confirmDeletion(): Promise<boolean> {
 export function useLeaveAccount(): LeaveAccount {
   const { api } = useSession();
   const { leave } = useSessionControl();
-  const items = useSends();
-  const unsent = items.length + useDrafts().drafts.length;
-  const mayArrive = items.some(mayArriveAnyway);
+  const sends = useSends();
+  const unsent = sends.length + useDrafts().drafts.length;
+  const mayArrive = sends.some(mayArriveAnyway);
+  const [isInDoubt, setInDoubt] = useState(false);
+  // A deletion unmounts this screen before its reply comes, so only leaving aborts.
+  const [leaving] = useState(() => new AbortController());
+  const { signal } = leaving;
   const deletion = useMutation({
-    mutationFn: api.deleteMe,
+    mutationFn: () =>
+      deleteAccount(api, { signal, onDoubt: () => setInDoubt(true) }),
     onSuccess: () => leave('deleted'),
-    onError: error =>
+    onError: error => {
+      setInDoubt(false);
+      if (signal.aborted) return;
       void tell({
         title: "Your account wasn't deleted",
         message: describeFailure(error),
-      }),
+      });
+    },
   });
+  const depart = (departure: Departure): void => {
+    leaving.abort();
+    leave(departure);
+  };
   return {
     signOut: async () => {
       if (unsent === 0 || (await confirmLosing(unsent, mayArrive)))
-        leave('signedOut');
+        depart('signedOut');
     },
-    switchAccount: () => leave('switching'),
+    switchAccount: () => depart('switching'),
     deleteAccount: async () => {
       if (await confirmDeletion()) deletion.mutate();
     },
     isDeleting: deletion.isPending,
+    isInDoubt,
   };
 }

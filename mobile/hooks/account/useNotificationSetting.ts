@@ -1,27 +1,22 @@
 import { useCallback, useEffect, useState } from 'react';
 import { onForegroundChange } from '../../services/network';
-import {
-  areNotificationsOn,
-  setNotificationsMuted,
-} from '../../services/push/preference';
+import type { PushStatus } from '../../services/push/types';
 import { useSession } from './useSession';
 
 export interface NotificationSetting {
-  isOn: boolean;
+  status: PushStatus;
   /** The user asked for them, and the system said no. */
-  isBlocked: boolean;
+  isDenied: boolean;
+  worksWhenClosed: boolean;
   turn: (on: boolean) => Promise<void>;
   sendTest: () => void;
 }
 
 export function useNotificationSetting(): NotificationSetting {
-  const { accountKey, push } = useSession();
-  const [isOn, setOn] = useState(false);
+  const { push } = useSession();
+  const [status, setStatus] = useState<PushStatus>('off');
   const [wasDenied, setDenied] = useState(false);
-  const check = useCallback(
-    () => areNotificationsOn(accountKey).then(setOn),
-    [accountKey]
-  );
+  const check = useCallback(() => push.getStatus().then(setStatus), [push]);
 
   // The permission can change in the system's settings while we are away.
   useEffect(() => {
@@ -30,13 +25,14 @@ export function useNotificationSetting(): NotificationSetting {
   }, [check]);
 
   return {
-    isOn,
-    isBlocked: wasDenied && !isOn,
+    status,
+    isDenied: wasDenied && status === 'off',
+    worksWhenClosed: push.worksWhenClosed,
     sendTest: push.emitTestEvent,
     turn: async on => {
       const isGranted = on && (await push.requestPermission());
       setDenied(on && !isGranted);
-      await setNotificationsMuted(accountKey, !on);
+      await push.setMuted(!on);
       await check();
       // The next start registers again if this doesn't get through.
       if (isGranted) push.register().catch(() => {});

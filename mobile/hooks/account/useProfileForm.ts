@@ -1,7 +1,14 @@
-import { readDisplayName, type Role } from '@voicemail/contract';
+import {
+  readDisplayName,
+  type Role,
+  type UpdateUserBody,
+  type User,
+} from '@voicemail/contract';
 import { type FormikProps, useFormik } from 'formik';
+import { useState } from 'react';
 import { refusedFields } from '../../utils/failures';
 import { fieldProblems } from '../../utils/fieldProblems';
+import { maskPhone } from '../../utils/maskPhone';
 import { useSession } from './useSession';
 import { useUpdateUser } from './useUpdateUser';
 
@@ -23,22 +30,34 @@ export interface ProfileForm {
 // form stands between a company's link and its page.
 const RULES = { displayName: readDisplayName };
 
+/** A field left alone isn't sent: another device may have changed it since. */
+function editsTo(user: User, values: ProfileValues): UpdateUserBody {
+  const { displayName, phone, role } = values;
+  const isSamePhone =
+    !!user.phone && maskPhone(user.phone) === maskPhone(phone);
+  return {
+    ...(displayName !== user.displayName && { displayName }),
+    ...(!isSamePhone && { phone }),
+    ...(role && role !== user.role && { role }),
+  };
+}
+
 /** With a `role`, the form asks for that too. */
 export function useProfileForm(options: {
   role?: Role;
   onSaved: (saved: ProfileValues) => void;
 }): ProfileForm {
-  const { user } = useSession();
+  const [openedOn] = useState(useSession().user);
   const { mutateAsync, error, variables } = useUpdateUser();
   const form = useFormik<ProfileValues>({
     initialValues: {
-      displayName: user.displayName,
-      phone: user.phone ?? '',
+      displayName: openedOn.displayName,
+      phone: openedOn.phone ?? '',
       role: options.role,
     },
     validate: values => fieldProblems(RULES, values),
     onSubmit: values =>
-      mutateAsync(values).then(
+      mutateAsync(editsTo(openedOn, values)).then(
         () => options.onSaved(values),
         () => {}
       ),

@@ -1,8 +1,5 @@
 import { useEffect } from 'react';
 import { isForeground } from '../../services/network';
-import { notifier } from '../../services/push/notifier';
-import { areNotificationsOn } from '../../services/push/preference';
-import type { PushMessage } from '../../services/push/types';
 import { useSession } from './useSession';
 
 interface ThreadScreens {
@@ -12,26 +9,24 @@ interface ThreadScreens {
 
 /** Shows push messages and follows taps on them, once there are screens to open. */
 export function usePushDelivery(threads: ThreadScreens | null): void {
-  const { accountKey, push } = useSession();
+  const { push } = useSession();
   useEffect(() => {
     if (!threads) return;
-    const deliver = async (message: PushMessage): Promise<void> => {
-      const { threadId } = message;
-      const isInView =
-        threadId && isForeground() && threads.isShowing(threadId);
-      if (!isInView && (await areNotificationsOn(accountKey))) {
-        await notifier.show(message);
-      }
-    };
     // Unread dots don't depend on either, and each start registers again.
     const ignore = (): void => {};
-    areNotificationsOn(accountKey)
-      .then(isOn => (isOn ? push.register() : undefined))
+    push
+      .getStatus()
+      .then(status => (status === 'on' ? push.register() : undefined))
       .catch(ignore);
     const stops = [
-      push.onMessage(message => void deliver(message).catch(ignore)),
-      notifier.onTap(threads.show),
+      push.onMessage(message => {
+        const { threadId } = message;
+        const isInView =
+          threadId && isForeground() && threads.isShowing(threadId);
+        if (!isInView) push.show(message).catch(ignore);
+      }),
+      push.onTap(threads.show),
     ];
     return () => stops.forEach(stop => stop());
-  }, [accountKey, push, threads]);
+  }, [push, threads]);
 }

@@ -3,7 +3,7 @@ import type { UpdateUserBody, User } from '@voicemail/contract';
 import { queryKeys } from '../../services/api/queryKeys';
 import { useSession } from './useSession';
 
-/** Saves the name, phone or role. A new role brings its own tabs and threads. */
+/** Saves changes to the user. A new role brings its own tabs and threads. */
 export function useUpdateUser(): UseMutationResult<
   User,
   Error,

@@ -1,27 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { LiveEvent, RegisterDeviceBody } from '@voicemail/contract';
+import type { RegisterDeviceBody } from '@voicemail/contract';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createSignal } from '../../utils/signal';
 import type { Api } from '../api';
-import type { LiveConnection } from '../sync';
+import { accountStorageKey } from '../storage/accountStorage';
+import {
+  findUnannounced,
+  pushMessageOf,
+  recordAnnouncement,
+} from './announcements';
+import { backgroundTask } from './backgroundTask';
 import { notifier } from './notifier';
-import type { PushMessage, PushService } from './types';
+import type { LocalPushService, PushMessage, PushStatus } from './types';
 
 const LOCAL_TOKEN_KEY = 'push.localToken';
-
-export interface LocalPushService extends PushService {
-  emitTestEvent: () => void;
-}
-
-function messageOf(event: LiveEvent): PushMessage | null {
-  if (event.type !== 'message' || event.isOwn) return null;
-  return {
-    title: event.senderName,
-    body: event.kind === 'video' ? 'Sent you a video' : 'Sent you a message',
-    threadId: event.threadId,
-  };
-}
 
 async function localToken(): Promise<string> {
   const token =
@@ -30,24 +23,68 @@ async function localToken(): Promise<string> {
   return token;
 }
 
-/** Makes messages of live events, so none arrives while the app is closed. */
+async function registerDevice(api: Api): Promise<void> {
+  await api.registerDevice({
+    token: (await notifier.getDeviceToken()) ?? (await localToken()),
+    platform: Platform.OS as RegisterDeviceBody['platform'],
+  });
+}
+
 export function createLocalPush(
   api: Api,
-  live: LiveConnection
+  accountKey: string
 ): LocalPushService {
+  const mutedKey = accountStorageKey(accountKey, 'notificationsMuted');
   const messages = createSignal<PushMessage>();
-  live.subscribe(event => {
-    const message = messageOf(event);
-    if (message) messages.emit(message);
-  });
+  let hasCaughtUp = false;
+  let lastTurn = Promise.resolve();
+
+  /** Announcements take turns at their record. Unread dots don't depend on one. */
+  function inTurn(work: () => Promise<void>): void {
+    lastTurn = lastTurn.then(work).catch(() => {});
+  }
+
+  async function getStatus(): Promise<PushStatus> {
+    if (!notifier.isSupported) return 'unsupported';
+    const isMuted = (await AsyncStorage.getItem(mutedKey)) === 'true';
+    return !isMuted && (await notifier.isPermitted()) ? 'on' : 'off';
+  }
+
   return {
+    worksWhenClosed: backgroundTask.isSupported,
     requestPermission: notifier.requestPermission,
-    register: async () =>
-      api.registerDevice({
-        token: (await notifier.getDeviceToken()) ?? (await localToken()),
-        platform: Platform.OS as RegisterDeviceBody['platform'],
-      }),
+    register: async () => {
+      await Promise.all([backgroundTask.start(), registerDevice(api)]);
+    },
+    unregister: async () => {
+      await Promise.all([backgroundTask.stop(), notifier.dismiss(accountKey)]);
+    },
+    getStatus,
+    setMuted: async muted => {
+      await AsyncStorage.setItem(mutedKey, String(muted));
+      if (muted) await backgroundTask.stop();
+    },
     onMessage: messages.subscribe,
+    show: async message => {
+      if ((await getStatus()) === 'on')
+        await notifier.show(accountKey, message);
+    },
+    onTap: notifier.onTap,
+    dismiss: threadId => inTurn(() => notifier.dismiss(accountKey, threadId)),
+    announce: event => {
+      if (event.isOwn) return;
+      messages.emit(pushMessageOf(event));
+      inTurn(() => recordAnnouncement(accountKey, event));
+    },
+    catchUp: () => {
+      // What was unread at the start is on screen, and needs no notification.
+      const isReconnect = hasCaughtUp;
+      hasCaughtUp = true;
+      inTurn(async () => {
+        const missed = await findUnannounced(api, accountKey);
+        if (isReconnect) missed.forEach(message => messages.emit(message));
+      });
+    },
     emitTestEvent: () =>
       messages.emit({
         title: 'Video Voicemail',

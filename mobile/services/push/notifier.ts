@@ -22,6 +22,7 @@ async function createChannel(): Promise<void> {
 }
 
 export const notifier: Notifier = {
+  isSupported: true,
   isPermitted: async () => (await Notifications.getPermissionsAsync()).granted,
   requestPermission: async () => {
     await createChannel();
@@ -33,7 +34,7 @@ export const notifier: Notifier = {
       token => String(token.data),
       () => null
     ),
-  show: async ({ title, body, threadId }) => {
+  show: async (_accountKey, { title, body, threadId }) => {
     await createChannel();
     await Notifications.scheduleNotificationAsync({
       // A thread's newest notification replaces its older one.
@@ -56,5 +57,8 @@ export const notifier: Notifier = {
     const taps = Notifications.addNotificationResponseReceivedListener(handle);
     return () => taps.remove();
   },
-  dismissAll: Notifications.dismissAllNotificationsAsync,
+  dismiss: (_accountKey, threadId) =>
+    threadId
+      ? Notifications.dismissNotificationAsync(threadId)
+      : Notifications.dismissAllNotificationsAsync(),
 };

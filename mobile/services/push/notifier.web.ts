@@ -10,18 +10,20 @@ async function askWorker(request: WorkerRequest): Promise<void> {
 }
 
 export const notifier: Notifier = {
+  isSupported,
   isPermitted: async () => isSupported && Notification.permission === 'granted',
   requestPermission: async () =>
     isSupported && (await Notification.requestPermission()) === 'granted',
   getDeviceToken: async () => null,
-  show: message => askWorker({ type: 'show', message }),
+  show: (accountKey, message) =>
+    askWorker({ type: 'show', accountKey, message }),
   onTap: listener => {
     if (!isSupported) return () => {};
     const handle = ({ data }: MessageEvent<string>): void => listener(data);
     navigator.serviceWorker.addEventListener('message', handle);
     return () => navigator.serviceWorker.removeEventListener('message', handle);
   },
-  dismissAll: async () => {
-    if (isSupported) void askWorker({ type: 'dismiss' });
+  dismiss: async (accountKey, threadId) => {
+    if (isSupported) void askWorker({ type: 'dismiss', accountKey, threadId });
   },
 };

@@ -3,7 +3,8 @@ import type { SignIn } from '@voicemail/contract';
 import { type Api, createApi } from '../api';
 import { queryKeys } from '../api/queryKeys';
 import { createLiveConnection, type LiveConnection } from '../sync';
-import { createLocalPush, type LocalPushService } from '../push/localPush';
+import { createLocalPush } from '../push/localPush';
+import type { LocalPushService } from '../push/types';
 import { accountKeyOf } from '../storage/accountStorage';
 import {
   createQueryClient,
@@ -40,7 +41,7 @@ export async function openAccount(
     accountKey,
     api,
     live,
-    push: createLocalPush(api, live),
+    push: createLocalPush(api, accountKey),
     queryClient,
     savedCache: createSavedCache(queryClient, accountKey),
   };

@@ -1,49 +1,49 @@
 import { forgetPendingLink } from '../links/pendingLink';
-import { eraseOutbox } from './deviceOutbox';
-import { withdrawSend } from '../outbox/serverCalls';
-import type { Send } from '../outbox/types';
-import { notifier } from '../push/notifier';
 import { clearAccountStorage } from '../storage/accountStorage';
 import type { Account } from './account';
+import { eraseOutbox } from './deviceOutbox';
 import { signInStore } from './signInStore';
+import { queueSignOut } from './signOuts';
 
-export type Departure = 'signedOut' | 'deleted' | 'refused' | 'switching';
+/** `renewing` is a sign-out made in order to sign in again. */
+export type Departure =
+  'signedOut' | 'deleted' | 'refused' | 'renewing' | 'switching';
 
-/** The sends go first, since withdrawing them takes the token. */
-async function tellServer(
-  { api }: Account,
-  dropped: Promise<Send[]>
-): Promise<void> {
-  const items = await dropped.catch(() => []);
-  await Promise.allSettled(items.map(item => withdrawSend(api, item)));
-  await api.signOut();
-}
+type Step = (account: Account) => unknown;
 
-function forgetUser(account: Account): unknown[] {
-  return [
-    signInStore.forget(account.signIn.user.id),
-    ...STEPS.refused(account),
-    forgetPendingLink(),
-    clearAccountStorage(account.accountKey),
-  ];
-}
+const FORGET_SIGN_IN: Step[] = [
+  ({ signIn }) => signInStore.forgetToken(signIn),
+  ({ savedCache }) => savedCache.discard(),
+  ({ push }) => push.unregister(),
+];
 
-const STEPS: Record<Departure, (account: Account) => unknown[]> = {
-  signedOut: account => {
-    const dropped = eraseOutbox(account.accountKey);
-    // With no network, the device still forgets the user.
-    tellServer(account, dropped).catch(() => {});
-    return [dropped, ...forgetUser(account)];
-  },
-  deleted: account => [eraseOutbox(account.accountKey), ...forgetUser(account)],
-  // Unsent clips and drafts wait for the same user to sign in again.
-  refused: account => [
-    signInStore.forgetToken(account.signIn),
-    account.savedCache.discard(),
-    notifier.dismissAll(),
+const FORGET_USER: Step[] = [
+  ({ signIn }) => signInStore.forget(signIn.user.id),
+  ...FORGET_SIGN_IN,
+  forgetPendingLink,
+  ({ accountKey }) => clearAccountStorage(accountKey),
+];
+
+const STEPS: Record<Departure, Step[]> = {
+  signedOut: [
+    async ({ signIn: { token }, accountKey }) => {
+      const sends = await eraseOutbox(accountKey).catch(() => []);
+      const videoIds = sends.flatMap(send =>
+        send.clip && send.announced ? [send.videoId] : []
+      );
+      await queueSignOut({ token, videoIds });
+    },
+    ...FORGET_USER,
+  ],
+  deleted: [({ accountKey }) => eraseOutbox(accountKey), ...FORGET_USER],
+  // After these two, drafts and sends wait for the same user to sign in again.
+  refused: FORGET_SIGN_IN,
+  renewing: [
+    ({ signIn: { token } }) => queueSignOut({ token, videoIds: [] }),
+    ...FORGET_SIGN_IN,
   ],
   // Another tab may still be this user.
-  switching: () => [notifier.dismissAll()],
+  switching: [forgetPendingLink, ({ push }) => push.unregister()],
 };
 
 /** Call it once the account's screens are gone, so that none writes afterwards. */
@@ -51,5 +51,11 @@ export async function leaveAccount(
   account: Account,
   departure: Departure
 ): Promise<void> {
-  await Promise.allSettled(STEPS[departure](account));
+  for (const step of STEPS[departure]) {
+    try {
+      await step(account);
+    } catch {
+      // The user leaves whatever fails, and the other steps still run.
+    }
+  }
 }

@@ -11,6 +11,7 @@ const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 // keychain outlives an uninstall, but a token without its user is never used.
 const tokenKey = (): string => accountKeyOf('token');
 const userKey = (): string => accountKeyOf('user');
+const signOutsKey = (): string => accountKeyOf('signOuts');
 
 async function forget(): Promise<void> {
   await AsyncStorage.removeItem(userKey());
@@ -35,4 +36,16 @@ export const signInStore: SignInStore = {
   forget,
   forgetToken: forget,
   onForgotten: () => () => {},
+  loadSignOuts: async () =>
+    JSON.parse(
+      (await SecureStore.getItemAsync(signOutsKey(), KEYCHAIN)) ?? '[]'
+    ),
+  saveSignOuts: signOuts =>
+    signOuts.length > 0
+      ? SecureStore.setItemAsync(
+          signOutsKey(),
+          JSON.stringify(signOuts),
+          KEYCHAIN
+        )
+      : SecureStore.deleteItemAsync(signOutsKey(), KEYCHAIN),
 };

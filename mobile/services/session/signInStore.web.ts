@@ -4,6 +4,7 @@ import type { SignInStore } from './types';
 // The browser keeps every user's sign-in, and each tab remembers whose it is.
 const LATEST_USER = 'signIn.latestUser';
 const TAB_USER = 'signIn.tabUser';
+const SIGN_OUTS = 'signIn.signOuts';
 const signInKey = (userId: string): string => `signIn/${userId}`;
 
 function read(userId: string): SignIn | null {
@@ -42,4 +43,9 @@ export const signInStore: SignInStore = {
     window.addEventListener('storage', check);
     return () => window.removeEventListener('storage', check);
   },
+  loadSignOuts: async () => JSON.parse(localStorage.getItem(SIGN_OUTS) ?? '[]'),
+  saveSignOuts: async signOuts =>
+    signOuts.length > 0
+      ? localStorage.setItem(SIGN_OUTS, JSON.stringify(signOuts))
+      : localStorage.removeItem(SIGN_OUTS),
 };

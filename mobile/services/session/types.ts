@@ -1,6 +1,13 @@
 import type { SignIn, User } from '@voicemail/contract';
 import type { Unsubscribe } from '../../utils/signal';
 
+/** A sign-out that the server has yet to hear of. */
+export interface PendingSignOut {
+  token: string;
+  /** What was uploaded of the drafts and sends that it dropped. */
+  videoIds: string[];
+}
+
 export interface SignInStore {
   /** Rejects when the store can't be read, which doesn't mean signed out. */
   load: () => Promise<SignIn | null>;
@@ -12,4 +19,6 @@ export interface SignInStore {
   forgetToken: (signIn: SignIn) => Promise<void>;
   /** Reports that another tab has forgotten this user. */
   onForgotten: (userId: string, listener: () => void) => Unsubscribe;
+  loadSignOuts: () => Promise<PendingSignOut[]>;
+  saveSignOuts: (signOuts: PendingSignOut[]) => Promise<void>;
 }

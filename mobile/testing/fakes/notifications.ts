@@ -4,6 +4,7 @@ interface Content {
   title: string;
   body: string;
   data: object;
+  identifier?: string;
 }
 
 const listeners = new Set<(response: object) => void>();
@@ -14,14 +15,22 @@ export const phoneNotifications = {
   /** What the user answers when asked. */
   willAllow: true,
   granted: false,
+  /** What the tray holds now. */
   shown: [] as Content[],
+  /** How many times the phone has sounded. */
+  alerts: 0,
   tap(content: Content) {
     const response = { notification: { request: { content } } };
     lastResponse = response;
     listeners.forEach(listener => listener(response));
   },
   reset() {
-    Object.assign(this, { willAllow: true, granted: false, shown: [] });
+    Object.assign(this, {
+      willAllow: true,
+      granted: false,
+      shown: [],
+      alerts: 0,
+    });
     lastResponse = null;
     hasChannel = false;
   },
@@ -49,9 +58,23 @@ export async function getDevicePushTokenAsync() {
   return { type: 'ios', data: 'a1b2c3' };
 }
 
-export async function scheduleNotificationAsync(request: { content: Content }) {
-  if (phoneNotifications.granted)
-    phoneNotifications.shown.push(request.content);
+export async function scheduleNotificationAsync({
+  identifier,
+  content,
+}: {
+  identifier?: string;
+  content: Content;
+}) {
+  if (!phoneNotifications.granted) return;
+  if (identifier) await dismissNotificationAsync(identifier);
+  phoneNotifications.shown.push({ ...content, identifier });
+  phoneNotifications.alerts += 1;
+}
+
+export async function dismissNotificationAsync(identifier: string) {
+  phoneNotifications.shown = phoneNotifications.shown.filter(
+    shown => shown.identifier !== identifier
+  );
 }
 
 export async function dismissAllNotificationsAsync() {

@@ -28,6 +28,7 @@ export function ProfileSheet({
       visible
       title='Name and phone'
       onClose={close}
+      onSubmit={form.submitForm}
       footer={
         <Button
           label='Save'
