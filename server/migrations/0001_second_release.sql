@@ -19,6 +19,13 @@ CREATE TABLE "deleted_categories" (
 	"category_name" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "thread_mails" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	CONSTRAINT "thread_mails_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "email" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "email_notices" boolean DEFAULT true NOT NULL;--> statement-breakpoint
@@ -30,7 +37,10 @@ ALTER TABLE "videos" ADD COLUMN "replaced" jsonb;--> statement-breakpoint
 ALTER TABLE "videos" ADD COLUMN "replaced_until" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "videos" ADD COLUMN "checked_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "deleted_categories" ADD CONSTRAINT "deleted_categories_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_mails" ADD CONSTRAINT "thread_mails_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_mails" ADD CONSTRAINT "thread_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "deleted_categories_by_owner" ON "deleted_categories" USING btree ("owner_user_id");--> statement-breakpoint
+CREATE INDEX "thread_mails_by_user" ON "thread_mails" USING btree ("user_id");--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_id" UNIQUE("id");--> statement-breakpoint
 -- A waiting send used to carry its own copy of the category's name.
 INSERT INTO "deleted_categories" ("greeting_id", "owner_user_id", "category_name")
