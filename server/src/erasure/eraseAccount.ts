@@ -30,9 +30,11 @@ export function eraseAccount(
 
     const shellIds = [
       ...(await eraseCompany(acting)),
-      ...(await leaveThreads(acting, eq(threads.callerUserId, userId), {
-        callerUserId: null,
-      })),
+      ...(await leaveThreads(
+        acting,
+        'caller',
+        eq(threads.callerUserId, userId)
+      )),
     ];
     await eraseVideosOf(platform, tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
@@ -74,11 +76,7 @@ async function eraseCompany(acting: Acting): Promise<string[]> {
     .update(slugs)
     .set({ companyId: null })
     .where(eq(slugs.companyId, company.id));
-  await leaveThreads(acting, eq(threads.companyId, company.id), {
-    greetingId: null,
-    categoryName: null,
-    categoryKey: null,
-  });
+  await leaveThreads(acting, 'holder', eq(threads.companyId, company.id));
   return [company.id];
 }
 

@@ -1,1 +1,2 @@
+export { eraseAccount } from './eraseAccount';
 export { registerErasure } from './routes';

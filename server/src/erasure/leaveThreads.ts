@@ -1,11 +1,20 @@
-import { and, desc, eq, notExists, sql, type SQL } from 'drizzle-orm';
+import type { Role } from '@voicemail/contract';
+import { and, eq, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Acting } from '../accounts';
 import { companies } from '../companies/tables';
-import { publish } from '../live';
+import { announceThreads, unindexParty } from '../threads';
 import { messages, threads, type ThreadRow } from '../threads/tables';
 
-/** Older threads are unlikely to be on a screen, and show it when opened. */
-const MOST_THREADS_ANNOUNCED = 100;
+/** What a thread held of the side that leaves, and who spoke last in what remains. */
+const AFTER_LEAVING: Record<Role, Partial<ThreadRow>> = {
+  caller: { callerUserId: null, lastSender: 'holder' },
+  holder: {
+    greetingId: null,
+    categoryName: null,
+    categoryKey: null,
+    lastSender: 'caller',
+  },
+};
 
 /**
  * The other party keeps a thread if they have a message of their own in it.
@@ -13,22 +22,21 @@ const MOST_THREADS_ANNOUNCED = 100;
  */
 export async function leaveThreads(
   { platform, tx, userId }: Acting,
-  whichThreads: SQL,
-  cleared: Partial<ThreadRow>
+  side: Role,
+  whichThreads: SQL
 ): Promise<string[]> {
   const left = await tx
     .select({
-      id: threads.id,
       companyId: threads.companyId,
-      caller: threads.callerUserId,
       holder: companies.ownerUserId,
     })
     .from(threads)
     .innerJoin(companies, eq(companies.id, threads.companyId))
     .where(whichThreads)
-    .orderBy(desc(threads.lastMessageAt))
     .for('update', { of: threads });
+  await announceThreads(platform, tx, whichThreads);
 
+  await unindexParty(tx, userId, side, whichThreads);
   await tx
     .delete(messages)
     .where(
@@ -46,18 +54,13 @@ export async function leaveThreads(
   await tx
     .update(threads)
     .set({
-      ...cleared,
+      ...AFTER_LEAVING[side],
       unreadForCaller: false,
       unreadForHolder: false,
       lastSeq: sql`(select max(seq) from messages where ${ofThread})`,
     })
     .where(whichThreads);
 
-  for (const { id, caller, holder } of left.slice(0, MOST_THREADS_ANNOUNCED)) {
-    const other = caller === userId ? holder : caller;
-    if (other)
-      await publish(platform, tx, other, { type: 'thread', threadId: id });
-  }
   const orphaned = left.filter(({ holder }) => holder === null);
   return [...new Set(orphaned.map(({ companyId }) => companyId))];
 }

@@ -1,2 +1,2 @@
-export { disconnect, publish } from './events';
+export { disconnect, publish, publishEach } from './events';
 export { registerLive } from './routes';

@@ -2,10 +2,17 @@ import { LIVE_HEARTBEAT_MS, LIVE_UNAUTHORIZED_CODE } from '@voicemail/contract';
 import { liveHelloShape } from '@voicemail/contract/shapes';
 import type { WebSocket } from 'ws';
 import type { Api, Platform } from '../platform';
-import { Audience, RECONNECT_CODE, tell, type Listener } from './audience';
+import {
+  Audience,
+  RECONNECT_CODE,
+  TOO_MANY_CODE,
+  tell,
+  type Listener,
+} from './audience';
 import { LIVE_TOPIC, type LiveNotice } from './events';
 
 const HELLO_WAIT_MS = 10_000;
+export const MOST_SILENT_PER_ADDRESS = 100;
 
 export function registerLive(
   api: Api,
@@ -13,11 +20,15 @@ export function registerLive(
   identify: (token: string) => Promise<Listener | null>
 ): void {
   const audience = new Audience();
+  /** How many sockets from each address have yet to say hello. */
+  const silent = new Map<string, number>();
   const heartbeat = setInterval(
     () => audience.beat(clock.now()),
     LIVE_HEARTBEAT_MS
   ).unref();
-  bus.subscribe<LiveNotice>(LIVE_TOPIC, notice => audience.relay(notice));
+  bus.subscribe<LiveNotice[]>(LIVE_TOPIC, notices =>
+    notices.forEach(notice => audience.relay(notice))
+  );
   bus.onReconnect(() => audience.askAllToReconnect());
   api.addHook('onClose', async () => clearInterval(heartbeat));
 
@@ -30,6 +41,14 @@ export function registerLive(
     else socket.close(LIVE_UNAUTHORIZED_CODE);
   }
 
+  async function countUntilHello(ip: string, socket: WebSocket): Promise<void> {
+    silent.set(ip, (silent.get(ip) ?? 0) + 1);
+    await new Promise(done => socket.once('message', done).once('close', done));
+    const left = (silent.get(ip) ?? 0) - 1;
+    if (left > 0) silent.set(ip, left);
+    else silent.delete(ip);
+  }
+
   api.get(
     '/live',
     {
@@ -37,7 +56,11 @@ export function registerLive(
       config: { access: 'public' },
       schema: { summary: 'A WebSocket of events. Send {token} first' },
     },
-    socket => {
+    (socket, { ip }) => {
+      if ((silent.get(ip) ?? 0) >= MOST_SILENT_PER_ADDRESS) {
+        return socket.close(TOO_MANY_CODE, 'Too many connections are opening.');
+      }
+      void countUntilHello(ip, socket);
       const patience = setTimeout(
         () => socket.close(RECONNECT_CODE),
         HELLO_WAIT_MS

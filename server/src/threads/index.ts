@@ -1,4 +1,12 @@
-export { isVideoSentTo } from './parties';
+export {
+  announceThreads,
+  announceVideoChange,
+  followCallerChange,
+} from './announcing';
+export { isCallerBlocked } from './blocks';
+export { isVideoSentTo, requireOwnThread } from './parties';
+export { isReachable } from './reach';
 export { findSentMessage, judgeReply, type NewMessage } from './replying';
 export { registerThreads } from './routes';
+export { unindexParty } from './searchIndex';
 export { findStartedThread, judgeNewThread, type NewThread } from './starting';

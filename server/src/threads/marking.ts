@@ -5,59 +5,75 @@ import {
 } from '@voicemail/contract';
 import { and, eq, gt, ne } from 'drizzle-orm';
 import { tryLockAccount } from '../accounts';
+import { companies } from '../companies/tables';
 import { publish } from '../live';
 import type { Platform, Transaction, Viewer } from '../platform';
+import { setBlocked } from './blocks';
 import {
-  UNREAD_COLUMN,
+  COLUMNS,
+  OTHER_SIDE,
   checkRoomForOpenThread,
   lockConversation,
   requireOwnThread,
   type Conversation,
 } from './parties';
 import { presentThread } from './present';
-import { messages, threads } from './tables';
+import { messages, threads, type ThreadRow } from './tables';
 
-/** Closes or reopens a thread, or marks it read or unread for the asker. */
+/** Closes or reopens a thread, marks it read or unread, or blocks the other party. */
 export function markThread(
   platform: Platform,
   viewer: Viewer,
   threadId: string,
   marks: UpdateThreadBody
 ): Promise<Thread> {
+  const { userId } = viewer;
   return platform.db.transaction(async tx => {
-    if (marks.status === 'open') {
-      // The limit that reopening must respect is the caller's.
-      const { callerUserId } = await requireOwnThread(
-        tx,
-        threadId,
-        viewer.userId
-      );
-      if (callerUserId) await tryLockAccount(tx, callerUserId);
+    if (marks.status === 'open' || marks.blocked !== undefined) {
+      await lockPair(tx, await requireOwnThread(tx, threadId, userId));
     }
-    const conversation = await lockConversation(
-      platform,
-      tx,
-      threadId,
-      viewer.userId
-    );
+    const conversation = await lockConversation(platform, tx, threadId, userId);
+    if (marks.blocked !== undefined) {
+      await setBlocked(platform, tx, conversation, marks.blocked);
+    }
     const { thread, side, parties } = conversation;
+    const own = COLUMNS[side];
     const status = await decideStatus(tx, conversation, marks);
-    const unread = await decideUnread(tx, conversation, viewer.userId, marks);
+    const unread = await decideUnread(tx, conversation, userId, marks);
+    const seen = decideSeen(conversation, marks);
 
-    const isNewStatus = status !== thread.status;
-    if (isNewStatus || unread !== thread[UNREAD_COLUMN[side]]) {
+    const showsToBoth = status !== thread.status || seen !== thread[own.seen];
+    if (showsToBoth || unread !== thread[own.unread]) {
       await tx
         .update(threads)
-        .set({ status, [UNREAD_COLUMN[side]]: unread })
+        .set({ status, [own.unread]: unread, [own.seen]: seen })
         .where(eq(threads.id, threadId));
-      await publish(platform, tx, viewer.userId, { type: 'thread', threadId });
+      await publish(platform, tx, userId, { type: 'thread', threadId });
     }
-    if (isNewStatus && parties.caller) {
-      const callerId = parties.caller.userId;
-      await publish(platform, tx, callerId, { type: 'thread', threadId });
+    const other = parties[OTHER_SIDE[side]];
+    if (showsToBoth && other) {
+      await publish(platform, tx, other.userId, { type: 'thread', threadId });
     }
     return presentThread(platform, tx, viewer, threadId);
   });
+}
+
+/** Meanwhile the two start no thread, and neither is erased. */
+async function lockPair(tx: Transaction, thread: ThreadRow): Promise<void> {
+  if (thread.callerUserId) await tryLockAccount(tx, thread.callerUserId);
+  await tx
+    .select({ id: companies.id })
+    .from(companies)
+    .where(eq(companies.id, thread.companyId))
+    .for('key share');
+}
+
+function decideSeen(
+  { thread, side }: Conversation,
+  { read, upToSeq = thread.lastSeq }: UpdateThreadBody
+): number {
+  const seen = thread[COLUMNS[side].seen];
+  return read ? Math.max(seen, Math.min(upToSeq, thread.lastSeq)) : seen;
 }
 
 async function decideStatus(
@@ -90,7 +106,7 @@ async function decideUnread(
   userId: string,
   { read, upToSeq = thread.lastSeq }: UpdateThreadBody
 ): Promise<boolean> {
-  const wasUnread = thread[UNREAD_COLUMN[side]];
+  const wasUnread = thread[COLUMNS[side].unread];
   if (read === undefined) return wasUnread;
   if (!read) return true;
   if (!wasUnread || upToSeq >= thread.lastSeq) return false;

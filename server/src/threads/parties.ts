@@ -3,26 +3,44 @@ import {
   refuseAnotherOpenThread,
   type Role,
 } from '@voicemail/contract';
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { companies } from '../companies/tables';
-import type { Database, Platform, Transaction } from '../platform';
+import type { Config, Database, Platform, Transaction } from '../platform';
 import { standingAt, type Standing } from '../subscriptions';
 import { subscriptions } from '../subscriptions/tables';
+import { isReachable, isSuspended } from './reach';
 import { messages, threads, type ThreadRow } from './tables';
 
-export const UNREAD_COLUMN = {
-  caller: 'unreadForCaller',
-  holder: 'unreadForHolder',
+/** Each side's own columns of a thread. */
+export const COLUMNS = {
+  caller: {
+    unread: 'unreadForCaller',
+    seen: 'seenByCaller',
+    block: 'blockByCaller',
+  },
+  holder: {
+    unread: 'unreadForHolder',
+    seen: 'seenByHolder',
+    block: 'blockByHolder',
+  },
 } as const;
+
+export const OTHER_SIDE = { caller: 'holder', holder: 'caller' } as const;
+
+export interface Party {
+  userId: string;
+  name: string;
+}
 
 /** A thread with the two people in it. A deleted party is null. */
 export interface Conversation {
   thread: ThreadRow;
   /** Which of them is asking. */
   side: Role;
-  parties: Record<Role, { userId: string; name: string } | null>;
+  parties: Record<Role, Party | null>;
   standing: Standing | null;
+  accepting: boolean;
 }
 
 export function unknownThreadRefusal(): Refusal {
@@ -30,15 +48,44 @@ export function unknownThreadRefusal(): Refusal {
 }
 
 /** Permission comes from this alone, never from the role. Needs `companies`. */
-export function isPartyTo(threadId: string, userId: string): SQL | undefined {
-  return and(
-    eq(threads.id, threadId),
-    or(eq(threads.callerUserId, userId), eq(companies.ownerUserId, userId))
+export function hasParty(userId: string): SQL | undefined {
+  return or(
+    eq(threads.callerUserId, userId),
+    eq(companies.ownerUserId, userId)
   );
+}
+
+export function isPartyTo(threadId: string, userId: string): SQL | undefined {
+  return and(eq(threads.id, threadId), hasParty(userId));
 }
 
 export function sideOf(thread: ThreadRow, userId: string): Role {
   return thread.callerUserId === userId ? 'caller' : 'holder';
+}
+
+/** With no parameter, so that the planner sees that the partial index fits. */
+export function needsReplyFrom(side: Role): SQL {
+  return side === 'holder'
+    ? sql`${threads.status} = 'open' and ${threads.lastSender} = 'caller'`
+    : sql`${threads.status} = 'open' and ${threads.lastSender} = 'holder'`;
+}
+
+/** Both parties exist, and neither is suspended or a stray test user. Needs `companies`. */
+export function areBothReachable(config: Config): SQL<boolean> {
+  return sql`(${threads.callerUserId} is not null
+    and ${companies.ownerUserId} is not null
+    and not ${isSuspended(threads.callerUserId)}
+    and ${isReachable(config)})`;
+}
+
+/** Whether the thread takes a message from this side, limits aside. */
+export function isAccepting(
+  { thread, bothReachable }: { thread: ThreadRow; bothReachable: boolean },
+  standing: Standing | null,
+  side: Role
+): boolean {
+  const isBlocked = thread[COLUMNS[OTHER_SIDE[side]].block] !== null;
+  return bothReachable && !isBlocked && Boolean(standing?.running);
 }
 
 /** The thread's row, as someone who is a party to it may read it. */
@@ -57,7 +104,7 @@ export async function requireOwnThread(
 }
 
 export async function lockConversation(
-  { clock }: Platform,
+  { clock, config }: Platform,
   tx: Transaction,
   threadId: string,
   userId: string
@@ -75,6 +122,7 @@ export async function lockConversation(
       ownerUserId: companies.ownerUserId,
       companyName: companies.name,
       subscription: subscriptions,
+      bothReachable: areBothReachable(config),
     })
     .from(threads)
     .innerJoin(companies, eq(companies.id, threads.companyId))
@@ -83,14 +131,17 @@ export async function lockConversation(
     .where(isPartyTo(threadId, userId));
   if (!found) throw unknownThreadRefusal();
   const { thread, caller, ownerUserId, companyName, subscription } = found;
+  const side = sideOf(thread, userId);
+  const standing = subscription && standingAt(subscription, clock.now());
   return {
     thread,
-    side: sideOf(thread, userId),
+    side,
     parties: {
       caller,
       holder: ownerUserId ? { userId: ownerUserId, name: companyName } : null,
     },
-    standing: subscription && standingAt(subscription, clock.now()),
+    standing,
+    accepting: isAccepting(found, standing, side),
   };
 }
 

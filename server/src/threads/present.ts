@@ -1,5 +1,6 @@
 import {
   DELETED_ACCOUNT_NAME,
+  refuseAnotherOpenThread,
   repliesLeft,
   type Message,
   type Thread,
@@ -11,10 +12,13 @@ import { companies } from '../companies/tables';
 import type { Database, Platform, Viewer } from '../platform';
 import { standingAt } from '../subscriptions';
 import { subscriptions } from '../subscriptions/tables';
-import { posterUrlOf, presentVideo } from '../videos';
+import { presentVideo } from '../videos';
 import { videos, type VideoRow } from '../videos/tables';
 import {
-  UNREAD_COLUMN,
+  COLUMNS,
+  OTHER_SIDE,
+  areBothReachable,
+  isAccepting,
   isPartyTo,
   sideOf,
   unknownThreadRefusal,
@@ -58,6 +62,9 @@ export async function presentThreads(
     .where(and(ofThread, isNotNull(messages.videoId)))
     .orderBy(desc(messages.seq))
     .limit(1);
+  const openOfPair = sql<number>`(select count(*)::int from threads as sibling
+    where sibling.caller_user_id = ${threads.callerUserId}
+      and sibling.company_id = ${threads.companyId} and sibling.status = 'open')`;
   const rows = await db
     .select({
       thread: threads,
@@ -66,15 +73,19 @@ export async function presentThreads(
         slug: companies.slug,
         name: companies.name,
         logoId: companies.logoId,
+        ownerUserId: companies.ownerUserId,
       },
       subscription: subscriptions,
       caller: { displayName: users.displayName, phone: users.phone },
       last: {
+        id: messages.id,
         senderUserId: messages.senderUserId,
         videoId: messages.videoId,
         text: messages.text,
       },
       video: videos,
+      bothReachable: areBothReachable(platform.config),
+      openOfPair,
     })
     .from(threads)
     .innerJoin(companies, eq(companies.id, threads.companyId))
@@ -86,7 +97,9 @@ export async function presentThreads(
     .orderBy(...NEWEST_FIRST);
 
   const now = platform.clock.now();
-  return rows.map(({ thread, company, subscription, caller, last, video }) => {
+  return rows.map(row => {
+    const { thread, company, subscription, caller, last } = row;
+    const video = row.video && presentVideo(platform, row.video, viewer);
     const side = sideOf(thread, viewer.userId);
     const standing = subscription && standingAt(subscription, now);
     return {
@@ -95,18 +108,26 @@ export async function presentThreads(
       status: thread.status,
       greetingId: thread.greetingId,
       categoryName: thread.categoryName,
-      unread: thread[UNREAD_COLUMN[side]],
+      unread: thread[COLUMNS[side].unread],
+      blocked: thread[COLUMNS[side].block] !== null,
+      otherPartyDeleted: !caller || !company.ownerUserId,
+      seenUpToSeq: thread[COLUMNS[OTHER_SIDE[side]].seen],
       repliesLeft:
         standing && repliesLeft(standing.plan, thread.holderReplyCount),
-      accepting: Boolean(standing?.running && caller),
+      accepting: isAccepting(row, standing, side),
+      atOpenLimit:
+        thread.status === 'closed' &&
+        refuseAnotherOpenThread(row.openOfPair) !== null,
       lastMessageAt: thread.lastMessageAt.toISOString(),
       lastSeq: thread.lastSeq,
       lastMessage: last && {
+        id: last.id,
         kind: kindOf(last),
         text: last.text,
         isOwn: last.senderUserId === viewer.userId,
       },
-      posterUrl: video && posterUrlOf(platform, video, viewer),
+      posterUrl: video && video.posterUrl,
+      videoDurationSec: video && video.durationSec,
       company: {
         id: company.id,
         slug: company.slug,

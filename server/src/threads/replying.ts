@@ -3,17 +3,21 @@ import type { sendMessageBody } from '@voicemail/contract/shapes';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Acting } from '../accounts';
+import { checkAllowance, spendAllowance } from '../allowances';
 import { publish } from '../live';
 import { claimVideo } from '../videos';
 import { videos, type VideoRow } from '../videos/tables';
 import {
-  UNREAD_COLUMN,
+  COLUMNS,
+  OTHER_SIDE,
   checkRoomForOpenThread,
   lockConversation,
   type Conversation,
 } from './parties';
 import { kindOf, presentMessage } from './present';
+import { indexMessage } from './searchIndex';
 import { messages, threads } from './tables';
+import { dateNextMessage } from './times';
 
 export type NewMessage = z.output<typeof sendMessageBody>;
 
@@ -44,27 +48,31 @@ export async function judgeReply(
 ): Promise<() => Promise<Message>> {
   const { platform, tx, userId } = acting;
   const conversation = await lockConversation(platform, tx, threadId, userId);
-  const { thread, side, parties, standing } = conversation;
+  const { thread, side, parties, standing, accepting } = conversation;
   if (!parties.caller || !parties.holder) {
     throw new Refusal('not_accepting', 'The other account has been deleted.');
   }
-  if (!standing?.running) throw new Refusal('not_accepting');
+  if (!standing || !accepting) throw new Refusal('not_accepting');
   if (side === 'holder') {
     const left = repliesLeft(standing.plan, thread.holderReplyCount);
     if (left === 0) throw new Refusal('reply_cap');
-  } else if (thread.status === 'closed') {
-    await checkRoomForOpenThread(tx, userId, thread.companyId);
+  } else {
+    if (thread.status === 'closed') {
+      await checkRoomForOpenThread(tx, userId, thread.companyId);
+    }
+    await checkAllowance(acting, 'messages');
   }
   return () => appendMessage(acting, conversation, message, video);
 }
 
 export async function appendMessage(
-  { platform, tx, userId, signInId }: Acting,
+  acting: Acting,
   { thread, side, parties }: Conversation,
   { id, text = null }: NewMessage,
   video: VideoRow | null
 ): Promise<Message> {
-  const now = platform.clock.now();
+  const { platform, tx, userId, signInId } = acting;
+  if (side === 'caller') await spendAllowance(acting, 'messages');
   const message = {
     id,
     threadId: thread.id,
@@ -72,22 +80,21 @@ export async function appendMessage(
     senderUserId: userId,
     videoId: video?.id ?? null,
     text,
-    // Two nodes' clocks may differ, but a thread's times never run backward.
-    createdAt: now > thread.lastMessageAt ? now : thread.lastMessageAt,
+    createdAt: await dateNextMessage(platform, tx, thread),
   };
   if (video) await claimVideo(tx, video, { kind: 'message', id });
   await tx.insert(messages).values(message);
+  await indexMessage(tx, thread, message);
   await tx
     .update(threads)
     .set({
       lastSeq: message.seq,
       lastMessageAt: message.createdAt,
+      lastSender: side,
+      [COLUMNS[OTHER_SIDE[side]].unread]: true,
       ...(side === 'caller'
-        ? { status: 'open', [UNREAD_COLUMN.holder]: true }
-        : {
-            holderReplyCount: thread.holderReplyCount + 1,
-            [UNREAD_COLUMN.caller]: true,
-          }),
+        ? { status: 'open' }
+        : { holderReplyCount: thread.holderReplyCount + 1 }),
     })
     .where(eq(threads.id, thread.id));
 

@@ -4,17 +4,18 @@ import {
   messageShape,
   messagesQuery,
   pageShape,
+  threadIdsShape,
   threadShape,
   threadsQuery,
   updateThreadBody,
 } from '@voicemail/contract/shapes';
 import type { Api, Platform } from '../platform';
-import { listMessages, listThreads } from './lists';
+import { findErasedThreads, listMessages, listThreads } from './lists';
 import { markThread } from './marking';
 import { presentThread } from './present';
 import { summarizeInbox } from './summary';
 
-/** Sending may wait for a video, so `deliveries` has those routes. */
+/** Sending may wait for a video, so `sends` has those routes. */
 export function registerThreads(api: Api, platform: Platform): void {
   api.get(
     '/threads',
@@ -45,7 +46,7 @@ export function registerThreads(api: Api, platform: Platform): void {
     '/threads/:id',
     {
       schema: {
-        summary: 'Close or reopen a thread, or mark it read or unread',
+        summary: 'Close, reopen, mark read or unread, block or unblock',
         params: idParams,
         body: updateThreadBody,
         response: { 200: threadShape },
@@ -72,10 +73,25 @@ export function registerThreads(api: Api, platform: Platform): void {
     '/me/inbox',
     {
       schema: {
-        summary: 'Unread counts, up to 100, and the categories to filter by',
+        summary:
+          'Counts of unread (up to 100) and waiting (up to 1,000) threads, and their categories',
         response: { 200: inboxSummaryShape },
       },
     },
     ({ userId }) => summarizeInbox(platform.db, userId)
+  );
+
+  api.post(
+    '/me/inbox/erased',
+    {
+      schema: {
+        summary: 'Which of these threads are gone, or have a deleted party',
+        body: threadIdsShape,
+        response: { 200: threadIdsShape },
+      },
+    },
+    async ({ userId, body }) => ({
+      threadIds: await findErasedThreads(platform.db, userId, body.threadIds),
+    })
   );
 }

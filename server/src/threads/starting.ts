@@ -1,22 +1,23 @@
 import { Refusal, categoryKey, type Thread } from '@voicemail/contract';
 import type { startThreadBody } from '@voicemail/contract/shapes';
-import { eq } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Acting } from '../accounts';
+import { checkAllowance, spendAllowance } from '../allowances';
 import { unknownCompanyRefusal } from '../companies';
 import { companies } from '../companies/tables';
-import { findCategory, type Category } from '../greetings';
+import { findCategory } from '../greetings';
 import { findMailbox } from '../subscriptions';
 import type { VideoRow } from '../videos/tables';
+import { findBlocks } from './blocks';
 import { checkRoomForOpenThread, lockConversation } from './parties';
 import { presentThread } from './present';
+import { isReachable, isSuspended } from './reach';
 import { appendMessage, findSentMessage } from './replying';
+import { indexThreads } from './searchIndex';
 import { threads } from './tables';
 
-export interface NewThread extends z.output<typeof startThreadBody> {
-  /** Stands in if the greeting is gone by the time the video is ready. */
-  categoryWhenPosted: Category | null;
-}
+export type NewThread = z.output<typeof startThreadBody>;
 
 export async function findStartedThread(
   { platform, tx, ...viewer }: Acting,
@@ -38,48 +39,65 @@ export async function judgeNewThread(
 ): Promise<() => Promise<Thread>> {
   const { platform, tx, userId } = acting;
   const { id, companyId, message } = newThread;
-  await checkCompanyAccepts(acting, companyId);
+  const holderId = await requireOpenMailbox(acting, companyId);
+  const blocks = await findBlocks(platform, tx, {
+    caller: userId,
+    holder: holderId,
+  });
+  if (blocks.blockByHolder) throw new Refusal('not_accepting');
   await checkRoomForOpenThread(tx, userId, companyId);
+  await checkAllowance(acting, 'threads');
+  await checkAllowance(acting, 'messages');
+  const category = await findCategory(platform, tx, newThread);
   // The thread is new, so any message with this id is refused as another's.
   await findSentMessage(acting, id, message);
 
   return async () => {
-    const category =
-      (await findCategory(platform, tx, newThread)) ??
-      newThread.categoryWhenPosted;
+    await spendAllowance(acting, 'threads');
     await tx.insert(threads).values({
       id,
       companyId,
       callerUserId: userId,
       ...category,
+      ...blocks,
       categoryKey: category?.categoryName && categoryKey(category.categoryName),
       status: 'open',
       lastMessageAt: platform.clock.now(),
     });
+    await indexThreads(tx, eq(threads.id, id));
     const conversation = await lockConversation(platform, tx, id, userId);
     await appendMessage(acting, conversation, message, video);
     return presentThread(platform, tx, acting, id);
   };
 }
 
-async function checkCompanyAccepts(
+/** Gives its owner's id. */
+async function requireOpenMailbox(
   { platform, tx, userId }: Acting,
   companyId: string
-): Promise<void> {
+): Promise<string> {
   const isThisCompany = eq(companies.id, companyId);
   // Keeps the company from being erased under the new thread.
-  await tx
-    .select({ id: companies.id })
+  const [found] = await tx
+    .select({ holderId: companies.ownerUserId })
     .from(companies)
-    .where(isThisCompany)
+    .where(
+      and(
+        isThisCompany,
+        isReachable(platform.config),
+        // A send may have been waiting for its video since before a suspension.
+        not(isSuspended(sql`${userId}`))
+      )
+    )
     .for('key share');
   const mailbox = await findMailbox(platform, tx, isThisCompany);
-  if (mailbox?.company.ownerUserId === userId) {
+  if (found?.holderId === userId) {
     throw new Refusal(
       'invalid',
       "companyId: You can't write to your own company."
     );
   }
-  if (!mailbox?.standing) throw unknownCompanyRefusal();
+  if (!found?.holderId || !mailbox?.standing) throw unknownCompanyRefusal();
   if (!mailbox.standing.running) throw new Refusal('not_accepting');
+  return found.holderId;
 }

@@ -1,13 +1,15 @@
 import type { InboxSummary } from '@voicemail/contract';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../platform';
+import { needsReplyFrom } from './parties';
 
 /** A badge reads "99+" from here on, so counting further is wasted. */
 const MOST_UNREAD_COUNTED = 100;
+const MOST_NEEDING_REPLY_COUNTED = 1000;
 
-function countUpToMost(which: SQL): SQL {
+function countUpTo(most: number, which: SQL): SQL {
   return sql`(select count(*)::int from (
-    select from threads where ${which} limit ${MOST_UNREAD_COUNTED}
+    select from threads where ${which} limit ${most}
   ) as counted)`;
 }
 
@@ -27,6 +29,7 @@ export async function summarizeInbox(
   const { rows } = await db.execute<{
     caller: number;
     holder: number;
+    waiting: number;
     categories: string[];
   }>(sql`
     with recursive found as (
@@ -36,10 +39,16 @@ export async function summarizeInbox(
         ${newestOfLastCategory(sql`category_key < found.category_key`)} as following
     )
     select
-      ${countUpToMost(sql`caller_user_id = ${userId} and unread_for_caller`)} as caller,
-      ${countUpToMost(sql`${ofCompany} and unread_for_holder`)} as holder,
+      ${countUpTo(MOST_UNREAD_COUNTED, sql`caller_user_id = ${userId} and unread_for_caller`)} as caller,
+      ${countUpTo(MOST_UNREAD_COUNTED, sql`${ofCompany} and unread_for_holder`)} as holder,
+      ${countUpTo(MOST_NEEDING_REPLY_COUNTED, sql`${ofCompany} and ${needsReplyFrom('holder')}`)} as waiting,
       array(select category_name from found order by category_key) as categories
   `);
-  const { caller = 0, holder = 0, categories = [] } = rows[0] ?? {};
-  return { unread: { caller, holder }, categories };
+  const {
+    caller = 0,
+    holder = 0,
+    waiting = 0,
+    categories = [],
+  } = rows[0] ?? {};
+  return { unread: { caller, holder }, needsReply: waiting, categories };
 }

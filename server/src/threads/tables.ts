@@ -4,6 +4,7 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   timestamp,
   unique,
@@ -12,6 +13,28 @@ import {
 import { users } from '../accounts/tables';
 import { companies } from '../companies/tables';
 import { videos } from '../videos/tables';
+
+const SIDES = ['caller', 'holder'] as const;
+
+/** The blocked party is known by identity, so a block outlives their account. */
+export const blocks = pgTable(
+  'blocks',
+  {
+    id: uuid().primaryKey(),
+    blockerUserId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    blockerSide: text({ enum: SIDES }).notNull(),
+    blockedKey: text().notNull(),
+  },
+  table => [
+    unique('blocks_between').on(
+      table.blockerUserId,
+      table.blockerSide,
+      table.blockedKey
+    ),
+  ]
+);
 
 export const threads = pgTable(
   'threads',
@@ -32,6 +55,13 @@ export const threads = pgTable(
     lastMessageAt: timestamp({ withTimezone: true }).notNull(),
     unreadForCaller: boolean().notNull().default(false),
     unreadForHolder: boolean().notNull().default(false),
+    lastSender: text({ enum: SIDES }).notNull().default('caller'),
+    /** The last `seq` that each has had on screen. It never goes down. */
+    seenByCaller: integer().notNull().default(0),
+    seenByHolder: integer().notNull().default(0),
+    /** The block that each has put on the other, on all of their threads. */
+    blockByCaller: uuid().references(() => blocks.id, { onDelete: 'set null' }),
+    blockByHolder: uuid().references(() => blocks.id, { onDelete: 'set null' }),
   },
   table => {
     const { companyId, callerUserId, lastMessageAt, id } = table;
@@ -51,6 +81,21 @@ export const threads = pgTable(
         lastMessageAt,
         id
       ),
+      index('threads_by_time').on(lastMessageAt),
+      index('threads_open')
+        .on(callerUserId, companyId)
+        .where(sql`${table.status} = 'open'`),
+      index('threads_needing_reply')
+        .on(companyId, lastMessageAt, id)
+        .where(
+          sql`${table.status} = 'open' and ${table.lastSender} = 'caller'`
+        ),
+      index('threads_blocked_by_caller')
+        .on(table.blockByCaller)
+        .where(sql`${table.blockByCaller} is not null`),
+      index('threads_blocked_by_holder')
+        .on(table.blockByHolder)
+        .where(sql`${table.blockByHolder} is not null`),
       index('threads_unread_for_holder')
         .on(companyId)
         .where(sql`${table.unreadForHolder}`),
@@ -84,6 +129,26 @@ export const messages = pgTable(
       .on(table.threadId, table.seq)
       .where(sql`${table.videoId} is not null`),
     index('messages_by_sender').on(table.senderUserId),
+  ]
+);
+
+/** What search reads: a row for each text that a thread is found by. */
+export const threadTexts = pgTable(
+  'thread_texts',
+  {
+    threadId: uuid()
+      .notNull()
+      .references(() => threads.id, { onDelete: 'cascade' }),
+    /** A message's `seq`, or one of `TEXT_SLOTS`. */
+    slot: integer().notNull(),
+    text: text().notNull(),
+    grams: integer().array().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.threadId, table.slot] }),
+    index('thread_texts_by_grams')
+      .using('gin', table.grams)
+      .with({ fastupdate: false }),
   ]
 );
 

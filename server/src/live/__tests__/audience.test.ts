@@ -36,6 +36,18 @@ test('a heartbeat reaches a good sign-in, and sends an expired one to say hello 
   expect(code).toBe(RECONNECT_CODE);
 });
 
+test('a socket that answers no ping is dropped, and one that answers stays', async () => {
+  const audience = new Audience();
+  const [alive, dead] = [await join(audience), await join(audience)];
+  dead.client.pause();
+  audience.beat(NOW);
+  await once(alive.socket, 'pong');
+  audience.beat(NOW);
+  await once(dead.socket, 'close');
+  expect(alive.socket.readyState).toBe(WebSocket.OPEN);
+  dead.client.terminate();
+});
+
 test('after events may have been missed, every client is asked to reconnect', async () => {
   const audience = new Audience();
   const joined = [await join(audience), await join(audience)];

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { sendText, type Account } from '../../../../testing/scenarios';
+import { connectLive } from '../../../testing/liveClient';
 import {
   SUBSCRIPTION,
   outcome,
@@ -45,11 +46,16 @@ describe('a thread', () => {
       status: 'open',
       categoryName: 'Roof repair',
       unread: true,
+      blocked: false,
+      otherPartyDeleted: false,
       repliesLeft: null,
       lastMessage: { kind: 'video', text: 'It drips', isOwn: false },
       caller: { displayName: 'Test Customer', phone: '+14155550132' },
     });
     expect(await outcome(holder.call('GET', row.posterUrl))).toBe(200);
+    const [first] = (await holder.ok('GET', `${path}/messages`)).items;
+    expect(row.lastMessage.id).toBe(first.id);
+    expect(row.videoDurationSec).toBe(first.video.durationSec);
     expect(await caller.ok('GET', path)).toMatchObject({
       side: 'caller',
       unread: false,
@@ -95,6 +101,29 @@ describe('a thread', () => {
       caller: 1,
       holder: 0,
     });
+  });
+
+  test('shows the sender, live, how far it was seen, which never goes back', async () => {
+    const { holder, caller, id, path } = await conversation();
+    await sendText(caller, id, 'And the gutter');
+    const live = await connectLive(caller);
+    const seenAfter = async (marks: object) => {
+      await holder.ok('PATCH', path, marks);
+      return (await caller.ok('GET', path)).seenUpToSeq;
+    };
+    await holder.ok('GET', `${path}/messages`);
+    expect(await seenAfter({ read: false, upToSeq: 2 })).toBe(0);
+    expect(await seenAfter({ read: true, upToSeq: 1 })).toBe(1);
+    expect(await seenAfter({ read: true, upToSeq: 99 })).toBe(2);
+    expect(await seenAfter({ read: false })).toBe(2);
+    expect(await seenAfter({ read: true, upToSeq: 1 })).toBe(2);
+    await sendText(caller, id, 'Hello?');
+    expect(await seenAfter({})).toBe(2);
+    expect(await seenAfter({ read: true })).toBe(3);
+    expect((await holder.ok('GET', path)).seenUpToSeq).toBe(0);
+    await expect
+      .poll(() => live.events.map(({ type }) => type))
+      .toEqual(['thread', 'thread', 'message', 'thread']);
   });
 
   test("is closed by the holder only, and reopened by the caller's next message", async () => {
@@ -148,8 +177,12 @@ describe('limits', () => {
     );
     await product.startThread(caller, await product.openBusiness());
 
+    const isWarned = async () => (await caller.ok('GET', path)).atOpenLimit;
+    expect(await isWarned()).toBe(false);
     await holder.ok('PATCH', path, { status: 'closed' });
+    expect(await isWarned()).toBe(false);
     expect(await outcome(caller.call('POST', '/threads', sixth))).toBe(200);
+    expect(await isWarned()).toBe(true);
     expect(await outcome(caller.call('POST', '/threads', sixth))).toBe(200);
     expect(await outcome(postText(caller, id))).toBe('open_thread_limit');
     expect(await outcome(holder.call('PATCH', path, { status: 'open' }))).toBe(
@@ -203,6 +236,7 @@ describe('lists', () => {
     ]);
     expect(await holder.ok('GET', '/me/inbox')).toEqual({
       unread: { caller: 0, holder: 3 },
+      needsReply: 3,
       categories: ['Café', 'Leak'],
     });
   });
@@ -246,6 +280,21 @@ describe('lists', () => {
     expect(items.map(({ seq }) => seq)).toEqual([1, 2]);
   });
 
+  test('a cursor with a time that the database cannot read is invalid', async () => {
+    const { caller, id } = await conversation();
+    for (const at of [
+      `2027-01-01T00:00:00.${'1'.repeat(200)}Z`,
+      '0000-01-01T00:00:00.000Z',
+    ]) {
+      const cursor = Buffer.from(JSON.stringify([at, id])).toString(
+        'base64url'
+      );
+      expect(
+        await outcome(caller.call('GET', `/threads?cursor=${cursor}`))
+      ).toBe('invalid');
+    }
+  });
+
   test('a cursor that no list gave is invalid', async () => {
     const { caller, id, path } = await conversation();
     const forged = [
@@ -253,7 +302,7 @@ describe('lists', () => {
       -1,
       null,
       ['\u0000', id],
-      ['2027-01-01T00:00:00Z', 'id'],
+      ['2027-01-01T00:00:00.000Z', 'id'],
     ];
     const cursors = forged.map(position =>
       Buffer.from(JSON.stringify(position)).toString('base64url')
@@ -268,5 +317,58 @@ describe('lists', () => {
         });
       }
     }
+  });
+});
+
+describe('a wrong clock', () => {
+  const timesIn = async (account: Account, path: string): Promise<number[]> =>
+    (await account.ok('GET', `${path}/messages`)).items.map(({ createdAt }) =>
+      Date.parse(createdAt)
+    );
+  const now = () => product.clock.now().getTime();
+
+  async function afterThirtyDaysAhead() {
+    const { business, holder, caller, id, path } = await conversation();
+    const older = await product.startThread(caller, business);
+    product.clock.advanceDays(30);
+    await sendText(caller, id, 'Dated next month');
+    const started = await product.startThread(caller, business);
+    product.clock.advanceDays(-30);
+    return { holder, caller, id, path, older: older.id, started: started.id };
+  }
+
+  test('that was ahead leaves later messages the right time and order', async () => {
+    const { holder, caller, id, path, older, started } =
+      await afterThirtyDaysAhead();
+    for (const threadId of [id, older]) {
+      const before = now();
+      const { createdAt } = await sendText(holder, threadId, 'Today');
+      expect(Date.parse(createdAt)).toBeGreaterThanOrEqual(before);
+      expect(Date.parse(createdAt)).toBeLessThanOrEqual(now());
+    }
+    expect(await listedIds(caller)).toEqual([older, id, started]);
+    const times = await timesIn(caller, path);
+    expect(times).toEqual(times.toSorted());
+  });
+
+  test('that was ahead leaves nothing in the future, even if nobody writes', async () => {
+    const { holder, id, path, older, started } = await afterThirtyDaysAhead();
+    const { items } = await holder.ok('GET', '/threads');
+    expect(items.map(thread => thread.id)).toEqual([started, id, older]);
+    expect(Date.parse(items[0].lastMessageAt)).toBeLessThanOrEqual(now());
+    expect(Math.max(...(await timesIn(holder, path)))).toBeLessThanOrEqual(
+      now()
+    );
+  });
+
+  test('that is weeks behind changes no stored date', async () => {
+    const { holder, caller, id, path } = await conversation();
+    product.clock.advanceDays(2);
+    await sendText(caller, id, 'Two days on');
+    const times = await timesIn(holder, path);
+    product.clock.advanceDays(-20);
+    await holder.ok('GET', '/threads');
+    product.clock.advanceDays(20);
+    expect(await timesIn(holder, path)).toEqual(times);
   });
 });

@@ -1,0 +1,10 @@
+export {
+  listCompanies,
+  listReports,
+  requireAccount,
+  setSuspended,
+  type AccountLine,
+  type CompanyLine,
+  type ReportLine,
+} from './operator';
+export { registerModeration } from './reporting';

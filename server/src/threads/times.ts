@@ -1,0 +1,62 @@
+import { sql } from 'drizzle-orm';
+import type { Platform, Transaction } from '../platform';
+import type { ThreadRow } from './tables';
+
+/** Two nodes' clocks may differ by this much, and neither be wrong. */
+const CLOCK_SKEW_MS = 5 * 60_000;
+
+export function isFarAhead({ clock }: Platform, date: Date): boolean {
+  return date.getTime() > clock.now().getTime() + CLOCK_SKEW_MS;
+}
+
+/** Now, unless a small step of the clock would make the thread run backward. */
+export async function dateNextMessage(
+  platform: Platform,
+  tx: Transaction,
+  { lastMessageAt }: ThreadRow
+): Promise<Date> {
+  await redateFromWrongClock(platform, tx);
+  const now = platform.clock.now();
+  return now > lastMessageAt || isFarAhead(platform, lastMessageAt)
+    ? now
+    : lastMessageAt;
+}
+
+/**
+ * A clock that ran ahead for a while leaves a cluster of messages in the future,
+ * above all that follow. This moves it back whole, to end just before now.
+ * More than a day's worth says that the clock is behind instead, and is left.
+ */
+export async function redateFromWrongClock(
+  { clock }: Platform,
+  tx: Transaction
+): Promise<boolean> {
+  const now = clock.now().getTime();
+  const farAhead = new Date(now + CLOCK_SKEW_MS).toISOString();
+  const isMisdated = sql`last_message_at > ${farAhead}`;
+  // Asked on every send, so it is kept to one look in an index.
+  const latest = await tx.execute(
+    sql`select 1 from threads where ${isMisdated} order by last_message_at desc limit 1`
+  );
+  if (latest.rows.length === 0) return false;
+
+  const { rows } = await tx.execute(sql`
+    with cluster as (
+      select max(last_message_at) - ${new Date(now - 1).toISOString()}::timestamptz as lead
+      from threads left join messages on thread_id = threads.id and created_at > ${farAhead}
+      where ${isMisdated}
+      having max(last_message_at) - min(coalesce(created_at, last_message_at)) < interval '24 hours'
+    ), shift as (
+      select extract(epoch from lead) * interval '1 second' as back from cluster
+    ), moved as (
+      update threads set last_message_at = last_message_at - back from shift
+      where id in (select id from threads where ${isMisdated} for no key update skip locked)
+      returning id
+    ), moved_messages as (
+      update messages set created_at = created_at - back from shift, moved
+      where thread_id = moved.id and created_at > ${farAhead}
+    )
+    select 1 from moved limit 1
+  `);
+  return rows.length > 0;
+}
