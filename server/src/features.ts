@@ -4,10 +4,11 @@ import { deliverWaitingSend, registerSends } from './sends';
 import { registerDirectory } from './directory';
 import { registerErasure } from './erasure';
 import { isGreetingOnShow, registerGreetings } from './greetings';
-import { registerLive } from './live';
+import { publish, registerLive } from './live';
+import { registerModeration } from './moderation';
 import type { Api, Platform } from './platform';
 import { registerSubscriptions } from './subscriptions';
-import { isVideoSentTo, registerThreads } from './threads';
+import { announceVideoChange, isVideoSentTo, registerThreads } from './threads';
 import { registerVideos } from './videos';
 
 /** Mounts each feature, handing it what it needs from the ones after it. */
@@ -16,6 +17,10 @@ export async function addFeatures(api: Api, platform: Platform): Promise<void> {
   registerAccounts(api, platform);
   await registerVideos(api, platform, {
     onSettled: (tx, video) => deliverWaitingSend(platform, tx, video),
+    onChanged: (tx, video) =>
+      video.claimKind === 'greeting'
+        ? publish(platform, tx, video.ownerUserId, { type: 'greetings' })
+        : announceVideoChange(platform, tx, video.id),
     mayWatch: (viewerId, video) =>
       video.claimKind === 'greeting'
         ? isGreetingOnShow(platform, video.id)
@@ -25,6 +30,7 @@ export async function addFeatures(api: Api, platform: Platform): Promise<void> {
   registerSubscriptions(api, platform);
   registerGreetings(api, platform);
   registerThreads(api, platform);
+  registerModeration(api, platform);
   registerSends(api, platform);
   registerDirectory(api, platform);
   registerErasure(api, platform);

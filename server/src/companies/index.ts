@@ -5,3 +5,4 @@ export { divideAt, gramsToFind, searchColumns } from './searchColumns';
 export { hasSlug, slugParams, unknownCompanyRefusal } from './slugs';
 export { readLogo } from './logo';
 export { drawInTurn } from './qrCode';
+export { isReachable } from './reach';

@@ -4,6 +4,7 @@ import {
   idParams,
   saveCompanyBody,
 } from '@voicemail/contract/shapes';
+import { and } from 'drizzle-orm';
 import { actAs } from '../accounts';
 import type { Api, Platform } from '../platform';
 import { readLogo, setLogo } from './logo';
@@ -11,6 +12,7 @@ import { reencodeLogo } from './logoImage';
 import { presentCompany } from './present';
 import { requireOwnCompany, saveCompany } from './profile';
 import { drawQrCode } from './qrCode';
+import { isReachable } from './reach';
 import { drawSign } from './sign';
 import { hasSlug, slugParams, unknownCompanyRefusal } from './slugs';
 import { companies, type CompanyRow } from './tables';
@@ -51,7 +53,7 @@ export async function registerCompanies(
     const [company] = await platform.db
       .select()
       .from(companies)
-      .where(hasSlug(slug));
+      .where(and(hasSlug(slug), isReachable(platform.config)));
     if (!company?.slug) throw unknownCompanyRefusal();
     return { company, link: origin + companyPath(company.slug) };
   }

@@ -3,7 +3,9 @@ import {
   greetingLimit,
   type Greeting,
 } from '@voicemail/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { isReachable } from '../companies';
+import { companies } from '../companies/tables';
 import type { Database, Platform, Viewer } from '../platform';
 import { standingAt, type Mailbox, type Standing } from '../subscriptions';
 import { subscriptions } from '../subscriptions/tables';
@@ -96,14 +98,15 @@ export async function listGreetings(
 
 /** Whether callers may watch this greeting's video right now. */
 export async function isGreetingOnShow(
-  { db, clock }: Platform,
+  { db, clock, config }: Platform,
   videoId: string
 ): Promise<boolean> {
   const [found] = await db
     .select({ greeting: greetings, subscription: subscriptions })
     .from(greetings)
     .innerJoin(subscriptions, eq(subscriptions.companyId, greetings.companyId))
-    .where(eq(greetings.videoId, videoId));
+    .innerJoin(companies, eq(companies.id, greetings.companyId))
+    .where(and(eq(greetings.videoId, videoId), isReachable(config)));
   if (!found) return false;
   const now = clock.now();
   const standing = standingAt(found.subscription, now);

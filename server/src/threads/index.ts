@@ -5,7 +5,7 @@ export {
 } from './announcing';
 export { isCallerBlocked } from './blocks';
 export { isVideoSentTo, requireOwnThread } from './parties';
-export { isReachable } from './reach';
+export { isReachable } from '../companies/reach';
 export { findSentMessage, judgeReply, type NewMessage } from './replying';
 export { registerThreads } from './routes';
 export { unindexParty } from './searchIndex';

@@ -9,7 +9,7 @@ import { companies } from '../companies/tables';
 import type { Config, Database, Platform, Transaction } from '../platform';
 import { standingAt, type Standing } from '../subscriptions';
 import { subscriptions } from '../subscriptions/tables';
-import { isReachable, isSuspended } from './reach';
+import { isReachable, isSuspended } from '../companies/reach';
 import { messages, threads, type ThreadRow } from './tables';
 
 /** Each side's own columns of a thread. */

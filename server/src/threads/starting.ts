@@ -12,7 +12,7 @@ import type { VideoRow } from '../videos/tables';
 import { findBlocks } from './blocks';
 import { checkRoomForOpenThread, lockConversation } from './parties';
 import { presentThread } from './present';
-import { isReachable, isSuspended } from './reach';
+import { isReachable, isSuspended } from '../companies/reach';
 import { appendMessage, findSentMessage } from './replying';
 import { indexThreads } from './searchIndex';
 import { threads } from './tables';

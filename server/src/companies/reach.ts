@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { companies } from '../companies/tables';
+import { companies } from './tables';
 import type { Config } from '../platform';
 
 export function isSuspended(userId: SQLWrapper): SQL {
