@@ -7,7 +7,7 @@ import {
 } from '@voicemail/contract/shapes';
 import type { Api, Platform } from '../platform';
 import { DAY_MS } from '../platform/dates';
-import { actAs } from './acting';
+import { actAs, type Acting } from './acting';
 import { createIdentityCheck } from './identities';
 import { presentUser, requireUser, updateUser } from './profile';
 import {
@@ -18,7 +18,16 @@ import {
   signOut,
 } from './signIns';
 
-export function registerAccounts(api: Api, platform: Platform): void {
+interface AccountHooks {
+  /** Runs in the transaction that changed the name or the phone. */
+  onContactChanged: (acting: Acting) => Promise<void>;
+}
+
+export function registerAccounts(
+  api: Api,
+  platform: Platform,
+  hooks?: AccountHooks
+): void {
   const checkIdentity = createIdentityCheck(platform);
   api.authenticateWith(async token => {
     const found = await identify(platform, token);
@@ -71,9 +80,17 @@ export function registerAccounts(api: Api, platform: Platform): void {
       },
     },
     async ({ viewer, body }) =>
-      presentUser(
-        await actAs(platform, viewer, acting => updateUser(acting, body))
-      )
+      actAs(platform, viewer, async acting => {
+        const before = await requireUser(acting.tx, acting.userId);
+        const user = await updateUser(acting, body);
+        if (
+          user.displayName !== before.displayName ||
+          user.phone !== before.phone
+        ) {
+          await hooks?.onContactChanged(acting);
+        }
+        return presentUser(user);
+      })
   );
 
   api.post(

@@ -1,0 +1,2 @@
+export { eraseMailOf } from './mailing';
+export { registerNotices } from './routes';
