@@ -27,6 +27,8 @@ export interface ProxiedCall {
 export type Fault =
   /** The server never hears of the call. */
   | { kind: 'block' }
+  /** The call is held up on its way, and then goes through. */
+  | { kind: 'hold'; until: Promise<unknown> }
   /** The server carries out the call, and its reply is lost. */
   | { kind: 'dropReply' }
   /** The connection is cut once this much of the body has gone through. */
@@ -122,6 +124,7 @@ export async function startFlakyProxy(
     proxy.calls.push(call);
     const fault = proxy.link.fault?.(call);
     if (fault?.kind === 'block') return socket.destroy();
+    if (fault?.kind === 'hold') await fault.until;
     if (proxy.link.latencyMs) await sleep(proxy.link.latencyMs);
     if (socket.destroyed) return;
 

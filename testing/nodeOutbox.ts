@@ -1,25 +1,24 @@
 // The app's own outbox, run in Node on plain files, for soak tests and benchmarks.
 import { randomUUID } from 'node:crypto';
 import { createReadStream, statSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
-import { text } from 'node:stream/consumers';
+import { Readable } from 'node:stream';
+import { buffer, text } from 'node:stream/consumers';
 import { createApi } from '../mobile/services/api';
-import { versionedRecords } from '../mobile/services/outbox/records';
-import {
-  ClipUnreadableError,
-  type ClipFiles,
-  type RecordTable,
-} from '../mobile/services/clips/clipTypes';
+import { ClipUnreadableError } from '../mobile/services/clips/clipTypes';
+import { Outbox } from '../mobile/services/outbox/outbox';
+import type { OutboxPorts } from '../mobile/services/outbox/ports';
+import { openRecords } from '../mobile/services/outbox/records';
+import type { SendResult, SendTarget } from '../mobile/services/outbox/types';
+import { createProcessLocks } from '../mobile/services/storage/processLocks';
+import type { RecordTable } from '../mobile/services/storage/recordTable';
 import {
   partHeaders,
   type PartTransport,
-} from '../mobile/services/upload/partTypes';
-import { createProcessLocks } from '../mobile/services/storage/processLocks';
-import { createDraftStore } from '../mobile/services/recorder/draftStore';
-import { Outbox } from '../mobile/services/outbox/outbox';
-import type { OutboxPorts } from '../mobile/services/outbox/ports';
-import type { SendResult, SendTarget } from '../mobile/services/outbox/types';
-import { systemClock } from '../mobile/services/outbox/waiting';
+} from '../mobile/services/upload/ports';
+import { sealPart } from '../mobile/services/upload/seal';
+import { systemClock } from '../mobile/utils/waiting';
 
 /** What outlives a restart of the app. Clips are referred to where they lie. */
 export class NodeDisk {
@@ -42,32 +41,39 @@ function openStorage(disk: NodeDisk, isAlive: () => boolean) {
         return after;
       }),
   };
-  const files: ClipFiles = {
-    add: async (id, path) => void disk.clips.set(id, String(path)),
+  const files: OutboxPorts['files'] = {
     measure: async id => {
       const path = disk.clips.get(id);
       return path ? statSync(path).size : 0;
     },
-    keepThumbnail: async (_id, uri) => uri,
     remove: id => whileAlive(() => void disk.clips.delete(id)),
   };
-  return { records: versionedRecords(table), files };
+  return { records: openRecords(table), files };
+}
+
+function pathOf(disk: NodeDisk, clipId: string): string {
+  const path = disk.clips.get(clipId);
+  if (!path) throw new ClipUnreadableError();
+  return path;
 }
 
 function fileTransport(url: string, disk: NodeDisk): PartTransport {
   return {
     partsAtOnce: 2,
     runsInBackground: false,
-    put: part =>
-      new Promise((resolve, reject) => {
-        const path = disk.clips.get(part.clip.id);
-        if (!path) throw new ClipUnreadableError();
-        const [start, end] = part.range;
-        const file = createReadStream(path, {
-          start,
-          end: end - 1,
-          highWaterMark: 1024 * 1024,
-        });
+    async put(part) {
+      const [start, end] = part.range;
+      let body: Readable = createReadStream(pathOf(disk, part.clip.id), {
+        start,
+        end: end - 1,
+        highWaterMark: 1024 * 1024,
+      });
+      if (part.sealKey) {
+        const bytes = new Blob([new Uint8Array(await buffer(body))]);
+        const sealed = await sealPart(part.sealKey, start, bytes);
+        body = Readable.from(Buffer.from(await sealed.arrayBuffer()));
+      }
+      return new Promise((resolve, reject) => {
         const outgoing = request(
           url + part.uploadUrl,
           {
@@ -75,16 +81,21 @@ function fileTransport(url: string, disk: NodeDisk): PartTransport {
             headers: { ...partHeaders(part), 'Content-Length': end - start },
             signal: part.signal,
           },
-          reply =>
+          reply => {
+            const status = reply.statusCode ?? 0;
+            const retryAfter = reply.headers['retry-after'];
             text(reply).then(
-              body => resolve({ status: reply.statusCode ?? 0, body }),
+              body => resolve({ status, body, retryAfter }),
               reject
-            )
+            );
+          }
         );
-        outgoing.on('error', reject).on('close', () => file.destroy());
-        file.on('error', reject).pipe(outgoing);
-        file.on('data', () => part.onProgress(file.bytesRead));
-      }),
+        outgoing.on('error', reject).on('close', () => body.destroy());
+        body.on('error', reject).pipe(outgoing);
+        let sentBytes = 0;
+        body.on('data', ({ length }) => part.onProgress((sentBytes += length)));
+      });
+    },
   };
 }
 
@@ -103,15 +114,20 @@ export function startNodeOutbox({
 }: NodeOutboxOptions) {
   process.env.EXPO_PUBLIC_SERVER_URL = url;
   let isAlive = true;
-  const deliveries: SendResult[] = [];
-  const parts = {
-    ...openStorage(disk, () => isAlive),
+  const results: SendResult[] = [];
+  const { records, files } = openStorage(disk, () => isAlive);
+  const outbox = new Outbox({
+    records,
+    files,
     locks: createProcessLocks(),
     newId: randomUUID,
-  };
-  const drafts = createDraftStore(parts);
-  const outbox = new Outbox({
-    ...parts,
+    headStart: {
+      isPossible: () => true,
+      isOn: () => true,
+      setOn: () => {},
+      readClip: async id =>
+        new Blob([new Uint8Array(await readFile(pathOf(disk, id)))]),
+    },
     api: createApi({ token, onRefused: () => {} }),
     transport: fileTransport(url, disk),
     clock: systemClock,
@@ -121,28 +137,41 @@ export function startNodeOutbox({
       onOnlineChange: () => () => {},
       onForegroundChange: () => () => {},
     },
-    onDelivered: async delivery => void deliveries.push(delivery),
+    onDelivered: async result => void results.push(result),
     ...overrides,
   });
   const stop = outbox.start();
 
+  /** Makes a draft of the file, and gives its id. */
+  async function addDraft(path: string, durationSec: number | null = null) {
+    const id = randomUUID();
+    const clip = {
+      id,
+      mimeType: 'video/mp4',
+      sizeBytes: 0,
+      durationSec,
+      thumbnail: null,
+    };
+    const draft = { id, startedAt: Date.now(), clip, details: {} };
+    await records.change(id, () => ({ draft }));
+    disk.clips.set(id, path);
+    return id;
+  }
+
   return {
     outbox,
-    deliveries,
+    records,
+    results,
+    addDraft,
     async sendFile(path: string, target: SendTarget, note?: string) {
-      const take = await drafts.beginDraft({
-        mimeType: 'video/mp4',
-        draft: {},
-      });
-      await drafts.addToDraft(take.id, path);
-      return outbox.send({ target, draftId: take.id, text: note });
+      return outbox.send({ target, draftId: await addDraft(path), text: note });
     },
-    /** Resolves once every item has left the outbox. */
+    /** Resolves once every send has left the outbox. */
     emptied: () =>
       new Promise<void>(resolve => {
         const check = () => {
-          const { isLoaded, items } = outbox.store.snapshot;
-          if (!isLoaded || items.length > 0) return;
+          const { isLoaded, sends } = outbox.store.snapshot;
+          if (!isLoaded || sends.length > 0) return;
           unsubscribe();
           resolve();
         };

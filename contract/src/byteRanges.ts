@@ -27,6 +27,19 @@ export function missingRanges(
   return missing;
 }
 
+/** The stretches of `range` that `received` lacks, in order. */
+export function newRanges(
+  received: readonly ByteRange[],
+  [start, end]: ByteRange
+): ByteRange[] {
+  return missingRanges([[0, start], ...received], end)
+    .filter(([from]) => from < end)
+    .map(([from, to]) => [from, Math.min(to, end)]);
+}
+
 export function bytesInRanges(ranges: readonly ByteRange[]): number {
   return mergeRanges(ranges).reduce((sum, [from, to]) => sum + to - from, 0);
 }
+
+/** A sealed clip's checksum is the SHA-256 of the SHA-256 of each block of this size. */
+export const CHECKSUM_BLOCK_BYTES = 8 * 1024 * 1024;

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { openClipPlayback } from '../../services/clips/clipFiles';
 import type { LocalClip } from '../../services/clips/clipTypes';
+import type { HeadStart } from '../../services/outbox/headStart';
 import type { OutboxSnapshot } from '../../services/outbox/store';
 import type { Outbox } from '../../services/outbox/outbox';
 import { isOnServer } from '../../services/outbox/queue';
@@ -9,7 +10,7 @@ import { useAccountOutbox } from '../../store/outbox';
 
 export { clipThumbnailUri } from '../../services/clips/clipFiles';
 export type { LocalClip } from '../../services/clips/clipTypes';
-export { needsOpenPage } from '../../services/outbox/pageGuard';
+export { needsOpenPage } from '../../services/outbox/page';
 export {
   isUnderWay,
   needsAttention,
@@ -33,26 +34,26 @@ export function useOutboxValue<Value>(
 }
 
 /**
- * The unsent items that `filter` picks, oldest first. The array stays the
+ * The unsent sends that `filter` picks, oldest first. The array stays the
  * same until one of them changes, and progress is no such change.
  */
 export function useSends(
-  filter: (item: Send) => boolean = () => true
+  filter: (send: Send) => boolean = () => true
 ): readonly Send[] {
   const shown = useRef<readonly Send[]>([]);
-  return useOutboxValue(({ items }) => {
-    const picked = items.filter(
-      item => item.state.status !== 'sentAnyway' && filter(item)
+  return useOutboxValue(({ sends }) => {
+    const picked = sends.filter(
+      send => send.state.status !== 'sentAnyway' && filter(send)
     );
     const isSame =
       picked.length === shown.current.length &&
-      picked.every((item, index) => item === shown.current[index]);
+      picked.every((send, index) => send === shown.current[index]);
     if (!isSame) shown.current = picked;
     return shown.current;
   });
 }
 
-/** False for the moment that it takes to read the stored items. */
+/** False for the moment that it takes to read the stored sends. */
 export function useOutboxReady(): boolean {
   return useOutboxValue(({ isLoaded }) => isLoaded);
 }
@@ -65,11 +66,15 @@ export function useOutboxActions(): Pick<
   return useAccountOutbox();
 }
 
+export function useHeadStart(): HeadStart {
+  return useAccountOutbox().headStart;
+}
+
 /** From 0 to 1, in whole percents. It is 1 only when the server has every byte. */
-export function useSendProgress(item: Send): number {
-  const { progress } = useAccountOutbox();
-  return useSyncExternalStore(progress.changes.subscribe, () =>
-    isOnServer(item) ? 1 : progress.of(item) / 100
+export function useSendProgress(send: Send): number {
+  const { store } = useAccountOutbox();
+  return useSyncExternalStore(store.progressChanges.subscribe, () =>
+    isOnServer(send) ? 1 : store.percentSent(send) / 100
   );
 }
 

@@ -6,13 +6,13 @@ import { useStack } from '../common/useStack';
 
 interface RedirectChoices {
   threads: UseQueryResult<Thread[]>;
-  /** Sends the item into that thread, and opens it. */
+  /** Moves the send into that thread, and opens it. */
   choose(threadId: string): Promise<void>;
 }
 
 /** The open threads that a refused new thread could join instead. */
 export function useRedirectChoices(
-  itemId: string,
+  sendId: string,
   companyId: string
 ): RedirectChoices {
   const { api } = useSession();
@@ -27,7 +27,7 @@ export function useRedirectChoices(
   return {
     threads,
     async choose(threadId) {
-      await redirect(itemId, threadId);
+      await redirect(sendId, threadId);
       // On the refused thread's own screen, this takes that screen over.
       navigation.navigate('Thread', { threadId });
     },

@@ -5,6 +5,7 @@ import {
 } from '../../services/outbox/queue';
 import {
   describeSend,
+  summarizeSend,
   type SendSituation,
   type StatusWords,
 } from '../../services/outbox/statusWords';
@@ -44,21 +45,21 @@ function remedyFor({ state, target }: Send): SendStatusView['remedy'] {
 }
 
 function dropLabelFor(
-  item: Send,
+  send: Send,
   { isOnline, blocker }: SendSituation
 ): SendStatusView['dropLabel'] {
-  const { status } = item.state;
-  if (needsAttention(item)) return 'Discard';
+  const { status } = send.state;
+  if (needsAttention(send)) return 'Discard';
   if (status === 'canceling') return null;
   const isLeaving =
     isOnline && (status === 'sending' || (status === 'queued' && !blocker));
-  return !item.clip && isLeaving ? null : 'Cancel';
+  return !send.clip && isLeaving ? null : 'Cancel';
 }
 
-function confirmDrop(item: Send, followers: number): Promise<boolean> {
-  const noun = item.clip ? 'video' : 'message';
+function confirmDrop(send: Send, followers: number): Promise<boolean> {
+  const noun = send.clip ? 'video' : 'message';
   const others = followers === 1 ? 'the message' : `the ${followers} messages`;
-  const fate = mayArriveAnyway(item)
+  const fate = mayArriveAnyway(send)
     ? "It won't be sent, unless all of it has already reached the server."
     : "It won't be sent.";
   const behind = followers ? `, along with ${others} waiting behind it` : '';
@@ -76,32 +77,37 @@ export function runCommand(command: Promise<unknown>): void {
   command.catch(() => undefined);
 }
 
-export function useOutboxStatus(item: Send): SendStatusView {
+export function useSendHeadline(send: Send | undefined): string | null {
+  const isOnline = useOnline();
+  return send ? summarizeSend(send, isOnline) : null;
+}
+
+export function useOutboxStatus(send: Send): SendStatusView {
   const outbox = useAccountOutbox();
   const isOnline = useOnline();
-  const fraction = useSendProgress(item);
-  const blocker = useOutboxValue(({ items }) => blockerOf(item, items));
+  const fraction = useSendProgress(send);
+  const blocker = useOutboxValue(({ sends }) => blockerOf(send, sends));
   const situation = { isOnline, blocker, percent: Math.round(fraction * 100) };
-  const { status } = item.state;
+  const { status } = send.state;
   const hasMeter =
-    item.clip !== null &&
+    send.clip !== null &&
     status !== 'refused' &&
     status !== 'canceling' &&
     (fraction > 0 || status === 'sending');
 
   const drop = async (): Promise<void> => {
-    const followers = followersOf(item, outbox.store.storedSends());
-    if (!(await confirmDrop(item, followers.length))) return;
-    if (outbox.store.find(item.id)) await outbox.cancel(item.id);
+    const followers = followersOf(send, outbox.store.storedSends());
+    if (!(await confirmDrop(send, followers.length))) return;
+    if (outbox.store.find(send.id)) await outbox.cancel(send.id);
     else await tell({ title: 'Too late to cancel', message: SENT_ANYWAY });
   };
 
   return {
-    ...describeSend(item, situation),
+    ...describeSend(send, situation),
     fraction: hasMeter ? fraction : null,
-    remedy: remedyFor(item),
-    dropLabel: dropLabelFor(item, situation),
-    retry: () => runCommand(outbox.retry(item.id)),
+    remedy: remedyFor(send),
+    dropLabel: dropLabelFor(send, situation),
+    retry: () => runCommand(outbox.retry(send.id)),
     drop: () => runCommand(drop()),
   };
 }

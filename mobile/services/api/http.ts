@@ -23,11 +23,12 @@ function isRefusalReply(body: unknown): body is RefusalReply {
 /** What an error reply means. A proxy's own error page is no verdict. */
 export function failureOfReply(
   status: number,
-  body: unknown
+  body: unknown,
+  retryAfter?: string
 ): Refusal | Unreachable {
   if (!isRefusalReply(body)) return new Unreachable();
   return status < 500
-    ? new Refusal(body.code, body.message)
+    ? new Refusal(body.code, body.message, Number(retryAfter) || undefined)
     : new Unreachable(body.message);
 }
 
@@ -49,8 +50,8 @@ export function createRequester(credentials?: Credentials): Requester {
       return data;
     } catch (error) {
       if (!isAxiosError(error)) throw error;
-      const { status = 0, data } = error.response ?? {};
-      const failure = failureOfReply(status, data);
+      const { status = 0, data, headers } = error.response ?? {};
+      const failure = failureOfReply(status, data, headers?.['retry-after']);
       if (isRefusal(failure, 'unauthorized')) credentials?.onRefused();
       throw failure;
     }

@@ -73,7 +73,7 @@ export function isWaiting(reply: object): reply is Contract.Waiting {
   return 'waitingFor' in reply;
 }
 
-function nullIfMissing(error: unknown): null {
+export function nullIfMissing(error: unknown): null {
   if (isRefusal(error, 'not_found')) return null;
   throw error;
 }

@@ -36,19 +36,7 @@ export interface ClipFiles {
   remove(clipId: string): Promise<void>;
 }
 
-/** One account's JSON records, by clip or item id. */
-export interface RecordTable {
-  all(): Promise<unknown[]>;
-  /** Reads and writes in one step. Undefined stands for no record. */
-  change(id: string, edit: (stored: unknown) => unknown): Promise<unknown>;
-}
-
-/** Named locks that span the app's tabs, and end with the tab that holds them. */
-export interface Locks {
-  /** Waits its turn, and resolves with the function that releases the lock. */
-  acquire(name: string): Promise<() => void>;
-  isHeld(name: string): Promise<boolean>;
-}
+export type { Locks } from '../storage/processLocks';
 
 /** The clip's bytes are gone from this device, or can't be read. */
 export class ClipUnreadableError extends Error {

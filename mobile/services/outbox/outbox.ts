@@ -5,14 +5,13 @@ import {
   tidyLine,
 } from '@voicemail/contract';
 import type { Unsubscribe } from '../../utils/signal';
-import { DraftGoneError } from '../recorder/draftStore';
-import { Courier } from './courier';
-import { OutboxStore } from './store';
+import { HeadStart } from './headStart';
 import { newSend, type CommandEvent } from './reducer';
 import type { OutboxPorts, TabMessage } from './ports';
-import { UploadProgress } from './progress';
 import { followersOf } from './queue';
+import { DraftGoneError } from './records';
 import { Scheduler } from './scheduler';
+import { OutboxStore } from './store';
 import type { Send, SendRequest } from './types';
 
 function readText({ text, draftId }: SendRequest): string | null {
@@ -22,21 +21,26 @@ function readText({ text, draftId }: SendRequest): string | null {
   return value;
 }
 
+/** How long an attempt gets to hear for itself what a live event has told. */
+const REPLY_GRACE_MS = 1_000;
+
 /** One account's unsent videos and texts, and the commands on them. */
 export class Outbox {
   readonly store: OutboxStore;
-  readonly progress = new UploadProgress();
+  readonly headStart: HeadStart;
+  private scheduler?: Scheduler;
   private lastCreatedAt = 0;
 
   constructor(private readonly ports: OutboxPorts) {
     this.store = new OutboxStore(ports);
+    this.headStart = new HeadStart(ports, this.store);
   }
 
-  /** Reads the stored items and sends them. Returns the function that stops it. */
+  /** Reads the stored sends and sends them. Returns the function that stops it. */
   start(): Unsubscribe {
-    const { ports, store } = this;
-    const courier = new Courier(ports, store, this.progress);
-    const scheduler = new Scheduler(ports, store, courier);
+    const { ports, store, headStart } = this;
+    const scheduler = new Scheduler({ ports, store, headStart });
+    this.scheduler = scheduler;
     const resume = (isBack: boolean): void => {
       scheduler.review();
       // Reloading also catches up on what a frozen tab was not told.
@@ -44,6 +48,7 @@ export class Outbox {
     };
     const stops = [
       () => scheduler.stop(),
+      () => headStart.stopAll(),
       store.changes.subscribe(scheduler.review),
       ports.device.onOnlineChange(resume),
       ports.device.onForegroundChange(resume),
@@ -53,7 +58,7 @@ export class Outbox {
     return () => stops.forEach(stop => stop?.());
   }
 
-  /** Resolves once the send is on disk. Sending one take twice queues it once. */
+  /** The tap on Send. Resolves once the send is on disk; one draft is queued only once. */
   send = async (request: SendRequest): Promise<Send> => {
     const { ports, store } = this;
     const { target, draftId } = request;
@@ -64,17 +69,19 @@ export class Outbox {
       text: readText(request),
       target,
     };
+    void this.headStart.stop(content.id);
     const sizeBytes = draftId ? await ports.files.measure(draftId) : 0;
     let refusal = null as Refusal | null;
-    const item = await store.write(content.id, record => {
-      if (!draftId) return { item: newSend({ ...content, clip: null }) };
-      if (!record?.take) return record;
-      const clip = { ...record.take.clip, sizeBytes };
+    const send = await store.write(content.id, record => {
+      if (!draftId) return { send: newSend({ ...content, clip: null }) };
+      if (!record.draft) return record;
+      const clip = { ...record.draft.clip, sizeBytes };
       refusal = refuseDeclaredClip(clip);
-      return refusal ? record : { item: newSend({ ...content, clip }) };
+      if (refusal) return record;
+      return { send: newSend({ ...content, ...record.draft.headStart, clip }) };
     });
-    if (!item) throw refusal ?? new DraftGoneError();
-    return item;
+    if (!send) throw refusal ?? new DraftGoneError();
+    return send;
   };
 
   retry = (id: string): Promise<void> => this.command(id, { type: 'retry' });
@@ -85,8 +92,8 @@ export class Outbox {
 
   /** Replies queued behind a new thread go with it, having nowhere else to go. */
   cancel = async (id: string): Promise<void> => {
-    for (const item of [...this.followers(id), { id }]) {
-      await this.command(item.id, { type: 'cancel' });
+    for (const send of [...this.followers(id), { id }]) {
+      await this.command(send.id, { type: 'cancel' });
     }
   };
 
@@ -94,8 +101,8 @@ export class Outbox {
   redirect = async (id: string, threadId: string): Promise<void> => {
     const { target, state } = this.store.find(id) ?? {};
     if (target?.kind !== 'thread' || state?.status !== 'refused') return;
-    for (const item of [{ id }, ...this.followers(id)]) {
-      await this.command(item.id, {
+    for (const send of [{ id }, ...this.followers(id)]) {
+      await this.command(send.id, {
         type: 'retarget',
         target: { kind: 'reply', threadId },
       });
@@ -112,17 +119,33 @@ export class Outbox {
     });
   };
 
-  /** Cuts short the retry waits, of all items or of those that `which` picks. */
-  wake(which: (item: Send) => boolean = () => true): void {
-    for (const item of this.store.storedSends()) {
-      if ('retryAt' in item.state && which(item)) {
-        this.command(item.id, { type: 'wake' }).catch(ignoreReported);
+  /** Cuts short the retry waits, of all sends or of those that `which` picks. */
+  wake(which: (send: Send) => boolean = () => true): void {
+    for (const send of this.store.storedSends()) {
+      if ('retryAt' in send.state && which(send)) {
+        this.command(send.id, { type: 'wake' }).catch(ignoreReported);
       }
     }
   }
 
+  /**
+   * The server has news of this message or video id. A send that is still here
+   * a moment later has lost its reply, and asks again.
+   */
+  checkOn(id: string): void {
+    const matches = (send: Send): boolean =>
+      [send.id, send.videoId].includes(id);
+    const send = this.store.storedSends().find(matches);
+    if (!send) return;
+    this.wake(matches);
+    this.ports.clock.after(REPLY_GRACE_MS, () => {
+      this.scheduler?.interrupt(send.id);
+      this.wake(matches);
+    });
+  }
+
   private async command(id: string, event: CommandEvent): Promise<void> {
-    await this.store.apply(id, event);
+    await this.store.dispatch(id, event);
   }
 
   private followers(id: string): Send[] {
@@ -130,7 +153,7 @@ export class Outbox {
     return opener ? followersOf(opener, this.store.storedSends()) : [];
   }
 
-  /** Later than every other item, even if the device's clock was set back. */
+  /** Later than every other send, even if the device's clock was set back. */
   private nextCreatedAt(): number {
     const newest = this.store.storedSends().at(-1)?.createdAt ?? 0;
     this.lastCreatedAt = Math.max(
@@ -144,13 +167,13 @@ export class Outbox {
   private hear(message: TabMessage): void {
     if (message.type === 'changed') this.store.reload().catch(ignoreReported);
     else if (message.type === 'progress') {
-      this.progress.set(message.id, message.percent);
-    } else {
-      const cached = this.ports.onDelivered(message.delivery);
-      void this.store.linger(message.item, cached);
+      this.store.showPercent(message.id, message.percent);
+    } else if (message.type === 'sent') {
+      const cached = this.ports.onDelivered(message.result);
+      void this.store.linger(message.send, cached);
     }
   }
 }
 
-/** The ledger shows its own storage failures, as the snapshot's `problem`. */
+/** The store shows its own storage failures, as the snapshot's `problem`. */
 function ignoreReported(): void {}

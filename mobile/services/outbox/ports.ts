@@ -1,27 +1,14 @@
 import type { Unsubscribe } from '../../utils/signal';
-import type { Api } from '../api';
-import type { ClipRecords } from './records';
-import type { ClipFiles, Locks } from '../clips/clipTypes';
-import type { PartTransport } from '../upload/partTypes';
-import type { SendResult, Send } from './types';
-
-export interface OutboxClock {
-  now(): number;
-  /** Returns the function that calls it off. */
-  after(ms: number, run: () => void): () => void;
-}
-
-export interface DeviceSignals {
-  isOnline(): boolean;
-  isForeground(): boolean;
-  onOnlineChange(listener: (online: boolean) => void): Unsubscribe;
-  onForegroundChange(listener: (foreground: boolean) => void): Unsubscribe;
-}
+import type { ClipFiles } from '../clips/clipTypes';
+import type { Locks } from '../storage/processLocks';
+import type { UploadPorts } from '../upload/ports';
+import type { Records } from './records';
+import type { Send, SendResult } from './types';
 
 export type TabMessage =
   | { type: 'changed' }
   | { type: 'progress'; id: string; percent: number | null }
-  | { type: 'delivered'; item: Send; delivery: SendResult };
+  | { type: 'sent'; send: Send; result: SendResult };
 
 /** Reaches the same account's outbox in the browser's other tabs. */
 export interface OtherTabs {
@@ -29,17 +16,22 @@ export interface OtherTabs {
   listen(listener: (message: TabMessage) => void): Unsubscribe;
 }
 
+export interface HeadStartPorts {
+  isPossible(): boolean;
+  /** The user's switch. */
+  isOn(): boolean;
+  setOn(isOn: boolean): void;
+  readClip(clipId: string): Promise<Blob>;
+}
+
 /** All that the outbox touches outside itself. */
-export interface OutboxPorts {
-  api: Api;
-  transport: PartTransport;
-  records: ClipRecords;
+export interface OutboxPorts extends UploadPorts {
+  records: Records;
   files: Pick<ClipFiles, 'measure' | 'remove'>;
   locks: Locks;
-  device: DeviceSignals;
-  clock: OutboxClock;
   newId(): string;
   otherTabs?: OtherTabs;
-  /** The item stays until this resolves, so that its row never blinks out. */
-  onDelivered(delivery: SendResult): Promise<void>;
+  headStart?: HeadStartPorts;
+  /** The send stays until this resolves, so that its row never blinks out. */
+  onDelivered(result: SendResult): Promise<void>;
 }

@@ -25,29 +25,37 @@ export function needsAttention({ state }: Send): boolean {
   return state.status === 'failed' || state.status === 'refused';
 }
 
-/** The items of one lane go in order. */
-function laneOf(item: Send): string {
-  const { target } = item;
+/** The sends of one lane go in order. */
+function laneOf(send: Send): string {
+  const { target } = send;
   if (target.kind === 'replacement') return `greeting ${target.greetingId}`;
-  return threadIdOf(item) ?? 'new greetings';
+  return threadIdOf(send) ?? 'new greetings';
 }
 
 /** Replies to a thread that `opener` has yet to create. */
-export function followersOf(opener: Send, items: readonly Send[]): Send[] {
-  return items.filter(
+export function followersOf(opener: Send, sends: readonly Send[]): Send[] {
+  return sends.filter(
     ({ target }) => target.kind === 'reply' && target.threadId === opener.id
   );
 }
 
-/** The earlier item that `item` has to wait for. `items` are oldest first. */
+/** Older replacements of the same greeting, which must not go after `newer` has. */
+export function supersededBy(newer: Send, sends: readonly Send[]): Send[] {
+  if (newer.target.kind !== 'replacement') return [];
+  return sends.filter(
+    send => laneOf(send) === laneOf(newer) && send.createdAt < newer.createdAt
+  );
+}
+
+/** The earlier send that `send` has to wait for. `sends` are oldest first. */
 export function blockerOf(
-  item: Send,
-  items: readonly Send[]
+  send: Send,
+  sends: readonly Send[]
 ): Send | undefined {
-  const lane = laneOf(item);
-  return items.find(other => {
-    if (other.createdAt >= item.createdAt) return false;
-    // A failed item steps aside, unless there is no thread without it.
+  const lane = laneOf(send);
+  return sends.find(other => {
+    if (other.createdAt >= send.createdAt) return false;
+    // A failed send steps aside, unless there is no thread without it.
     if (other.id === lane) return other.state.status !== 'sentAnyway';
     return isUnderWay(other) && laneOf(other) === lane;
   });
@@ -57,11 +65,11 @@ export function retryTimeOf({ state }: Send): number | null {
   return 'retryAt' in state ? state.retryAt : null;
 }
 
-/** Whether its own state calls for an attempt, whatever the other items do. */
-export function wantsAttempt(item: Send, now: number): boolean {
-  const retryAt = retryTimeOf(item);
+/** Whether its own state calls for an attempt, whatever the other sends do. */
+export function wantsAttempt(send: Send, now: number): boolean {
+  const retryAt = retryTimeOf(send);
   if (retryAt !== null) return retryAt <= now;
-  return isUnderWay(item) || item.state.status === 'canceling';
+  return isUnderWay(send) || send.state.status === 'canceling';
 }
 
 /** Whether the server has confirmed every byte of its clip. */
@@ -74,23 +82,23 @@ export function mayArriveAnyway({ announced, state }: Send): boolean {
   return announced && state.status !== 'refused';
 }
 
-function takesUploadSlot(item: Send): boolean {
-  return item.clip !== null && !isOnServer(item) && isUnderWay(item);
+function needsUploadSlot(send: Send): boolean {
+  return send.clip !== null && !isOnServer(send) && isUnderWay(send);
 }
 
-/** The items to start now, beside those already `running`. */
+/** The sends to start now, beside those already `running`. */
 export function dueSends(
-  items: readonly Send[],
+  sends: readonly Send[],
   running: { has(id: string): boolean },
   now: number
 ): Send[] {
   let freeSlots =
     UPLOADS_AT_ONCE -
-    items.filter(item => running.has(item.id) && takesUploadSlot(item)).length;
-  return items.filter(item => {
-    if (running.has(item.id) || !wantsAttempt(item, now)) return false;
-    if (item.state.status === 'canceling') return true;
-    if (blockerOf(item, items)) return false;
-    return item.clip === null || isOnServer(item) || freeSlots-- > 0;
+    sends.filter(send => running.has(send.id) && needsUploadSlot(send)).length;
+  return sends.filter(send => {
+    if (running.has(send.id) || !wantsAttempt(send, now)) return false;
+    if (send.state.status === 'canceling') return true;
+    if (blockerOf(send, sends)) return false;
+    return send.clip === null || isOnServer(send) || freeSlots-- > 0;
   });
 }

@@ -1,19 +1,41 @@
+import type { LocalClip, Draft as OldDraft } from '../clips/clipTypes';
+import type { RecordTable } from '../storage/recordTable';
 import type { Send } from './types';
-import type { RecordTable, Draft } from '../clips/clipTypes';
 
 const FORMAT = 1;
 
-/** A take and the item that it becomes share a key, so Send is one write. */
-export type ClipRecord =
-  { take: Draft; item?: undefined } | { take?: undefined; item: Send };
+/** A clip that has not been sent. Send turns it into the send of the same id. */
+export interface Draft<Details = unknown> {
+  id: string;
+  startedAt: number;
+  clip: LocalClip;
+  /** The recorder's own JSON, such as the destination and the note. */
+  details: Details;
+  /** Set before the first sealed part leaves. */
+  headStart?: { videoId: string; sealKey: string };
+}
 
-export interface ClipRecords {
-  load(): Promise<{ records: ClipRecord[]; hasNewer: boolean }>;
-  /** `edit` returns its argument to change nothing, or undefined to delete. */
+/** One or neither. A draft and its send share a key, so Send is one write. */
+export interface OutboxRecord {
+  draft?: Draft;
+  send?: Send;
+}
+
+export interface Records {
+  load(): Promise<{ drafts: Draft[]; sends: Send[]; hasNewer: boolean }>;
+  read(id: string): Promise<OutboxRecord>;
+  /** `edit` returns its argument to change nothing, or `{}` to delete. */
   change(
     id: string,
-    edit: (record: ClipRecord | undefined) => ClipRecord | undefined
-  ): Promise<ClipRecord | undefined>;
+    edit: (record: OutboxRecord) => OutboxRecord
+  ): Promise<OutboxRecord>;
+}
+
+export class DraftGoneError extends Error {
+  constructor() {
+    super('That video has already been sent or discarded.');
+    this.name = 'DraftGoneError';
+  }
 }
 
 export class NewerFormatError extends Error {
@@ -25,8 +47,70 @@ export class NewerFormatError extends Error {
   }
 }
 
+/** Format 1 has its own names for a draft, its details and a send. */
+interface StoredRecord {
+  format: number;
+  take?: Omit<Draft, 'details'> & { draft: unknown };
+  item?: Send;
+}
+
 function formatOf(stored: unknown): number {
-  return Number((stored as { format?: unknown } | null)?.format);
+  return Number((stored as Partial<StoredRecord> | null)?.format);
+}
+
+function fromStored(stored: unknown): OutboxRecord {
+  if (formatOf(stored) !== FORMAT) return {};
+  const { take, item } = stored as StoredRecord;
+  if (!take) return { send: item };
+  const { draft: details, ...rest } = take;
+  return { draft: { ...rest, details } };
+}
+
+function toStored({ draft, send }: OutboxRecord): StoredRecord | undefined {
+  if (!draft) return send && { format: FORMAT, item: send };
+  const { details, ...rest } = draft;
+  return { format: FORMAT, take: { ...rest, draft: details } };
+}
+
+/** Reads and writes this version's records, and leaves all others untouched. */
+export function openRecords(table: RecordTable): Records {
+  const change: Records['change'] = async (id, edit) =>
+    fromStored(
+      await table.change(id, stored => {
+        if (stored !== undefined && formatOf(stored) !== FORMAT) {
+          throw new NewerFormatError();
+        }
+        const before = fromStored(stored);
+        const after = edit(before);
+        return after === before ? stored : toStored(after);
+      })
+    );
+  return {
+    change,
+    read: id => change(id, record => record),
+    async load() {
+      const stored = await table.all();
+      const records = stored.map(fromStored);
+      return {
+        drafts: records.flatMap(({ draft }) => draft ?? []),
+        sends: records.flatMap(({ send }) => send ?? []),
+        hasNewer: stored.some(record => formatOf(record) > FORMAT),
+      };
+    },
+  };
+}
+
+// OLD
+export type ClipRecord =
+  { take: OldDraft; item?: undefined } | { take?: undefined; item: Send };
+
+export interface ClipRecords {
+  load(): Promise<{ records: ClipRecord[]; hasNewer: boolean }>;
+  /** `edit` returns its argument to change nothing, or undefined to delete. */
+  change(
+    id: string,
+    edit: (record: ClipRecord | undefined) => ClipRecord | undefined
+  ): Promise<ClipRecord | undefined>;
 }
 
 function isCurrent(stored: unknown): stored is ClipRecord {

@@ -13,7 +13,8 @@ export type AttemptEvent =
   | { type: 'paused' }
   | { type: 'broke'; now: number; reason: string }
   | { type: 'refused'; refusal: SendRefusal }
-  | { type: 'videoErased'; nextVideoId: string }
+  /** The upload has to start again, unsealed. */
+  | { type: 'videoLost'; nextVideoId: string }
   | { type: 'delivered' }
   | { type: 'withdrawn' };
 
@@ -33,12 +34,12 @@ const CANCELING: SendState = { status: 'canceling', retryAt: null };
 export function newSend(
   content: Pick<
     Send,
-    'id' | 'createdAt' | 'target' | 'text' | 'clip' | 'videoId'
+    'id' | 'createdAt' | 'target' | 'text' | 'clip' | 'videoId' | 'sealKey'
   >
 ): Send {
   return {
     ...content,
-    announced: false,
+    announced: content.sealKey !== undefined,
     confirmedBytes: 0,
     failures: 0,
     state: QUEUED,
@@ -46,63 +47,64 @@ export function newSend(
 }
 
 /**
- * The item after an event, or undefined once it leaves the outbox. An event
- * that doesn't apply to its state returns the very same item.
+ * The send after an event, or undefined once it leaves the outbox. An event
+ * that doesn't apply to its state returns the very same send.
  */
-export function advance(item: Send, event: SendEvent): Send | undefined {
-  const { state } = item;
+export function reduceSend(send: Send, event: SendEvent): Send | undefined {
+  const { state } = send;
   if (state.status === 'sentAnyway') {
-    return event.type === 'dismiss' ? undefined : item;
+    return event.type === 'dismiss' ? undefined : send;
   }
-  if (state.status === 'canceling') return whileCanceling(item, event);
+  if (state.status === 'canceling') return whileCanceling(send, event);
   if (event.type === 'cancel') {
-    return { ...item, failures: 0, state: CANCELING };
+    return { ...send, failures: 0, state: CANCELING };
   }
   if (event.type === 'started') {
-    return wantsAttempt(item, event.now)
-      ? attempting({ ...item, announced: true }, false)
-      : item;
+    return wantsAttempt(send, event.now)
+      ? attempting({ ...send, announced: true }, false)
+      : send;
   }
   return 'moved' in state
-    ? whileAttempting(item, state.moved, event)
-    : whileAtRest(item, event);
+    ? whileAttempting(send, state.moved, event)
+    : whileAtRest(send, event);
 }
 
-function attempting(item: Send, moved: boolean): Send {
-  const status = isOnServer(item) ? 'processing' : 'sending';
-  return { ...item, state: { status, moved } };
+function attempting(send: Send, moved: boolean): Send {
+  const status = isOnServer(send) ? 'processing' : 'sending';
+  return { ...send, state: { status, moved } };
 }
 
 function whileAttempting(
-  item: Send,
+  send: Send,
   moved: boolean,
   event: SendEvent
 ): Send | undefined {
   switch (event.type) {
     case 'confirmed': {
-      if (event.bytes === item.confirmedBytes) return item;
-      const grew = event.bytes > item.confirmedBytes;
-      const failures = grew ? 0 : item.failures;
+      if (event.bytes === send.confirmedBytes) return send;
+      const grew = event.bytes > send.confirmedBytes;
+      const failures = grew ? 0 : send.failures;
       return attempting(
-        { ...item, confirmedBytes: event.bytes, failures },
+        { ...send, confirmedBytes: event.bytes, failures },
         moved || grew
       );
     }
     case 'paused':
-      return { ...item, state: QUEUED };
+      return { ...send, state: QUEUED };
     case 'broke':
-      return moved ? { ...item, state: QUEUED } : afterFailure(item, event);
+      return moved ? { ...send, state: QUEUED } : afterFailure(send, event);
     case 'refused':
       return {
-        ...item,
+        ...send,
         // A refused text leaves nothing on the server to withdraw.
-        announced: item.clip !== null,
+        announced: send.clip !== null,
         state: { status: 'refused', refusal: event.refusal },
       };
-    case 'videoErased':
+    case 'videoLost':
       return {
-        ...item,
+        ...send,
         videoId: event.nextVideoId,
+        sealKey: undefined,
         announced: false,
         confirmedBytes: 0,
         state: QUEUED,
@@ -110,61 +112,61 @@ function whileAttempting(
     case 'delivered':
       return undefined;
     default:
-      return item;
+      return send;
   }
 }
 
 function afterFailure(
-  item: Send,
+  send: Send,
   { now, reason }: { now: number; reason: string }
 ): Send {
-  const wait = RETRY_WAITS_MS[item.failures];
+  const wait = RETRY_WAITS_MS[send.failures];
   const retryAt = wait === undefined ? null : now + wait;
-  const failures = item.failures + 1;
+  const failures = send.failures + 1;
   const state: SendState =
     retryAt !== null && failures < FAILURES_SHOWN_AS_FAILED
       ? { status: 'retrying', retryAt }
       : { status: 'failed', retryAt, reason };
-  return { ...item, failures, state };
+  return { ...send, failures, state };
 }
 
-function whileAtRest(item: Send, event: SendEvent): Send {
-  const { status } = item.state;
+function whileAtRest(send: Send, event: SendEvent): Send {
+  const { status } = send.state;
   switch (event.type) {
     case 'wake':
       return status === 'retrying' || status === 'failed'
-        ? { ...item, state: QUEUED }
-        : item;
+        ? { ...send, state: QUEUED }
+        : send;
     case 'retry':
-      return { ...item, failures: 0, state: QUEUED };
+      return { ...send, failures: 0, state: QUEUED };
     case 'retarget':
       // Only while the server can't be carrying out the old target.
-      return status === 'refused' || !item.announced
-        ? { ...item, target: event.target, failures: 0, state: QUEUED }
-        : item;
+      return status === 'refused' || !send.announced
+        ? { ...send, target: event.target, failures: 0, state: QUEUED }
+        : send;
     default:
-      return item;
+      return send;
   }
 }
 
-function whileCanceling(item: Send, event: SendEvent): Send | undefined {
+function whileCanceling(send: Send, event: SendEvent): Send | undefined {
   switch (event.type) {
     case 'withdrawn':
       return undefined;
     case 'delivered':
-      return { ...item, state: { status: 'sentAnyway' } };
+      return { ...send, state: { status: 'sentAnyway' } };
     case 'wake':
-      return { ...item, state: CANCELING };
+      return { ...send, state: CANCELING };
     case 'broke': {
       // A cancel never gives up, since the server might deliver the send.
-      const wait = RETRY_WAITS_MS[item.failures] ?? RETRY_WAITS_MS[2];
+      const wait = RETRY_WAITS_MS[send.failures] ?? RETRY_WAITS_MS[2];
       return {
-        ...item,
-        failures: item.failures + 1,
+        ...send,
+        failures: send.failures + 1,
         state: { status: 'canceling', retryAt: event.now + wait },
       };
     }
     default:
-      return item;
+      return send;
   }
 }

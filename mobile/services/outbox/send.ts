@@ -1,103 +1,173 @@
-import type { RefusalCode } from '@voicemail/contract';
+import { bytesInRanges } from '@voicemail/contract';
 import { isRefusal, Unreachable } from '../../utils/failures';
-import { isVideoErased, postSend } from './serverCalls';
-import type { SendResult, Send } from './types';
-import { ClipUpload, type UploadJob } from '../upload/upload';
-import { sleep, unlessAborted } from './waiting';
+import { sleep, unlessAborted } from '../../utils/waiting';
+import { isWaiting, nullIfMissing, type Api } from '../api';
+import { uploadMissingParts } from '../upload/upload';
+import { VideoErasedError } from './classifyError';
+import type { HeadStart } from './headStart';
+import type { OutboxPorts } from './ports';
+import type { OutboxStore } from './store';
+import type { Send, SendResult } from './types';
 
 /** `complete` holds each call for 10 s, unless the server is shutting down. */
 const LEAST_POLL_MS = 1_000;
 
 /** Just after a cut, the link or a pooled connection may still be dead. */
-const SECOND_CHANCE_MS = 250;
+const SECOND_TRY_MS = 250;
 
-/** How a send that names an erased video is refused. */
-const UNKNOWN_VIDEO: readonly RefusalCode[] = ['not_found', 'invalid'];
-
-/** Refusals after which the same video id can never succeed. */
-const DEAD_ENDS: readonly RefusalCode[] = [
-  'upload_limit',
-  'not_a_video',
-  'processing_failed',
-  'video_too_long',
-  'video_too_large',
-];
-
-export interface Attempt extends UploadJob {
-  item: Send;
-  /** Whether an earlier attempt may have reached the server. */
-  isRepeat: boolean;
+export interface SendContext {
+  ports: OutboxPorts;
+  store: OutboxStore;
+  headStart: HeadStart;
 }
 
-async function carry(attempt: Attempt): Promise<SendResult> {
-  const { item, ports, signal, isRepeat } = attempt;
+/**
+ * The whole path of one send, from the outbox to the server's confirmation.
+ * Every step is harmless to repeat. It throws whatever stops it, and the
+ * scheduler decides when it runs again.
+ */
+export async function deliverSend(
+  { ports, store, headStart }: SendContext,
+  send: Send,
+  signal: AbortSignal
+): Promise<SendResult> {
   const { api, clock } = ports;
-  const { clip, videoId } = item;
+  const { id, clip, videoId, sealKey } = send;
+  const call = requestsOf(send, ports, signal);
   const post = (): Promise<SendResult | null> =>
-    unlessAborted(signal, () => postSend(api, item));
-  const postAgainIfResuming = async (
-    error: unknown
-  ): Promise<SendResult | null> => {
-    const isResuming = item.confirmedBytes > 0 && item.failures === 0;
-    if (!isResuming || isRefusal(error)) throw error;
-    await sleep(clock, SECOND_CHANCE_MS);
-    return post();
-  };
+    call(() => postSend(api, send));
 
-  // A repeat first asks how the send stands, since it may have been delivered.
-  let delivery =
-    isRepeat || !clip ? await post().catch(postAgainIfResuming) : null;
-  if (delivery) return delivery;
-  if (!clip) throw new Unreachable();
+  // A text is a single call.
+  if (!clip) return (await post()) ?? Promise.reject(new Unreachable());
 
-  const { durationSec, sizeBytes } = clip;
-  const video = await unlessAborted(signal, () =>
-    isRepeat
-      ? api.resumeVideo(videoId)
-      : api.declareVideo({ id: videoId, durationSec, sizeBytes })
-  );
-  if (!isRepeat) delivery = await post();
-  if (delivery) {
-    // It went under an earlier video id, so this one would only sit there.
-    await api.deleteVideo(videoId).catch(() => undefined);
-    return delivery;
+  // 1. If an earlier attempt or a head start began the upload, ask how it stands.
+  let video = null;
+  if (send.announced) {
+    video = await call(() => api.resumeVideo(videoId).catch(nullIfMissing));
+    if (!video) {
+      // It may have been delivered before it was erased.
+      const result = await post().catch(nullIfVideoUnknown);
+      return result ?? Promise.reject(new VideoErasedError());
+    }
   }
 
-  await new ClipUpload(attempt, clip, video).run();
+  // 2. Declare the video. For a head start, this hands over the key and the size.
+  if (!video || video.isKeyless) {
+    const { durationSec, sizeBytes } = clip;
+    const seal = sealKey
+      ? { key: sealKey, checksum: await headStart.checksumOf(clip) }
+      : undefined;
+    video = await call(() =>
+      api.declareVideo({ id: videoId, durationSec, sizeBytes, seal })
+    );
+  }
+
+  // 3. Post the send. A refusal comes here, before any more is uploaded.
+  let result = await post();
+  if (result && video.status === 'queued') {
+    // It went under an earlier video id, so this one would only sit there.
+    await api.deleteVideo(videoId).catch(() => undefined);
+  }
+  if (result) return result;
+
+  // 4. Upload what the server lacks. With the last byte it goes on by itself.
+  await uploadMissingParts(ports, {
+    clip,
+    video,
+    sealKey,
+    signal,
+    onProgress: bytes => store.reportProgress(send, bytes),
+    async onConfirmed(received) {
+      const bytes = bytesInRanges(received);
+      if (bytes === store.find(id)?.confirmedBytes) return;
+      await store.dispatch(id, { type: 'confirmed', bytes });
+    },
+  }).catch(throwIfVideoErased);
+
+  // 5. Wait for the playable copy. Posting the send again then gives its result.
   for (;;) {
     const askedAt = clock.now();
-    const { status } = await unlessAborted(signal, () =>
-      api.completeVideo(videoId)
+    const { status } = await call(() =>
+      api.completeVideo(videoId).catch(throwIfVideoErased)
     );
-    if (status !== 'uploading') delivery = await post();
-    if (delivery) return delivery;
+    if (status !== 'uploading') result = await post();
+    if (result) return result;
     await sleep(clock, askedAt + LEAST_POLL_MS - clock.now());
   }
 }
 
-/** Takes a send as far as it will go. Throws whatever stopped it. */
-export async function attemptSend(
-  attempt: Attempt,
-  mayAskAgain = attempt.isRepeat
-): Promise<SendResult | 'videoErased'> {
-  const { item, ports, signal, isRepeat } = attempt;
+/** Makes sure that the server won't carry out a send, or learns that it has. */
+export async function withdrawSend(
+  api: Api,
+  { id, target, clip, videoId, announced }: Send
+): Promise<'withdrawn' | 'delivered'> {
+  if (!announced) return 'withdrawn';
   try {
-    return await carry(attempt);
-  } catch (error) {
-    if (!item.clip || !isRefusal(error)) throw error;
-    if (DEAD_ENDS.includes(error.code)) {
-      // With that video gone, a Retry starts a fresh upload.
-      await ports.api.deleteVideo(item.videoId).catch(() => undefined);
+    if (clip) await api.deleteVideo(videoId);
+    else if (target.kind === 'reply') {
+      // A text never waits on the server: it arrived or it didn't.
+      const { items } = await api.listMessages(target.threadId);
+      if (items.some(message => message.id === id)) return 'delivered';
     }
-    if (!UNKNOWN_VIDEO.includes(error.code)) throw error;
-    const erased = await unlessAborted(signal, () =>
-      isVideoErased(ports.api, item.videoId)
-    );
-    // An earlier attempt's declaration may have arrived just after the refusal.
-    if (!erased && mayAskAgain) return attemptSend(attempt, false);
-    if (!erased) throw error;
-    if (isRepeat) return 'videoErased';
-    // Lost within one attempt: count a failure, so that it can't loop.
-    throw new Unreachable(error.message);
+  } catch (error) {
+    if (isRefusal(error, 'already_sent')) return 'delivered';
+    if (!isRefusal(error, 'not_found')) throw error;
   }
+  return 'withdrawn';
+}
+
+/** Null while the send waits for its video. */
+async function postSend(
+  api: Api,
+  { id, target, text, clip, videoId }: Send
+): Promise<SendResult | null> {
+  if (target.kind === 'thread') {
+    const thread = await api.startThread({
+      id,
+      companyId: target.company.id,
+      greetingId: target.greetingId,
+      message: { id, videoId, text },
+    });
+    return isWaiting(thread) ? null : { kind: 'thread', thread };
+  }
+  if (target.kind === 'reply') {
+    const message = await api.sendMessage(target.threadId, {
+      id,
+      text,
+      ...(clip && { videoId }),
+    });
+    return isWaiting(message) ? null : { kind: 'message', message };
+  }
+  const greeting = await (target.kind === 'greeting'
+    ? api.createGreeting({
+        id,
+        videoId,
+        categoryName: target.categoryName,
+        prompt: target.prompt,
+      })
+    : api.updateGreeting(target.greetingId, { videoId }));
+  return isWaiting(greeting) ? null : { kind: 'greeting', greeting };
+}
+
+/** Each request ends on an abort. Straight after a cut, it also gets a second try. */
+function requestsOf(
+  { confirmedBytes, failures }: Send,
+  { clock }: OutboxPorts,
+  signal: AbortSignal
+): <Reply>(request: () => Promise<Reply>) => Promise<Reply> {
+  const isAfterCut = confirmedBytes > 0 && failures === 0;
+  return request =>
+    unlessAborted(signal, request).catch(async (error: unknown) => {
+      if (!isAfterCut || !(error instanceof Unreachable)) throw error;
+      await sleep(clock, SECOND_TRY_MS);
+      return unlessAborted(signal, request);
+    });
+}
+
+function nullIfVideoUnknown(error: unknown): null {
+  return isRefusal(error, 'invalid') ? null : nullIfMissing(error);
+}
+
+function throwIfVideoErased(error: unknown): never {
+  throw isRefusal(error, 'not_found') ? new VideoErasedError() : error;
 }

@@ -1,15 +1,15 @@
 import { createSignal } from '../../utils/signal';
-import { NewerFormatError, type ClipRecord } from './records';
 import { createProcessLocks, withLock } from '../storage/processLocks';
-import { advance, type SendEvent } from './reducer';
 import type { OutboxPorts } from './ports';
+import { NewerFormatError, type OutboxRecord } from './records';
+import { reduceSend, type SendEvent } from './reducer';
 import type { Send } from './types';
 
 export interface OutboxSnapshot {
-  /** False until the stored items have been read. */
+  /** False until the stored sends have been read. */
   isLoaded: boolean;
-  /** Oldest first. An item that hasn't changed keeps its identity. */
-  items: readonly Send[];
+  /** Oldest first. A send that hasn't changed keeps its identity. */
+  sends: readonly Send[];
   /** Words about storage that can't be read or written. */
   problem: string | null;
 }
@@ -17,13 +17,21 @@ export interface OutboxSnapshot {
 const STORAGE_PROBLEM =
   "This device's storage can't be used right now, so sending is on hold. Free up some space.";
 
-/** The stored items, mirrored in memory. Every change is on disk before it shows. */
+/** Rounds down and stops at 99: only the server's word makes it 100. */
+function percentOf(bytes: number, { clip }: Send): number {
+  return clip ? Math.min(99, Math.floor((bytes * 100) / clip.sizeBytes)) : 0;
+}
+
+/** The stored sends, mirrored in memory. Every change is on disk before it shows. */
 export class OutboxStore {
-  snapshot: OutboxSnapshot = { isLoaded: false, items: [], problem: null };
+  snapshot: OutboxSnapshot = { isLoaded: false, sends: [], problem: null };
   readonly changes = createSignal();
+  /** Emits a send's id. Progress is kept out of the snapshot, so that lists stay still. */
+  readonly progressChanges = createSignal<string>();
 
   private stored = new Map<string, Send>();
   private readonly lingering = new Map<string, Send>();
+  private readonly percents = new Map<string, number>();
   private readonly turns = createProcessLocks();
   private formatProblem: string | null = null;
 
@@ -33,7 +41,7 @@ export class OutboxStore {
 
   /** Oldest first, and without those that only linger. */
   storedSends(): Send[] {
-    return this.snapshot.items.filter(({ id }) => this.stored.has(id));
+    return this.snapshot.sends.filter(({ id }) => this.stored.has(id));
   }
 
   find(id: string): Send | undefined {
@@ -42,9 +50,8 @@ export class OutboxStore {
 
   reload(): Promise<void> {
     return this.inTurn(async () => {
-      const { records, hasNewer } = await this.ports.records.load();
-      const items = records.flatMap(({ item }) => item ?? []);
-      this.stored = new Map(items.map(item => [item.id, this.known(item)]));
+      const { sends, hasNewer } = await this.ports.records.load();
+      this.stored = new Map(sends.map(send => [send.id, this.known(send)]));
       this.formatProblem = hasNewer ? new NewerFormatError().message : null;
     });
   }
@@ -52,11 +59,11 @@ export class OutboxStore {
   /** Changes the stored record, which another tab may have changed since. */
   write(
     id: string,
-    edit: (record: ClipRecord | undefined) => ClipRecord | undefined
+    edit: (record: OutboxRecord) => OutboxRecord
   ): Promise<Send | undefined> {
     return this.inTurn(async () => {
-      const { item } = (await this.ports.records.change(id, edit)) ?? {};
-      const known = item && this.known(item);
+      const { send } = await this.ports.records.change(id, edit);
+      const known = send && this.known(send);
       if (known !== this.stored.get(id)) {
         this.ports.otherTabs?.tell({ type: 'changed' });
       }
@@ -66,29 +73,53 @@ export class OutboxStore {
     });
   }
 
-  apply(id: string, event: SendEvent): Promise<Send | undefined> {
+  dispatch(id: string, event: SendEvent): Promise<Send | undefined> {
     return this.write(id, record => {
-      if (!record?.item) return record;
-      const item = advance(record.item, event);
-      return item === record.item ? record : item && { item };
+      const send = record.send && reduceSend(record.send, event);
+      return send === record.send ? record : { send };
     });
   }
 
-  /** Keeps showing an item that another tab is about to remove. */
-  async linger(item: Send, until: Promise<unknown>): Promise<void> {
-    this.lingering.set(item.id, this.known(item));
+  /** Keeps showing a send that another tab is about to remove. */
+  async linger(send: Send, until: Promise<unknown>): Promise<void> {
+    this.lingering.set(send.id, this.known(send));
     await until.catch(() => undefined);
-    this.lingering.delete(item.id);
+    this.lingering.delete(send.id);
     this.publish(this.snapshot.problem);
   }
 
-  private known(item: Send): Send {
-    const old = this.stored.get(item.id);
-    return old && JSON.stringify(old) === JSON.stringify(item) ? old : item;
+  percentSent(send: Send): number {
+    return this.percents.get(send.id) ?? percentOf(send.confirmedBytes, send);
+  }
+
+  /** Shows this tab's upload in every tab. Null ends it. */
+  reportProgress(send: Send, bytes: number | null): void {
+    const percent = bytes === null ? null : percentOf(bytes, send);
+    if (this.showPercent(send.id, percent)) {
+      this.ports.otherTabs?.tell({ type: 'progress', id: send.id, percent });
+    }
+  }
+
+  /** Says whether anything changed. */
+  showPercent(id: string, percent: number | null): boolean {
+    if (percent === null) {
+      if (!this.percents.delete(id)) return false;
+    } else {
+      // Bytes that a cut lost would otherwise make the bar jump back.
+      if (percent <= (this.percents.get(id) ?? -1)) return false;
+      this.percents.set(id, percent);
+    }
+    this.progressChanges.emit(id);
+    return true;
+  }
+
+  private known(send: Send): Send {
+    const old = this.stored.get(send.id);
+    return old && JSON.stringify(old) === JSON.stringify(send) ? old : send;
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    return withLock(this.turns, 'ledger', async () => {
+    return withLock(this.turns, 'store', async () => {
       try {
         const result = await work();
         this.publish(this.formatProblem);
@@ -103,16 +134,16 @@ export class OutboxStore {
 
   private publish(problem: string | null): void {
     const before = this.snapshot;
-    const items = [
+    const sends = [
       ...new Map([...this.lingering, ...this.stored]).values(),
     ].sort((a, b) => a.createdAt - b.createdAt);
-    const sameSends =
-      items.length === before.items.length &&
-      items.every((item, index) => item === before.items[index]);
-    if (sameSends && before.isLoaded && before.problem === problem) return;
+    const areSame =
+      sends.length === before.sends.length &&
+      sends.every((send, index) => send === before.sends[index]);
+    if (areSame && before.isLoaded && before.problem === problem) return;
     this.snapshot = {
       isLoaded: true,
-      items: sameSends ? before.items : items,
+      sends: areSame ? before.sends : sends,
       problem,
     };
     this.changes.emit();

@@ -1,28 +1,18 @@
 import type {
   Greeting,
-  Listing,
   Message,
   RefusalCode,
+  SendTarget,
   Thread,
 } from '@voicemail/contract';
 import type { LocalClip } from '../clips/clipTypes';
 
-/** Where a send goes, with what a row needs to draw it offline. */
-export type SendTarget =
-  | {
-      kind: 'thread';
-      company: Pick<Listing, 'id' | 'slug' | 'name' | 'logoUrl'>;
-      greetingId: string | null;
-      categoryName: string | null;
-    }
-  | { kind: 'reply'; threadId: string }
-  | { kind: 'greeting'; categoryName: string | null; prompt: string | null }
-  | { kind: 'replacement'; greetingId: string };
+export type { SendTarget };
 
 export type SendRequest =
   | { target: SendTarget; draftId: string; text?: string | null }
   | {
-      target: Extract<SendTarget, { kind: 'reply' }>;
+      target: SendTarget<'reply'>;
       draftId?: undefined;
       text: string;
     };
@@ -30,6 +20,8 @@ export type SendRequest =
 export interface SendRefusal {
   code: RefusalCode | 'clip_unreadable';
   message: string;
+  /** When a daily limit lifts. */
+  liftsAt?: number;
 }
 
 export type SendState =
@@ -60,6 +52,8 @@ export interface Send {
   clip: LocalClip | null;
   /** Changes when the upload has to start again. Unused by a text. */
   videoId: string;
+  /** Set when the upload goes on from a head start. */
+  sealKey?: string;
   /** Whether the server may have heard of this send under `videoId`. */
   announced: boolean;
   /** Bytes that the server has confirmed. */

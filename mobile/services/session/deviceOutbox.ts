@@ -5,18 +5,17 @@ import type { Unsubscribe } from '../../utils/signal';
 import type { Api } from '../api';
 import { queryKeys } from '../api/queryKeys';
 import { clipFiles } from '../clips/clipFiles';
-import { versionedRecords } from '../outbox/records';
+import { openRecords } from '../outbox/records';
 import { deviceLocks } from '../storage/deviceLocks';
 import { partTransport } from '../upload/partTransport';
 import { openRecordTable } from '../storage/recordTable';
 import * as network from '../network';
 import type { Account } from './account';
 import { cacheMessage, cacheStartedThread } from '../threads/threadCache';
-import { reachOtherTabs } from '../outbox/otherTabs';
 import { Outbox } from '../outbox/outbox';
-import { guardPage } from '../outbox/pageGuard';
+import { browserHeadStart, guardPage, reachOtherTabs } from '../outbox/page';
 import type { SendResult, Send } from '../outbox/types';
-import { systemClock } from '../outbox/waiting';
+import { systemClock } from '../../utils/waiting';
 
 type OutboxAccount = Pick<Account, 'accountKey' | 'api' | 'queryClient'>;
 
@@ -29,16 +28,16 @@ function withGreeting(list: Greeting[], greeting: Greeting): Greeting[] {
 async function cacheResult(
   client: QueryClient,
   api: Api,
-  delivery: SendResult
+  result: SendResult
 ): Promise<void> {
-  if (delivery.kind === 'thread') {
-    await cacheStartedThread(client, api, delivery.thread);
-  } else if (delivery.kind === 'message') {
-    cacheMessage(client, delivery.message);
+  if (result.kind === 'thread') {
+    await cacheStartedThread(client, api, result.thread);
+  } else if (result.kind === 'message') {
+    cacheMessage(client, result.message);
   } else {
     client.setQueryData<Greeting[]>(
       queryKeys.greetings,
-      list => list && withGreeting(list, delivery.greeting)
+      list => list && withGreeting(list, result.greeting)
     );
   }
 }
@@ -49,24 +48,23 @@ export function openDeviceOutbox(account: OutboxAccount): Outbox {
   return new Outbox({
     api,
     transport: partTransport,
-    records: versionedRecords(openRecordTable(accountKey)),
+    records: openRecords(openRecordTable(accountKey)),
     files: clipFiles,
     locks: deviceLocks,
     device: network,
     clock: systemClock,
     newId: randomUUID,
     otherTabs: reachOtherTabs(accountKey),
-    onDelivered: delivery => cacheResult(queryClient, api, delivery),
+    headStart: browserHeadStart,
+    onDelivered: result => cacheResult(queryClient, api, result),
   });
 }
 
 /** Word from the server shows that it is in reach, so a wait can end early. */
 function wakeOn(outbox: Outbox, event: LiveEvent): void {
   if (event.type === 'ready') outbox.wake();
-  if (event.type === 'video') {
-    outbox.wake(({ videoId }) => videoId === event.videoId);
-  }
-  if (event.type === 'message') outbox.wake(({ id }) => id === event.messageId);
+  if (event.type === 'video') outbox.checkOn(event.videoId);
+  if (event.type === 'message') outbox.checkOn(event.messageId);
 }
 
 export function runDeviceOutbox(
@@ -81,14 +79,22 @@ export function runDeviceOutbox(
   return () => stops.forEach(stop => stop());
 }
 
-/** Removes the account's takes and items from this device, and returns the items. */
-export async function eraseOutbox(accountKey: string): Promise<Send[]> {
-  const records = versionedRecords(openRecordTable(accountKey));
-  const stored = (await records.load()).records;
-  for (const { take, item } of stored) {
-    const { id } = take ?? item;
+/** Erases the account's drafts and sends from this device. Gives the ids of their videos that the server may hold. */
+export async function eraseUnsent(accountKey: string): Promise<string[]> {
+  const records = openRecords(openRecordTable(accountKey));
+  const { drafts, sends } = await records.load();
+  for (const { id } of [...drafts, ...sends]) {
     await clipFiles.remove(id);
-    await records.change(id, () => undefined);
+    await records.change(id, () => ({}));
   }
-  return stored.flatMap(({ item }) => item ?? []);
+  return [
+    ...drafts.flatMap(draft => draft.headStart?.videoId ?? []),
+    ...sends.flatMap(send => (send.clip && send.announced ? send.videoId : [])),
+  ];
+}
+
+export async function eraseOutbox(accountKey: string): Promise<Send[]> {
+  const { sends } = await openRecords(openRecordTable(accountKey)).load();
+  await eraseUnsent(accountKey);
+  return sends;
 }

@@ -2,7 +2,7 @@ import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 
 interface ClipSchema extends DBSchema {
   records: { key: [accountKey: string, id: string]; value: unknown };
-  chunks: { key: [clipId: string, index: number]; value: Blob };
+  chunks: { key: [clipId: string, index: number]; value: Blob | ArrayBuffer };
 }
 
 let database: Promise<IDBPDatabase<ClipSchema>> | undefined;

@@ -1,5 +1,4 @@
-import type { Locks } from '../clips/clipTypes';
-import { createProcessLocks } from './processLocks';
+import { createProcessLocks, type Locks } from './processLocks';
 
 const webLocks: Locks = {
   acquire: name =>

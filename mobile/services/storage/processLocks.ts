@@ -1,4 +1,9 @@
-import type { Locks } from '../clips/clipTypes';
+/** Named locks that span the app's tabs, and end with the tab that holds them. */
+export interface Locks {
+  /** Waits its turn, and resolves with the function that releases the lock. */
+  acquire(name: string): Promise<() => void>;
+  isHeld(name: string): Promise<boolean>;
+}
 
 /** Locks within one process, granted in the order asked. */
 export function createProcessLocks(): Locks {

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { RecordTable } from '../clips/clipTypes';
 import { deviceLocks } from './deviceLocks';
 import { withLock } from './processLocks';
+
+/** One account's JSON records, by the id of a draft or a send. */
+export interface RecordTable {
+  all(): Promise<unknown[]>;
+  /** Reads and writes in one step. Undefined stands for no record. */
+  change(id: string, edit: (stored: unknown) => unknown): Promise<unknown>;
+}
 
 function parse(json: string | null): unknown {
   try {

@@ -3,7 +3,8 @@ import { Unreachable } from '../../utils/failures';
 import { resolveUrl } from '../../utils/resolveUrl';
 import { readClipBlob } from '../clips/clipFiles.web';
 import { ClipUnreadableError } from '../clips/clipTypes';
-import { partHeaders, type PartTransport } from './partTypes';
+import { partHeaders, type PartTransport } from './ports';
+import { sealPart } from './seal';
 
 async function isReadable(blob: Blob): Promise<boolean> {
   return blob
@@ -21,12 +22,14 @@ export const partTransport: PartTransport = {
   runsInBackground: false,
   async put(part) {
     const whole = await readClipBlob(part.clip.id);
-    if (whole.size !== part.clip.sizeBytes) throw new ClipUnreadableError();
+    if (whole.size < part.clip.sizeBytes) throw new ClipUnreadableError();
     const bytes = whole.slice(...part.range);
     try {
-      const { status, data } = await axios.put<string>(
+      const { status, data, headers } = await axios.put<string>(
         resolveUrl(part.uploadUrl),
-        bytes,
+        part.sealKey
+          ? await sealPart(part.sealKey, part.range[0], bytes)
+          : bytes,
         {
           headers: partHeaders(part),
           signal: part.signal,
@@ -35,7 +38,7 @@ export const partTransport: PartTransport = {
           onUploadProgress: ({ loaded }) => part.onProgress(loaded),
         }
       );
-      return { status, body: data };
+      return { status, body: data, retryAfter: headers['retry-after'] };
     } catch {
       // A browser reports a Blob whose file is gone as a network error.
       throw (await isReadable(bytes))

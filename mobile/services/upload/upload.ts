@@ -7,41 +7,118 @@ import {
   type Video,
 } from '@voicemail/contract';
 import { isRefusal, Unreachable } from '../../utils/failures';
+import { sleep, unlessAborted } from '../../utils/waiting';
 import { failureOfReply } from '../api/http';
-import { ClipUnreadableError, type LocalClip } from '../clips/clipTypes';
-import type { PartReply } from './partTypes';
-import type { OutboxPorts } from '../outbox/ports';
-import { watchForStall } from './stallWatch';
-import { sleep, unlessAborted } from '../outbox/waiting';
+import { ClipUnreadableError } from '../clips/clipTypes';
+import type { PartReply, PartRequest, UploadPorts } from './ports';
 
-const PART_BYTES = 8 * 1024 * 1024;
+const MIB = 1024 * 1024;
+const PART_BYTES = 8 * MIB;
+/** A sealed part is held in memory, and Send breaks off those on their way. */
+const SEALED_PART_BYTES = MIB;
+
+const STALL_TICK_MS = 5_000;
+const STALL_TICKS = 6;
 
 /** After a cut, the link may still be dead, or another node still storing the part. */
 const RECHECK_WAITS_MS = [0, 25, 50, 100, 200, 400, 800];
 const RECHECK_LIMIT_MS = 5_000;
 
-export interface UploadJob {
-  ports: OutboxPorts;
-  signal: AbortSignal;
+export interface Upload extends Pick<
+  PartRequest,
+  'clip' | 'sealKey' | 'signal'
+> {
+  video: DeclaredVideo;
   /** Often: confirmed bytes, plus those on their way. */
-  onProgress(bytes: number): void;
-  /** Seldom: after each cut, and at the end. */
-  onConfirmed(bytes: number): Promise<void>;
+  onProgress?(bytes: number): void;
+  /** What the server has: at the start, and at the end however that comes. */
+  onConfirmed(received: ByteRange[]): Promise<void> | void;
 }
 
-function splitIntoParts(ranges: ByteRange[]): ByteRange[] {
-  return ranges.flatMap(([start, end]) =>
-    Array.from(
-      { length: Math.ceil((end - start) / PART_BYTES) },
-      (_, index): ByteRange => [
-        start + index * PART_BYTES,
-        Math.min(end, start + (index + 1) * PART_BYTES),
-      ]
-    )
+/** One pass over what the server lacks. It throws at a cut, and the caller decides what follows. */
+export async function uploadMissingParts(
+  ports: UploadPorts,
+  upload: Upload
+): Promise<void> {
+  const { clip, video, sealKey, signal } = upload;
+  let received: ByteRange[] = [];
+  const learn = (latest: Video): ByteRange[] =>
+    (received =
+      latest.status === 'ready' || latest.status === 'failed'
+        ? [[0, clip.sizeBytes]]
+        : mergeRanges([...received, ...latest.received]));
+  const isDone = (): boolean => bytesInRanges(received) >= clip.sizeBytes;
+  await upload.onConfirmed(learn(video));
+  if (isDone()) return;
+
+  const parts = splitIntoParts(
+    missingRanges(received, clip.sizeBytes),
+    sealKey ? SEALED_PART_BYTES : PART_BYTES
   );
+  /** The bytes that have left, for each part that has no reply yet. */
+  const unconfirmed = new Map<ByteRange, ByteRange>();
+  const errors: unknown[] = [];
+  const pass = new AbortController();
+  const endPass = (): void => pass.abort();
+  const stall = watchForStall(ports, () => {
+    errors.push(new Unreachable('The upload stopped moving.'));
+    endPass();
+  });
+  signal.addEventListener('abort', endPass);
+  if (signal.aborted) endPass();
+
+  async function uploadPart(range: ByteRange): Promise<void> {
+    const onProgress = (sentBytes: number): void => {
+      if (pass.signal.aborted || sentBytes === 0) return;
+      stall.sawProgress();
+      unconfirmed.set(range, [range[0], range[0] + sentBytes]);
+      upload.onProgress?.(
+        bytesInRanges([...received, ...unconfirmed.values()])
+      );
+    };
+    const part = { clip, range, sealKey, onProgress, signal: pass.signal };
+    const reply = await unlessAborted(pass.signal, () =>
+      ports.transport.put({ ...part, uploadUrl: video.uploadUrl })
+    );
+    stall.sawProgress();
+    unconfirmed.delete(range);
+    learn(readPartReply(reply));
+    // Parts that an earlier launch left with iOS may have filled the rest.
+    if (isDone()) endPass();
+  }
+
+  // After an error no more parts start, but those on their way may end.
+  const length = Math.min(ports.transport.partsAtOnce, parts.length);
+  await Promise.all(
+    Array.from({ length }, async () => {
+      for (let part; errors.length === 0 && (part = parts.shift());) {
+        await uploadPart(part).catch((error: unknown) => errors.push(error));
+      }
+    })
+  );
+  stall.stop();
+  signal.removeEventListener('abort', endPass);
+
+  const [error = new Unreachable()] = errors;
+  const wasCut = !isRefusal(error) && !(error instanceof ClipUnreadableError);
+  if (wasCut && !isDone() && !signal.aborted) {
+    await askWhatArrived(ports, upload, [...unconfirmed.keys()], learn);
+  }
+  await upload.onConfirmed(received);
+  if (!isDone()) throw error;
 }
 
-function readPartReply({ status, body }: PartReply): Video {
+function splitIntoParts(ranges: ByteRange[], partBytes: number): ByteRange[] {
+  const parts: ByteRange[] = [];
+  for (const [start, end] of ranges) {
+    for (let at = start; at < end; at += partBytes) {
+      parts.push([at, Math.min(end, at + partBytes)]);
+    }
+  }
+  return parts;
+}
+
+function readPartReply({ status, body, retryAfter }: PartReply): Video {
   let json: unknown;
   try {
     json = JSON.parse(body);
@@ -49,133 +126,57 @@ function readPartReply({ status, body }: PartReply): Video {
     throw new Unreachable();
   }
   if (status < 300) return json as Video;
-  const failure = failureOfReply(status, json);
   // The signed URL has expired, not the sign-in. The next attempt gets another.
-  throw status === 401 || status === 403 ? new Unreachable() : failure;
+  if (status === 401 || status === 403) throw new Unreachable();
+  throw failureOfReply(status, json, retryAfter);
 }
 
-/** Sends whatever the server lacks of one clip, resuming after each cut. */
-export class ClipUpload {
-  private received: ByteRange[] = [];
-  /** The bytes that have left, for each part that has no reply yet. */
-  private readonly unconfirmed = new Map<ByteRange, ByteRange>();
-
-  constructor(
-    private readonly job: UploadJob,
-    private readonly clip: LocalClip,
-    private readonly video: DeclaredVideo
-  ) {}
-
-  /** Throws as soon as a round gets nothing new through. */
-  async run(): Promise<void> {
-    this.learn(this.video);
-    await this.job.onConfirmed(this.confirmedBytes());
-    while (this.confirmedBytes() < this.clip.sizeBytes) {
-      const before = this.confirmedBytes();
-      const [error] = await this.sendMissingParts();
-      const isFinal =
-        this.job.signal.aborted ||
-        isRefusal(error) ||
-        error instanceof ClipUnreadableError;
-      if (error && !isFinal) await this.askWhatArrived();
-      this.unconfirmed.clear();
-      await this.job.onConfirmed(this.confirmedBytes());
-      if (isFinal || this.confirmedBytes() === before) {
-        throw error ?? new Unreachable();
-      }
-    }
-  }
-
-  private confirmedBytes(): number {
-    return bytesInRanges(this.received);
-  }
-
-  private learn({ status, received }: Video): void {
-    this.received =
-      status === 'ready' || status === 'failed'
-        ? [[0, this.clip.sizeBytes]]
-        : mergeRanges([...this.received, ...received]);
-  }
-
-  /** One round. After an error it starts no more parts, but lets the rest end. */
-  private async sendMissingParts(): Promise<unknown[]> {
-    const { ports, signal } = this.job;
-    const parts = splitIntoParts(
-      missingRanges(this.received, this.clip.sizeBytes)
-    );
-    const errors: unknown[] = [];
-    const round = new AbortController();
-    const endRound = (): void => round.abort();
-    const stall = watchForStall(ports, () => {
-      errors.push(new Unreachable('The upload stopped moving.'));
-      endRound();
-    });
-    signal.addEventListener('abort', endRound);
-    if (signal.aborted) endRound();
-
-    const sendInTurn = async (): Promise<void> => {
-      for (let part; errors.length === 0 && (part = parts.shift());) {
-        await this.sendPart(part, round.signal, stall.sawProgress).catch(
-          (error: unknown) => errors.push(error)
-        );
-        // Parts that an earlier launch left with iOS may have filled the rest.
-        if (this.confirmedBytes() === this.clip.sizeBytes) return endRound();
-      }
-    };
-    const length = Math.min(ports.transport.partsAtOnce, parts.length);
-    await Promise.all(Array.from({ length }, sendInTurn));
-    stall.stop();
-    signal.removeEventListener('abort', endRound);
-    return this.confirmedBytes() === this.clip.sizeBytes ? [] : errors;
-  }
-
-  private async sendPart(
-    range: ByteRange,
-    signal: AbortSignal,
-    sawProgress: () => void
-  ): Promise<void> {
-    const onProgress = (sentBytes: number): void => {
-      if (signal.aborted || sentBytes === 0) return;
-      sawProgress();
-      this.unconfirmed.set(range, [range[0], range[0] + sentBytes]);
-      this.job.onProgress(
-        bytesInRanges([...this.received, ...this.unconfirmed.values()])
+/** Asking too early would send the bytes of a cut-off part a second time. */
+async function askWhatArrived(
+  { api, clock }: UploadPorts,
+  { video, signal }: Upload,
+  cutParts: ByteRange[],
+  learn: (latest: Video) => ByteRange[]
+): Promise<void> {
+  const deadline = clock.now() + RECHECK_LIMIT_MS;
+  for (const wait of RECHECK_WAITS_MS) {
+    await sleep(clock, wait);
+    try {
+      const received = learn(
+        await unlessAborted(signal, () => api.resumeVideo(video.id))
       );
-    };
-    const { clip, video } = this;
-    const reply = await unlessAborted(signal, () =>
-      this.job.ports.transport.put({
-        clip,
-        range,
-        uploadUrl: video.uploadUrl,
-        signal,
-        onProgress,
-      })
-    );
-    sawProgress();
-    this.unconfirmed.delete(range);
-    this.learn(readPartReply(reply));
-  }
-
-  /** Asking too early would send the bytes of a cut-off part a second time. */
-  private async askWhatArrived(): Promise<void> {
-    const { ports, signal } = this.job;
-    const isKept = ([first]: ByteRange): boolean =>
-      this.received.some(([start, end]) => start <= first && first < end);
-    const deadline = ports.clock.now() + RECHECK_LIMIT_MS;
-    for (const wait of RECHECK_WAITS_MS) {
-      await sleep(ports.clock, wait);
-      try {
-        this.learn(
-          await unlessAborted(signal, () =>
-            ports.api.resumeVideo(this.video.id)
-          )
-        );
-        if ([...this.unconfirmed.keys()].every(isKept)) return;
-      } catch (error) {
-        if (isRefusal(error)) throw error;
-        if (signal.aborted || ports.clock.now() > deadline) return;
-      }
+      const isKept = ([first]: ByteRange): boolean =>
+        received.some(([start, end]) => start <= first && first < end);
+      if (cutParts.every(isKept)) return;
+    } catch (error) {
+      if (isRefusal(error)) throw error;
+      if (signal.aborted || clock.now() > deadline) return;
     }
   }
+}
+
+/**
+ * Calls `onStall` after 30 s without progress. It counts ticks rather than
+ * reading the time, so that a spell of suspension is not taken for a stall.
+ */
+export function watchForStall(
+  ports: Pick<UploadPorts, 'clock' | 'device'> & {
+    transport: { runsInBackground: boolean };
+  },
+  onStall: () => void
+): { sawProgress(): void; stop(): void } {
+  const { clock, device, transport } = ports;
+  let quietTicks = 0;
+  let stopTimer = clock.after(STALL_TICK_MS, tick);
+
+  function tick(): void {
+    const isLeftToSystem =
+      transport.runsInBackground &&
+      !(device.isForeground() && device.isOnline());
+    quietTicks = isLeftToSystem ? 0 : quietTicks + 1;
+    if (quietTicks >= STALL_TICKS) onStall();
+    else stopTimer = clock.after(STALL_TICK_MS, tick);
+  }
+
+  return { sawProgress: () => void (quietTicks = 0), stop: () => stopTimer() };
 }

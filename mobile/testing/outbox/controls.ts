@@ -1,12 +1,12 @@
 import { createSignal } from '../../utils/signal';
-import type { OutboxClock } from '../../services/outbox/ports';
+import type { Clock } from '../../utils/waiting';
 
 /** Runs at the real speed, and can also jump ahead. */
 export function createSkippableClock() {
   let skipped = 0;
   const timers = new Set<{ at: number; fire: () => void }>();
   const now = () => Date.now() + skipped;
-  const clock: OutboxClock = {
+  const clock: Clock = {
     now,
     after(ms, run) {
       const stop = () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -12,6 +13,9 @@ import { phoneUploads } from '../fakes/fileSystemLegacy';
 import { phoneNetwork } from '../phone';
 import { createApi } from '../../services/api';
 import { openDraftStore } from '../../services/recorder/deviceDrafts';
+import { clipFiles } from '../../services/clips/clipFiles';
+import { openRecords } from '../../services/outbox/records';
+import { openRecordTable } from '../../services/storage/recordTable';
 import { isOnline } from '../../services/network';
 import { accountKeyOf } from '../../services/storage/accountStorage';
 import { openDeviceOutbox } from '../../services/session/deviceOutbox';
@@ -61,6 +65,7 @@ export async function openPhone(userName?: string) {
   const account = await signIn(world.server.url, userName);
   const accountKey = accountKeyOf(account.user.id);
   const drafts = openDraftStore(accountKey);
+  const records = openRecords(openRecordTable(accountKey));
   const launch = () => {
     const outbox = openDeviceOutbox({
       accountKey,
@@ -78,17 +83,22 @@ export async function openPhone(userName?: string) {
     drafts,
     outbox: launch(),
     relaunch: () => void (phone.outbox = launch()),
-    items: () => phone.outbox.store.snapshot.items,
+    sends: () => phone.outbox.store.snapshot.sends,
     threads: async () => (await account.ok('GET', '/threads')).items,
     async film(path: string) {
-      const take = await drafts.beginDraft({
+      const id = randomUUID();
+      await clipFiles.add(id, phoneDisk.putInCache(path, 'clip.mov'));
+      const still = phoneDisk.putInCache(world.small, 'still.jpg');
+      const clip = {
+        id,
         mimeType: 'video/mp4',
-        draft: {},
-      });
-      await drafts.addToDraft(take.id, phoneDisk.putInCache(path, 'take.mov'));
-      const thumbnailUri = phoneDisk.putInCache(world.small, 'still.jpg');
-      take.release();
-      return drafts.updateDraft(take.id, { durationSec: 2, thumbnailUri });
+        sizeBytes: await clipFiles.measure(id),
+        durationSec: 2,
+        thumbnail: await clipFiles.keepThumbnail(id, still),
+      };
+      const draft = { id, startedAt: Date.now(), clip, details: {} };
+      await records.change(id, () => ({ draft }));
+      return draft;
     },
     async send(path: string) {
       const { company } = world;
@@ -105,7 +115,7 @@ export async function openPhone(userName?: string) {
     async expectDelivered(count = 1) {
       await waitFor(async () => {
         expect(await phone.threads()).toHaveLength(count);
-        expect(phone.items()).toEqual([]);
+        expect(phone.sends()).toEqual([]);
       });
       await waitFor(() => expect(phoneDisk.files()).toEqual([]));
     },

@@ -71,19 +71,19 @@ export async function openRig(server: TestServer, signedIn?: Account) {
       rig.app.kill();
       rig.app = launch(token);
     },
-    item: (id: string) => rig.app.outbox.store.find(id),
+    stored: (id: string) => rig.app.outbox.store.find(id),
     async reaches(id: string, status: SendStatusName, failures?: number) {
       await expect
-        .poll(() => rig.item(id))
+        .poll(() => rig.stored(id))
         .toMatchObject({ state: { status }, ...(failures && { failures }) });
-      return rig.item(id)!;
+      return rig.stored(id)!;
     },
     /** Sits out every retry wait until the outbox is empty. */
     async drain() {
       const skipWaits = () => {
-        const { items } = rig.app.outbox.store.snapshot;
-        if (items.some(item => 'retryAt' in item.state)) rig.app.outbox.wake();
-        return items;
+        const { sends } = rig.app.outbox.store.snapshot;
+        if (sends.some(send => 'retryAt' in send.state)) rig.app.outbox.wake();
+        return sends;
       };
       await expect.poll(skipWaits).toEqual([]);
     },

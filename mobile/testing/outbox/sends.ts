@@ -20,12 +20,12 @@ export const replyTo = (threadId: string) =>
 
 let count = 0;
 
-/** A queued 100-byte video, later than every item made before it. */
+/** A queued 100-byte video, later than every send made before it. */
 export function videoSend(
   target: SendTarget = NEW_THREAD,
   changes: Partial<Send> = {}
 ): Send {
-  const id = `item-${++count}`;
+  const id = `send-${++count}`;
   const clip = {
     id,
     mimeType: 'video/mp4',

@@ -1,4 +1,4 @@
-import type { Waiting } from '@voicemail/contract';
+import type { ResultOfSend, SendKind, Waiting } from '@voicemail/contract';
 import {
   createGreetingBody,
   greetingShape,
@@ -12,17 +12,16 @@ import {
 } from '@voicemail/contract/shapes';
 import type { FastifyReply } from 'fastify';
 import { actAs } from '../accounts';
-import { findCategory, judgeGreetingEdits } from '../greetings';
+import { judgeGreetingEdits } from '../greetings';
 import type { Api, Platform } from '../platform';
 import { findSentMessage, judgeReply } from '../threads';
-import { postSend } from './send';
-import type { Send, SendKind, SendResult } from './rules';
+import { postSend, type Send } from './send';
 
 export function registerSends(api: Api, platform: Platform): void {
   async function answer<Kind extends SendKind>(
     reply: FastifyReply,
     send: Send<Kind>
-  ): Promise<SendResult<Kind> | Waiting> {
+  ): Promise<ResultOfSend<Kind> | Waiting> {
     const outcome = await postSend(platform, reply.request.viewer, send);
     if ('waitingFor' in outcome) reply.code(202);
     return outcome;
@@ -37,18 +36,8 @@ export function registerSends(api: Api, platform: Platform): void {
         response: { 200: threadShape, 202: waitingShape },
       },
     },
-    async ({ body }, reply) => {
-      const categoryWhenPosted = await findCategory(
-        platform,
-        platform.db,
-        body
-      );
-      return answer(reply, {
-        kind: 'thread',
-        videoId: body.message.videoId,
-        body: { ...body, categoryWhenPosted },
-      });
-    }
+    ({ body }, reply) =>
+      answer(reply, { kind: 'thread', videoId: body.message.videoId, body })
   );
 
   api.post(

@@ -1,29 +1,95 @@
-import { Refusal, type Waiting } from '@voicemail/contract';
+import {
+  Refusal,
+  type ResultOfSend,
+  type SendKind,
+  type Waiting,
+} from '@voicemail/contract';
 import { and, eq } from 'drizzle-orm';
 import { actAs, type Acting } from '../accounts';
-import type { Platform, Transaction, Viewer } from '../platform';
-import { lockOwnVideo } from '../videos';
-import type { VideoRow } from '../videos/tables';
 import {
-  SEND_RULES,
-  keyOf,
-  type Send,
-  type SendKind,
-  type SendResult,
-} from './rules';
+  findAddedGreeting,
+  hasHadVideo,
+  judgeGreetingEdits,
+  judgeNewGreeting,
+  type GreetingEdits,
+  type NewGreeting,
+} from '../greetings';
+import type { Platform, Transaction, Viewer } from '../platform';
+import {
+  findSentMessage,
+  findStartedThread,
+  judgeNewThread,
+  judgeReply,
+  type NewMessage,
+  type NewThread,
+} from '../threads';
+import { lockOwnVideo, type VideoRow } from '../videos';
 import { waitingSends } from './tables';
 
+/** What each kind of send says, as the API takes it. */
+interface SendBodies extends Record<SendKind, { id: string }> {
+  thread: NewThread;
+  reply: NewMessage & { threadId: string };
+  greeting: NewGreeting;
+  replacement: GreetingEdits & { id: string; videoId: string };
+}
+
+/** A call that names a video, in a form that can be stored until it is ready. */
+export interface Send<Kind extends SendKind = SendKind> {
+  kind: Kind;
+  videoId: string;
+  body: SendBodies[Kind];
+}
+
+interface SendRules<Kind extends SendKind> {
+  /** The outcome of an earlier, equal call. */
+  findResult(
+    acting: Acting,
+    body: Send<Kind>['body']
+  ): Promise<ResultOfSend<Kind> | undefined>;
+  /** Throws the refusal, or gives the step that delivers the send. */
+  check(
+    acting: Acting,
+    body: Send<Kind>['body'],
+    video: VideoRow
+  ): Promise<() => Promise<ResultOfSend<Kind>>>;
+}
+
+const SEND_RULES: { [Kind in SendKind]: SendRules<Kind> } = {
+  thread: { findResult: findStartedThread, check: judgeNewThread },
+  reply: {
+    findResult: (acting, body) => findSentMessage(acting, body.threadId, body),
+    check: (acting, body, video) =>
+      judgeReply(acting, body.threadId, body, video),
+  },
+  greeting: { findResult: findAddedGreeting, check: judgeNewGreeting },
+  replacement: {
+    async findResult(acting, body) {
+      if (!(await hasHadVideo(acting, body.id, body.videoId))) return undefined;
+      const makeOtherEdits = await judgeGreetingEdits(acting, body.id, body);
+      return makeOtherEdits();
+    },
+    check: (acting, body, video) =>
+      judgeGreetingEdits(acting, body.id, body, video),
+  },
+};
+
+/** Two replacements of one greeting are rivals, not repeats of each other. */
+function keyOf({ kind, body, videoId }: Send): string {
+  return `${kind} ${body.id}${kind === 'replacement' ? ` ${videoId}` : ''}`;
+}
+
 /**
- * Carries the send out, or stores it until its video is ready. A video settles
+ * Delivers the send, or stores it until its video is ready. A video settles
  * under its owner's account lock too, so no send slips in between.
  */
 export async function postSend<Kind extends SendKind>(
   platform: Platform,
   viewer: Viewer,
   send: Send<Kind>
-): Promise<SendResult<Kind> | Waiting> {
+): Promise<ResultOfSend<Kind> | Waiting> {
   try {
-    return await actAs(platform, viewer, acting => attempt(acting, send));
+    return await actAs(platform, viewer, acting => deliverOrWait(acting, send));
   } catch (error) {
     // A sender who was told "refused" must not see it delivered after all.
     if (error instanceof Refusal) {
@@ -43,7 +109,7 @@ export async function postSend<Kind extends SendKind>(
 
 /**
  * Runs in the transaction that makes a video ready or failed. A refusal needs
- * no record: the video stays, and a repeat of the call is judged afresh.
+ * no record: the video stays, and a repeat of the call is checked afresh.
  */
 export async function deliverWaitingSend(
   platform: Platform,
@@ -58,17 +124,17 @@ export async function deliverWaitingSend(
   const userId = waiting.senderUserId;
   try {
     await tx.transaction(savepoint =>
-      attempt({ platform, tx: savepoint, userId }, waiting.send)
+      deliverOrWait({ platform, tx: savepoint, userId }, waiting.send)
     );
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
   }
 }
 
-async function attempt<Kind extends SendKind>(
+async function deliverOrWait<Kind extends SendKind>(
   acting: Acting,
   send: Send<Kind>
-): Promise<SendResult<Kind> | Waiting> {
+): Promise<ResultOfSend<Kind> | Waiting> {
   const rules = SEND_RULES[send.kind];
   const earlierResult = await rules.findResult(acting, send.body);
   if (earlierResult) return earlierResult;
@@ -78,8 +144,8 @@ async function attempt<Kind extends SendKind>(
     throw new Refusal(video.failure.code, video.failure.message);
   }
   if (video.claimId) throw new Refusal('already_sent');
-  const carryOut = await rules.judge(acting, send.body, video);
-  if (video.status === 'ready') return carryOut();
+  const deliver = await rules.check(acting, send.body, video);
+  if (video.status === 'ready') return deliver();
   await keepWaiting(acting, send);
   return { waitingFor: video.id };
 }

@@ -1,7 +1,7 @@
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { videos } from '../videos/tables';
-import type { Send } from './rules';
+import type { Send } from './send';
 
 /** Calls answered with 202. Each goes when its video settles or is erased. */
 export const waitingSends = pgTable(

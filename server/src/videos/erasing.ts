@@ -1,5 +1,5 @@
 import { LIMITS, Refusal } from '@voicemail/contract';
-import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import { tryLockAccount, type Acting } from '../accounts/acting';
 import type { Platform, Transaction } from '../platform';
 import { addDays } from '../platform/dates';
@@ -9,6 +9,7 @@ import { lockOwnVideo } from './records';
 import { videos } from './tables';
 
 const ERASE_QUEUE = 'erase-video-files';
+const IDLE_KEYLESS_DAYS = 1;
 const SWEEP_EVERY_MS = 60 * 60_000;
 
 interface EraseJob {
@@ -24,13 +25,25 @@ async function eraseWhere(
   const erased = await tx
     .delete(videos)
     .where(condition)
-    .returning({ storageKey: videos.storageKey, status: videos.status });
+    .returning({ storageKey: videos.storageKey, checkedAt: videos.checkedAt });
   if (erased.length === 0) return;
-  for (const { storageKey, status } of erased) {
-    if (status === 'uploading') await announceEnd(platform, tx, storageKey);
+  // That stops their open parts, their processing and their check.
+  for (const { storageKey, checkedAt } of erased) {
+    if (!checkedAt) await announceEnd(platform, tx, storageKey);
   }
-  const job: EraseJob = { storageKeys: erased.map(video => video.storageKey) };
-  await platform.jobs.enqueue(tx, ERASE_QUEUE, job);
+  await queueTidying(
+    platform,
+    tx,
+    erased.map(video => video.storageKey)
+  );
+}
+
+export function queueTidying(
+  { jobs }: Platform,
+  tx: Transaction,
+  storageKeys: string[]
+): Promise<void> {
+  return jobs.enqueue(tx, ERASE_QUEUE, { storageKeys } satisfies EraseJob);
 }
 
 export function eraseVideos(
@@ -59,8 +72,15 @@ export async function cancelVideo(
 }
 
 async function sweepIdleUploads(platform: Platform): Promise<void> {
-  const cutoff = addDays(platform.clock.now(), -LIMITS.idleUploadDays);
-  const isIdle = and(isNull(videos.claimId), lte(videos.lastActiveAt, cutoff));
+  const idleFor = (days: number): SQL =>
+    lte(videos.lastActiveAt, addDays(platform.clock.now(), -days));
+  const isIdle = and(
+    isNull(videos.claimId),
+    or(
+      idleFor(LIMITS.idleUploadDays),
+      and(eq(videos.isKeyless, true), idleFor(IDLE_KEYLESS_DAYS))
+    )
+  );
   const owners = await platform.db
     .selectDistinct({ id: videos.ownerUserId })
     .from(videos)

@@ -16,8 +16,12 @@ export function isSettled({ status }: VideoRow): boolean {
   return status === 'ready' || status === 'failed';
 }
 
-export function hasEveryByte({ received, sizeBytes }: VideoRow): boolean {
-  return missingRanges(received, sizeBytes).length === 0;
+export function hasEveryByte({
+  received,
+  sizeBytes,
+  isKeyless,
+}: VideoRow): boolean {
+  return !isKeyless && missingRanges(received, sizeBytes).length === 0;
 }
 
 export async function findVideo(

@@ -45,14 +45,14 @@ function Strip({ tone, icon, words, children }: StripProps): ReactElement {
 
 function Strips(): ReactElement | null {
   const { dismiss } = useOutboxActions();
-  const { items, problem } = useOutboxValue(snapshot => snapshot);
+  const { sends, problem } = useOutboxValue(snapshot => snapshot);
   const [isReviewing, setIsReviewing] = useState(false);
   const isFocused = useIsFocused();
   if (isReviewing && !isFocused) setIsReviewing(false);
   if (!isFocused) return null;
 
-  const stuck = items.filter(needsAttention).length;
-  const late = items.find(({ state }) => state.status === 'sentAnyway');
+  const stuck = sends.filter(needsAttention).length;
+  const late = sends.find(({ state }) => state.status === 'sentAnyway');
   return (
     <>
       {problem !== null && (
@@ -82,7 +82,7 @@ function Strips(): ReactElement | null {
           />
         </Strip>
       )}
-      {items.some(needsOpenPage) && (
+      {sends.some(needsOpenPage) && (
         <Strip
           tone='accent'
           icon='cloud-upload'

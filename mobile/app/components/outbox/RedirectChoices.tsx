@@ -13,20 +13,20 @@ import { PendingView } from '../common/StateViews';
 import { ClipPoster } from '../player/ClipPoster';
 
 interface RedirectChoicesProps {
-  itemId: string;
+  sendId: string;
   company: { id: string; name: string };
   onDone: () => void;
 }
 
 /** The way on for a video that would have started one conversation too many. */
 export function RedirectChoices({
-  itemId,
+  sendId,
   company,
   onDone,
 }: RedirectChoicesProps): ReactElement {
   const styles = useThemedStyles(redirectStyles);
   const { retry } = useOutboxActions();
-  const { threads, choose } = useRedirectChoices(itemId, company.id);
+  const { threads, choose } = useRedirectChoices(sendId, company.id);
   return (
     <>
       <View style={styles.lead}>
@@ -48,7 +48,7 @@ export function RedirectChoices({
       <Button
         variant='secondary'
         label='Retry as a new conversation'
-        onPress={() => runCommand(retry(itemId).then(onDone))}
+        onPress={() => runCommand(retry(sendId).then(onDone))}
         style={styles.retry}
       />
     </>

@@ -6,14 +6,14 @@ import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
 
 interface RenameSendFormProps {
-  itemId: string;
+  sendId: string;
   refusedName: string;
   onDone: () => void;
 }
 
 // No formik here: a company's page loads this, and has to stay light.
 export function RenameSendForm({
-  itemId,
+  sendId,
   refusedName,
   onDone,
 }: RenameSendFormProps): ReactElement {
@@ -24,7 +24,7 @@ export function RenameSendForm({
 
   const submit = (): void => {
     setWasSubmitted(true);
-    if (value !== undefined) runCommand(rename(itemId, value).then(onDone));
+    if (value !== undefined) runCommand(rename(sendId, value).then(onDone));
   };
   return (
     <>

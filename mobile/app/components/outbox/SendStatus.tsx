@@ -17,25 +17,27 @@ const REMEDY_LABELS = {
 };
 
 interface SendStatusProps {
-  item: Send;
+  send?: Send;
+  item?: Send;
   /** For a parent that is a sheet, and shows the remedy's form in its own place. */
   onOpenRemedy?: () => void;
 }
 
-/** How one unsent item stands, with the actions on it. It fills its parent's width. */
+/** How one unsent send stands, with the actions on it. It fills its parent's width. */
 export function SendStatus({
   item,
+  send = item!,
   onOpenRemedy,
 }: SendStatusProps): ReactElement {
   const styles = useThemedStyles(statusStyles);
   const { headline, detail, fraction, remedy, dropLabel, retry, drop } =
-    useOutboxStatus(item);
-  // An id rather than a flag, since a list may hand this cell another item.
+    useOutboxStatus(send);
+  // An id rather than a flag, since a list may hand this cell another send.
   const [sheetFor, setSheetFor] = useState<string | null>(null);
   const sheet =
-    sheetFor === item.id && remedySheetOf(item, () => setSheetFor(null));
-  const openRemedy = onOpenRemedy ?? (() => setSheetFor(item.id));
-  const isStuck = needsAttention(item);
+    sheetFor === send.id && remedySheetOf(send, () => setSheetFor(null));
+  const openRemedy = onOpenRemedy ?? (() => setSheetFor(send.id));
+  const isStuck = needsAttention(send);
 
   return (
     <View style={styles.status} testID='send-status'>

@@ -29,33 +29,33 @@ function summaryOf({ clip, text }: Send): string {
   return [length, text].filter(Boolean).join(' · ');
 }
 
-/** Every unsent item, so that none is stranded when its own screen is gone. */
+/** Every unsent send, so that none is stranded when its own screen is gone. */
 export function UnsentSheet({
   onClose,
 }: {
   onClose: () => void;
 }): ReactElement {
   const styles = useThemedStyles(unsentStyles);
-  const items = useSends();
+  const sends = useSends();
   const [mendingId, setMendingId] = useState<string | null>(null);
-  const mending = items.find(({ id }) => id === mendingId);
+  const mending = sends.find(({ id }) => id === mendingId);
   const remedy = mending && remedySheetOf(mending, () => setMendingId(null));
   // The same sheet with other content: a second modal would sit on this one.
   if (remedy) return <Sheet {...remedy} />;
   return (
     <Sheet visible title='Not sent yet' onClose={onClose}>
-      {items.map(item => (
-        <View key={item.id} style={styles.item}>
-          <AppText variant='strong'>{titleOf(item)}</AppText>
-          {summaryOf(item) !== '' && (
+      {sends.map(send => (
+        <View key={send.id} style={styles.send}>
+          <AppText variant='strong'>{titleOf(send)}</AppText>
+          {summaryOf(send) !== '' && (
             <AppText variant='detail' color='secondary' numberOfLines={2}>
-              {summaryOf(item)}
+              {summaryOf(send)}
             </AppText>
           )}
-          <SendStatus item={item} onOpenRemedy={() => setMendingId(item.id)} />
+          <SendStatus send={send} onOpenRemedy={() => setMendingId(send.id)} />
         </View>
       ))}
-      {items.length === 0 && (
+      {sends.length === 0 && (
         <AppText color='secondary'>Nothing is waiting to be sent.</AppText>
       )}
     </Sheet>
@@ -63,7 +63,7 @@ export function UnsentSheet({
 }
 
 const unsentStyles = themed(({ colors, radius, space }) => ({
-  item: {
+  send: {
     gap: space.xs,
     padding: space.md,
     borderRadius: radius.md,

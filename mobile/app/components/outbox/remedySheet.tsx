@@ -10,7 +10,7 @@ export function remedySheetOf(
   onClose: () => void
 ): ComponentProps<typeof Sheet> | null {
   const sheet = { visible: true, onClose };
-  const form = { itemId: id, onDone: onClose };
+  const form = { sendId: id, onDone: onClose };
   if (target.kind === 'thread') {
     return {
       ...sheet,

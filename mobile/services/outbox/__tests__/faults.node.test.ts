@@ -71,13 +71,13 @@ test('a declaration that arrives after its attempt has ended refuses nothing', a
   const account = await signIn(world.server.url);
   vi.stubEnv('EXPO_PUBLIC_SERVER_URL', world.server.url);
   const api = createApi({ token: account.token, onRefused: () => {} });
-  const { declareVideo, getVideo } = api;
+  const { declareVideo, resumeVideo } = api;
   const declare = vi
     .spyOn(api, 'declareVideo')
     .mockRejectedValueOnce(new Unreachable());
-  vi.spyOn(api, 'getVideo').mockImplementationOnce(async videoId => {
-    await declareVideo(declare.mock.calls[0]![0]);
-    return getVideo(videoId);
+  vi.spyOn(api, 'resumeVideo').mockImplementationOnce(async videoId => {
+    const late = declare.mock.calls[0]![0];
+    return resumeVideo(videoId).finally(() => declareVideo(late));
   });
   const app = startNodeOutbox({ url: account.url, token: account.token, api });
   onTestFinished(app.kill);
@@ -87,8 +87,8 @@ test('a declaration that arrives after its attempt has ended refuses nothing', a
   await expect.poll(status).toBe('retrying');
   app.outbox.wake();
   await expect.poll(status).toBeOneOf(['refused', undefined]);
-  expect(api.getVideo).toHaveBeenCalledOnce();
-  expect(app.deliveries).toMatchObject([{ kind: 'thread' }]);
+  expect(api.resumeVideo).toHaveBeenCalledOnce();
+  expect(app.results).toMatchObject([{ kind: 'thread' }]);
 });
 
 test('the upload freezes for ever: it times out, then resumes', async () => {
@@ -96,7 +96,7 @@ test('the upload freezes for ever: it times out, then resumes', async () => {
   rig.proxy.link.fault = onceOn(isUpload, { kind: 'stall', afterBytes: 9000 });
   const { id } = await rig.app.sendFile(clip, newThreadWith(world.business));
   await expect.poll(() => rig.proxy.uploadedBytes).toBe(9000);
-  expect(rig.item(id)?.state.status).toBe('sending');
+  expect(rig.stored(id)?.state.status).toBe('sending');
 
   rig.clock.skip(30_000);
   await rig.drain();
@@ -104,7 +104,7 @@ test('the upload freezes for ever: it times out, then resumes', async () => {
 });
 
 describe('it fails at 100%', () => {
-  test('an oversize clip is refused before any call, and stays a take', async () => {
+  test('an oversize clip is refused before any call, and stays a draft', async () => {
     const rig = await openRig(world.server);
     const huge = world.path('huge.mp4');
     writeFileSync(huge, '');
@@ -247,7 +247,7 @@ test('being offline is no failure, and a reconnect sends at once', async () => {
   rig.device.setOnline(false);
   await rig.reaches(id, 'queued');
   rig.clock.skip(3_600_000);
-  expect(rig.item(id)).toMatchObject({ failures: 0 });
+  expect(rig.stored(id)).toMatchObject({ failures: 0 });
 
   rig.device.setOnline(true);
   await rig.app.emptied();
@@ -260,10 +260,10 @@ test('an expired sign-in pauses sending without spending retries', async () => {
   await account.ok('DELETE', '/auth/session');
   const { id } = await rig.app.sendFile(clip, newThreadWith(world.business));
   await expect
-    .poll(() => rig.item(id))
+    .poll(() => rig.stored(id))
     .toMatchObject({ announced: true, state: { status: 'queued' } });
   rig.clock.skip(3_600_000);
-  expect(rig.item(id)?.failures).toBe(0);
+  expect(rig.stored(id)?.failures).toBe(0);
   expect(rig.proxy.calls).toHaveLength(1);
 
   const again = await signIn(world.server.url, 'returning');

@@ -52,7 +52,7 @@ test('200 sends through cuts, lost replies and restarts give exactly 200 message
   const business = await openBusiness(server.url);
   const { token } = await signIn(server.url);
   const faults = seededFaults(SEED, 0.2);
-  const counts = { cut: 0, dropReply: 0, block: 0, stall: 0, swallow: 0 };
+  const counts: Record<string, number> = { cut: 0, dropReply: 0, block: 0 };
   const proxy = await startFlakyProxy(server.url, {
     fault(call) {
       const fault = faults(call);
@@ -72,7 +72,7 @@ test('200 sends through cuts, lost replies and restarts give exactly 200 message
   /** Stands in for the passing minutes, and for a user who taps Retry. */
   async function hurry() {
     await sleep(25);
-    for (const { id, state } of app.outbox.store.snapshot.items) {
+    for (const { id, state } of app.outbox.store.snapshot.sends) {
       expect(state.status, JSON.stringify(state)).not.toBe('refused');
       if (state.status === 'failed') await app.outbox.retry(id);
     }
@@ -166,6 +166,6 @@ test('a large clip exhausts memory: sending 1 GB keeps the sender flat', async (
   const before = process.memoryUsage().arrayBuffers;
   await app.sendFile(path, newThreadWith(business));
   await app.emptied();
-  expect(app.deliveries).toMatchObject([{ kind: 'thread' }]);
+  expect(app.results).toMatchObject([{ kind: 'thread' }]);
   expect(peak - before).toBeLessThan(150 * MIB);
 });

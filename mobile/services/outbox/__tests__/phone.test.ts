@@ -12,10 +12,10 @@ import {
 import { phoneUploads } from '../../../testing/fakes/fileSystemLegacy';
 import { setAppState } from '../../../testing/phone';
 import { clipThumbnailUri, findVideoFile } from '../../clips/clipFiles';
-import { preparePart } from '../../upload/partFiles';
+import { preparePart } from '../../upload/partTransport';
 import { openAccount } from '../../session/account';
 import { leaveAccount } from '../../session/leaveAccount';
-import { eraseOutbox } from '../../session/deviceOutbox';
+import { eraseUnsent } from '../../session/deviceOutbox';
 import {
   folder,
   holdUploads,
@@ -114,7 +114,7 @@ test('one upload blocks the rest: the two beside an unreadable one arrive', asyn
   findVideoFile(middle.id)!.delete();
   await setConnected(true);
   await waitFor(() =>
-    expect(phone.items()).toMatchObject([
+    expect(phone.sends()).toMatchObject([
       { id: middle.id, state: { refusal: { code: 'clip_unreadable' } } },
     ])
   );
@@ -131,7 +131,7 @@ test('leftovers fill the phone: five retakes, a cancel and a send leave no files
   const canceled = await phone.send(world.large);
   await waitFor(() => expect(phoneUploads.running.size).toBeGreaterThan(0));
   await phone.outbox.cancel(canceled.id);
-  await waitFor(() => expect(phone.items()).toEqual([]));
+  await waitFor(() => expect(phone.sends()).toEqual([]));
   release();
   await phone.send(world.small);
   await phone.expectDelivered();
@@ -142,7 +142,7 @@ test('with no room for a part, the clip is kept and goes once there is', async (
   const phone = await openPhone();
   phoneDisk.freeBytes = 1000;
   const { id } = await phone.send(world.large);
-  await waitFor(() => expect(phone.items()[0].state.status).toBe('retrying'));
+  await waitFor(() => expect(phone.sends()[0].state.status).toBe('retrying'));
   expect(phoneDisk.files().filter(name => name.includes('part'))).toEqual([]);
   phoneDisk.freeBytes = 1e9;
   await phone.outbox.retry(id);
@@ -171,7 +171,7 @@ test('signing out withdraws a send whose cancel had not got through', async () =
   expect(phoneDisk.files()).toEqual([]);
 });
 
-test("a sent take is not offered again, and one account can't see or erase another's", async () => {
+test("a sent draft is not offered again, and one account can't see or erase another's", async () => {
   await setConnected(false);
   const phone = await openPhone();
   const kept = await phone.film(world.small);
@@ -182,12 +182,12 @@ test("a sent take is not offered again, and one account can't see or erase anoth
 
   const neighbor = await openPhone();
   await neighbor.outbox.store.reload();
-  expect([neighbor.items(), await neighbor.drafts.listDrafts()]).toEqual([
+  expect([neighbor.sends(), await neighbor.drafts.listDrafts()]).toEqual([
     [],
     [],
   ]);
-  await eraseOutbox(neighbor.accountKey);
+  await eraseUnsent(neighbor.accountKey);
   expect(phoneDisk.files()).toHaveLength(4);
-  await eraseOutbox(phone.accountKey);
+  await eraseUnsent(phone.accountKey);
   expect(phoneDisk.files()).toEqual([]);
 });

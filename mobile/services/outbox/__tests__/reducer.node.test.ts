@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { advance, type SendEvent } from '../reducer';
+import { reduceSend, type SendEvent } from '../reducer';
 import { blockerOf, dueSends, isOnServer, wantsAttempt } from '../queue';
 import { describeSend } from '../statusWords';
 import type { Send } from '../types';
@@ -11,15 +11,15 @@ const broke = (now = 0): SendEvent => ({ type: 'broke', now, reason: 'Cut' });
 const REFUSAL = { code: 'reply_cap', message: '0 replies left' } as const;
 const FAILED = { status: 'failed', retryAt: null, reason: 'Cut' } as const;
 
-const after = (item: Send, ...events: SendEvent[]) =>
-  events.reduce((current, event) => advance(current, event)!, item);
+const after = (send: Send, ...events: SendEvent[]) =>
+  events.reduce((current, event) => reduceSend(current, event)!, send);
 
 describe('retries', () => {
   test('waits 30 s and 2 min, then fails and tries once more after 10 min', () => {
-    let item = videoSend();
+    let send = videoSend();
     const states = [0, 30_000, 150_000, 750_000].map(now => {
-      item = after(item, started(now), broke(now));
-      return item.state;
+      send = after(send, started(now), broke(now));
+      return send.state;
     });
     expect(states).toEqual([
       { status: 'retrying', retryAt: 30_000 },
@@ -31,7 +31,7 @@ describe('retries', () => {
 
   test('no attempt starts before its time, unless it is woken', () => {
     const waiting = after(videoSend(), started(), broke());
-    expect(advance(waiting, started(29_999))).toBe(waiting);
+    expect(reduceSend(waiting, started(29_999))).toBe(waiting);
     expect(after(waiting, { type: 'wake' }, started(1))).toMatchObject({
       failures: 1,
       state: { status: 'sending' },
@@ -39,19 +39,19 @@ describe('retries', () => {
   });
 
   test('an attempt that moved new bytes resets the count and resumes at once', () => {
-    const item = videoSend(NEW_THREAD, { failures: 2 });
+    const send = videoSend(NEW_THREAD, { failures: 2 });
     expect(
-      after(item, started(), { type: 'confirmed', bytes: 1 }, broke())
+      after(send, started(), { type: 'confirmed', bytes: 1 }, broke())
     ).toMatchObject({ failures: 0, state: { status: 'queued' } });
   });
 });
 
 describe('order', () => {
-  const due = (...items: Send[]) => dueSends(items, new Set(), 0);
+  const due = (...sends: Send[]) => dueSends(sends, new Set(), 0);
 
   test("one thread's sends go in turn, and other threads don't wait", () => {
-    const items = ['a', 'a', 'b'].map(id => videoSend(replyTo(id)));
-    expect(due(...items)).toEqual([items[0], items[2]]);
+    const sends = ['a', 'a', 'b'].map(id => videoSend(replyTo(id)));
+    expect(due(...sends)).toEqual([sends[0], sends[2]]);
   });
 
   test('a failed reply steps aside, but a failed new thread holds its replies', () => {
@@ -84,7 +84,7 @@ const anyEvent = fc.oneof(
     arbitrary: fc.constantFrom<SendEvent>(
       { type: 'paused' },
       { type: 'refused', refusal: REFUSAL },
-      { type: 'videoErased', nextVideoId: 'another' },
+      { type: 'videoLost', nextVideoId: 'another' },
       { type: 'delivered' },
       { type: 'withdrawn' },
       { type: 'wake' },
@@ -99,7 +99,7 @@ const anyEvent = fc.oneof(
 function checkStep(before: Send, event: SendEvent, next?: Send) {
   const was = before.state.status;
   if (!next) {
-    // Only the server's word, or the user's after it, removes an item.
+    // Only the server's word, or the user's after it, removes a send.
     expect([
       'sending delivered',
       'processing delivered',
@@ -122,9 +122,9 @@ function checkStep(before: Send, event: SendEvent, next?: Send) {
     expect(isOnServer(next)).toBe(is === 'processing');
   }
   if (next.failures > before.failures) expect(event.type).toBe('broke');
-  if (next.videoId !== before.videoId) expect(event.type).toBe('videoErased');
+  if (next.videoId !== before.videoId) expect(event.type).toBe('videoLost');
   if (before.announced && !next.announced) {
-    expect(event.type).toBe('videoErased');
+    expect(event.type).toBe('videoLost');
   }
   if (next.target !== before.target && before.announced) {
     expect(was).toBe('refused');
@@ -143,13 +143,13 @@ test('no run of events loses a send, revives a canceled one or overstates it', (
     fc.property(
       fc.array(anyEvent, { minLength: 40, maxLength: 60 }),
       events => {
-        let item: Send | undefined = videoSend();
+        let send: Send | undefined = videoSend();
         for (const event of events) {
-          const next: Send | undefined = advance(item, event);
-          if (next !== item) checkStep(item, event, next);
+          const next: Send | undefined = reduceSend(send, event);
+          if (next !== send) checkStep(send, event, next);
           if (!next) return;
           seen.add(next.state.status);
-          item = next;
+          send = next;
         }
       }
     ),

@@ -10,7 +10,7 @@ import {
 
 const world = setUpWorld();
 
-test('records of format 1 open and are sent, and a take among them is left', async () => {
+test('records of format 1 open and are sent, and a draft among them is left', async () => {
   const rig = await openRig(world.server);
   const clip = await writePaddedClip(world.path('old.mp4'), 100_000);
   const ids = format1.map(({ take, item }) => (take ?? item).id);

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { watchForStall } from '../stallWatch';
+import { watchForStall } from '../upload';
 import {
   createSkippableClock,
   createSwitchableDevice,

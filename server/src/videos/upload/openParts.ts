@@ -1,19 +1,31 @@
 import type { IncomingMessage } from 'node:http';
 import type { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { LIMITS, Refusal } from '@voicemail/contract';
+import type { VideoRow } from '../tables';
 
 const SILENCE_MS = 1_000;
 const LONGEST_WAIT_MS = 10_000;
 
-interface Arrival {
+const MOST_OPEN_PER_ACCOUNT = 512;
+/** On top of twice the video's size, which iOS can reach after a relaunch. */
+const SPARE_OPEN_BYTES = 16 * 1024 * 1024;
+
+interface OpenPart {
   videoId: string;
   request: IncomingMessage;
   socket: Socket;
   /** Resolves once the part is stored, or has failed. */
   ended: Promise<unknown>;
+  /** Set once it may write to the disk. */
+  admitted?: { ownerUserId: string; bytes: number };
 }
 
-async function awaitEnd({ request, socket, ended }: Arrival): Promise<void> {
+function bytesOf(parts: OpenPart[]): number {
+  return parts.reduce((sum, part) => sum + (part.admitted?.bytes ?? 0), 0);
+}
+
+async function awaitEnd({ request, socket, ended }: OpenPart): Promise<void> {
   for (let waited = 0; waited < LONGEST_WAIT_MS; waited += SILENCE_MS) {
     const { bytesRead } = socket;
     if (await Promise.race([ended.then(() => true), sleep(SILENCE_MS)])) return;
@@ -24,8 +36,8 @@ async function awaitEnd({ request, socket, ended }: Arrival): Promise<void> {
 }
 
 /** The parts that this node is reading or storing. One that was cut off outlasts its connection. */
-export class Arrivals {
-  private readonly open = new Set<Arrival>();
+export class OpenParts {
+  private readonly open = new Map<IncomingMessage, OpenPart>();
 
   track<Result>(
     videoId: string,
@@ -33,9 +45,30 @@ export class Arrivals {
     storing: Promise<Result>
   ): Promise<Result> {
     const ended = Promise.allSettled([storing]);
-    const arrival = { videoId, request, socket: request.socket, ended };
-    this.open.add(arrival);
-    return storing.finally(() => this.open.delete(arrival));
+    this.open.set(request, { videoId, request, socket: request.socket, ended });
+    return storing.finally(() => this.open.delete(request));
+  }
+
+  /** An open part takes scratch space before any row counts it, so it is limited here. */
+  admit(request: IncomingMessage, video: VideoRow, bytes: number): void {
+    const { id, ownerUserId, sizeBytes } = video;
+    const ofAccount = [...this.open.values()].filter(
+      ({ admitted }) => admitted?.ownerUserId === ownerUserId
+    );
+    const ofVideo = ofAccount.filter(({ videoId }) => videoId === id);
+    if (
+      ofAccount.length >= MOST_OPEN_PER_ACCOUNT ||
+      bytesOf(ofAccount) + bytes > LIMITS.unfinishedUploadBytes ||
+      bytesOf(ofVideo) > 2 * sizeBytes + SPARE_OPEN_BYTES
+    ) {
+      throw new Refusal(
+        'rate_limited',
+        'Too many parts are uploading at once. Let some finish first.',
+        1
+      );
+    }
+    const part = this.open.get(request);
+    if (part) part.admitted = { ownerUserId, bytes };
   }
 
   /**
@@ -43,11 +76,13 @@ export class Arrivals {
    * part that has gone silent is cut off here, and keeps what arrived.
    */
   async settle(videoId: string): Promise<void> {
-    const parts = [...this.open].filter(part => part.videoId === videoId);
-    await Promise.all(parts.map(awaitEnd));
+    const parts = [...this.open.values()];
+    await Promise.all(
+      parts.filter(part => part.videoId === videoId).map(awaitEnd)
+    );
   }
 
   async allEnded(): Promise<void> {
-    await Promise.all([...this.open].map(({ ended }) => ended));
+    await Promise.all([...this.open.values()].map(({ ended }) => ended));
   }
 }

@@ -1,8 +1,22 @@
+import { createDecipheriv, createHash } from 'node:crypto';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { mergeRanges } from '@voicemail/contract';
+import {
+  CHECKSUM_BLOCK_BYTES,
+  mergeRanges,
+  newRanges,
+  Refusal,
+  type ByteRange,
+} from '@voicemail/contract';
 import { eq, inArray } from 'drizzle-orm';
-import type { Platform, Transaction } from '../../platform';
+import {
+  MissingObject,
+  type Platform,
+  type Storage,
+  type Transaction,
+} from '../../platform';
+import { openForWriting } from '../../platform/files';
+import { partKey } from '../files';
 import {
   fileSource,
   slicedSource,
@@ -10,15 +24,16 @@ import {
   type Source,
   type Workspace,
 } from '../processing/ffmpeg';
-import { openForWriting } from '../../platform/files';
-import { partKey } from '../files';
 import { changeVideo, findVideo, isSettled } from '../records';
-import { layOutPieces } from './pieces';
-import { uploadParts, type VideoRow } from '../tables';
+import { uploadParts, videos, type VideoRow } from '../tables';
 
 /** ffmpeg holds every slice open at once, and macOS allows few open files. */
 const MOST_SLICES_IN_PLACE = 200;
 const JOINED_FILE = 'original';
+
+/** A head start leaves hundreds of small parts, and each is a round trip to S3. */
+const READ_AHEAD_SLICES = 8;
+const SMALL_SLICE_BYTES = 2 * 1024 * 1024;
 
 interface ObjectSlice {
   key: string;
@@ -26,57 +41,139 @@ interface ObjectSlice {
   end: number;
 }
 
-async function findSlices(
-  { db }: Platform,
-  { id, storageKey }: VideoRow
-): Promise<ObjectSlice[]> {
+/** Opens the uploaded file for ffmpeg: in place on a disk, or else as one joined, decrypted copy. */
+export async function openOriginal(
+  { db, storage }: Platform,
+  { id, storageKey, seal }: VideoRow,
+  { folder, signal }: Workspace
+): Promise<Source> {
   const parts = await db
     .select()
     .from(uploadParts)
     .where(eq(uploadParts.videoId, id))
     .orderBy(uploadParts.number);
-  return layOutPieces(parts).map(({ part, start, end }) => ({
+  if (parts.length === 0) throw new MissingObject(partKey(storageKey, ''));
+  const slices = layOutPieces(parts).map(({ part, start, end }) => ({
     key: partKey(storageKey, part.id),
     start,
     end,
   }));
-}
 
-/** Opens the uploaded file for ffmpeg: in place on a disk, or else as one joined copy. */
-export async function openOriginal(
-  platform: Platform,
-  video: VideoRow,
-  { folder, signal }: Workspace
-): Promise<Source> {
-  const { storage } = platform;
-  const slices = await findSlices(platform, video);
   const onDisk = slices.flatMap(({ key, start, end }): FileSlice[] => {
     const path = storage.localPath(key);
     return path ? [{ path, start, end }] : [];
   });
-  if (onDisk.length > 0 && onDisk.length <= MOST_SLICES_IN_PLACE) {
+  if (!seal && onDisk.length > 0 && onDisk.length <= MOST_SLICES_IN_PLACE) {
     return slicedSource(onDisk);
   }
-
   const joined = join(folder, JOINED_FILE);
+  const bytes = readSlices(storage, slices);
   await pipeline(
-    async function* () {
-      for (const { key, start, end } of slices) {
-        yield* await storage.read(key, [start, end]);
-      }
-    },
-    await openForWriting(joined),
+    seal ? unseal(bytes, seal) : bytes,
+    await openForWriting(joined, { highWaterMark: 2 * SMALL_SLICE_BYTES }),
     { signal }
   );
   return fileSource(joined);
 }
 
-/** Lets go of the parts. `tidyFiles` then removes their objects. */
+async function* readSlices(
+  storage: Storage,
+  slices: ObjectSlice[]
+): AsyncGenerator<Buffer> {
+  const readAhead = new Map<ObjectSlice, Promise<Buffer>>();
+  for (const [index, slice] of slices.entries()) {
+    for (const next of slices.slice(index, index + READ_AHEAD_SLICES)) {
+      const { key, start, end } = next;
+      if (readAhead.has(next) || end - start > SMALL_SLICE_BYTES) continue;
+      const reading = storage
+        .read(key, [start, end])
+        .then(async body => Buffer.concat(await body.toArray()));
+      // Its failure is thrown when its turn comes.
+      reading.catch(() => undefined);
+      readAhead.set(next, reading);
+    }
+    const early = readAhead.get(slice);
+    readAhead.delete(slice);
+    if (early) yield await early;
+    else yield* await storage.read(slice.key, [slice.start, slice.end]);
+  }
+}
+
+export function sealMismatch(): Refusal {
+  return new Refusal(
+    'processing_failed',
+    'The sealed upload does not match its key, size or checksum. Upload the video again, unsealed.'
+  );
+}
+
+/** Decrypts the whole file. At its end, refuses one that is not what the sender has. */
+async function* unseal(
+  sealed: AsyncIterable<Buffer>,
+  { key, checksum }: NonNullable<VideoRow['seal']>
+): AsyncGenerator<Buffer> {
+  const firstCounter = Buffer.alloc(16);
+  const cipher = createDecipheriv(
+    'aes-256-ctr',
+    Buffer.from(key, 'hex'),
+    firstCounter
+  );
+  const whole = createHash('sha256');
+  let block = createHash('sha256');
+  let room = CHECKSUM_BLOCK_BYTES;
+  for await (const chunk of sealed) {
+    const plain = cipher.update(chunk);
+    for (let at = 0; at < plain.length;) {
+      if (room === 0) {
+        whole.update(block.digest());
+        [block, room] = [createHash('sha256'), CHECKSUM_BLOCK_BYTES];
+      }
+      const inBlock = plain.subarray(at, at + room);
+      block.update(inBlock);
+      at += inBlock.length;
+      room -= inBlock.length;
+    }
+    yield plain;
+  }
+  if (whole.update(block.digest()).digest('hex') !== checksum)
+    throw sealMismatch();
+}
+
+interface Part {
+  startByte: number;
+  endByte: number;
+}
+
+/** Bytes `[start, end)`, counted from the start of `part`'s own object. */
+interface Piece<Of extends Part> {
+  part: Of;
+  start: number;
+  end: number;
+}
+
+/** The file that the parts make, in order. An earlier part wins an overlap. */
+export function layOutPieces<Of extends Part>(
+  earliestFirst: readonly Of[]
+): Piece<Of>[] {
+  const pieces: Piece<Of>[] = [];
+  let covered: ByteRange[] = [];
+  for (const part of earliestFirst) {
+    const { startByte, endByte } = part;
+    for (const [from, to] of newRanges(covered, [startByte, endByte])) {
+      pieces.push({ part, start: from - startByte, end: to - startByte });
+    }
+    covered = mergeRanges([...covered, [startByte, endByte]]);
+  }
+  const place = ({ part, start }: Piece<Of>): number => part.startByte + start;
+  return pieces.sort((left, right) => place(left) - place(right));
+}
+
+/** Lets go of the parts and the key. `tidyFiles` then removes their objects. */
 export async function forgetOriginal(
   tx: Transaction,
   video: VideoRow
 ): Promise<void> {
   await tx.delete(uploadParts).where(eq(uploadParts.videoId, video.id));
+  await tx.update(videos).set({ seal: null }).where(eq(videos.id, video.id));
 }
 
 /** For parts whose objects are lost: an unfinished upload asks for those bytes again. */

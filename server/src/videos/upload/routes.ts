@@ -1,4 +1,9 @@
-import { Refusal, type DeclaredVideo } from '@voicemail/contract';
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  bytesInRanges,
+  Refusal,
+  type DeclaredVideo,
+} from '@voicemail/contract';
 import {
   declaredVideoShape,
   declareVideoBody,
@@ -8,17 +13,24 @@ import {
 import { z } from 'zod';
 import { actAs } from '../../accounts/acting';
 import type { Api, Platform, Viewer } from '../../platform';
-import { Arrivals } from './openParts';
-import { awaitOutcome } from './completing';
-import { declareVideo } from './declaring';
+import { watchingForEnd } from '../endings';
 import { cancelVideo } from '../erasing';
 import { presentVideo } from '../present';
-import { findVideo, noSuchVideo, requireOwnVideo } from '../records';
+import {
+  findByStorageKey,
+  findVideo,
+  isSettled,
+  noSuchVideo,
+  requireOwnVideo,
+} from '../records';
 import { allowsUpload, uploadUrl, type Signed } from '../playback/signedUrls';
 import type { VideoRow } from '../tables';
-import { receivePart } from './uploading';
+import { declareVideo } from './declare';
+import { OpenParts } from './openParts';
+import { receivePart } from './receivePart';
 
 const RAW_BYTES = 'application/octet-stream';
+const LONGEST_WAIT_MS = 10_000;
 
 const tags = ['Videos'];
 const oneVideo = { tags, params: idParams, response: { 200: videoShape } };
@@ -43,6 +55,41 @@ async function requireUploadRight(
     : new Refusal('unauthorized', 'That upload link is wrong or has expired.');
 }
 
+/** Gives the video once it is ready or failed, or as it stands after the wait. */
+async function awaitOutcome(
+  platform: Platform,
+  video: VideoRow
+): Promise<VideoRow> {
+  const { storageKey, sizeBytes, received } = video;
+  if (video.isKeyless) {
+    throw new Refusal(
+      'upload_incomplete',
+      "The video's size and key have not arrived yet."
+    );
+  }
+  const missing = sizeBytes - bytesInRanges(received);
+  if (missing > 0) {
+    throw new Refusal(
+      'upload_incomplete',
+      `${missing} of the video's ${sizeBytes} bytes have not arrived yet.`
+    );
+  }
+  if (isSettled(video)) return video;
+
+  const reread = async (): Promise<VideoRow> => {
+    const latest = await findByStorageKey(platform.db, storageKey);
+    if (!latest) throw noSuchVideo();
+    return latest;
+  };
+  return watchingForEnd(platform, storageKey, async ended => {
+    // It may have ended before the watch began.
+    const latest = await reread();
+    if (isSettled(latest)) return latest;
+    await sleep(LONGEST_WAIT_MS, null, { signal: ended }).catch(() => null);
+    return reread();
+  });
+}
+
 function withUploadUrl(
   platform: Platform,
   video: VideoRow,
@@ -51,13 +98,14 @@ function withUploadUrl(
   return {
     ...presentVideo(platform, video, viewer),
     uploadUrl: uploadUrl(platform, video),
+    isKeyless: video.isKeyless,
   };
 }
 
 function addContentRoute(
   api: Api,
   platform: Platform,
-  arrivals: Arrivals
+  openParts: OpenParts
 ): void {
   // Browsers label recordings `video/mp4;codecs=avc1,opus`, which Fastify
   // refuses as malformed. No label is trusted, so all are treated alike.
@@ -66,7 +114,7 @@ function addContentRoute(
   });
   api.addContentTypeParser(RAW_BYTES, (_request, _body, done) => done(null));
 
-  api.addHook('onClose', () => arrivals.allEnded());
+  api.addHook('onClose', () => openParts.allEnded());
 
   api.put(
     '/videos/:id/content',
@@ -87,8 +135,8 @@ function addContentRoute(
           params.id,
           signedIn?.userId,
           query
-        ).then(video => receivePart(platform, video, raw));
-        const video = await arrivals.track(params.id, raw, storing);
+        ).then(video => receivePart(platform, openParts, video, raw));
+        const video = await openParts.track(params.id, raw, storing);
         // The uploadUrl outlives a sign-in, so it must not lead to the picture.
         const userId = video.ownerUserId;
         const viewer = signedIn?.userId === userId ? signedIn : { userId };
@@ -123,8 +171,10 @@ export async function addUploadRoutes(
     }
   );
 
-  const arrivals = new Arrivals();
-  await api.register(async scope => addContentRoute(scope, platform, arrivals));
+  const openParts = new OpenParts();
+  await api.register(async scope =>
+    addContentRoute(scope, platform, openParts)
+  );
 
   api.post(
     '/videos/:id/resume',
@@ -138,7 +188,7 @@ export async function addUploadRoutes(
     async ({ userId, viewer, params: { id } }) => {
       const read = (): Promise<VideoRow> =>
         requireOwnVideo(platform.db, userId, id);
-      await arrivals.settle((await read()).id);
+      await openParts.settle((await read()).id);
       return withUploadUrl(platform, await read(), viewer);
     }
   );

@@ -6,7 +6,7 @@ import {
 } from '@voicemail/contract';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { layOutPieces } from '../pieces';
+import { layOutPieces } from '../original';
 import { setStage, Upload } from '../../../../testing/videos/support';
 
 const SEED = 20270106;

@@ -1,6 +1,10 @@
-import type { OutboxClock } from './ports';
+export interface Clock {
+  now(): number;
+  /** Returns the function that calls it off. */
+  after(ms: number, run: () => void): () => void;
+}
 
-export const systemClock: OutboxClock = {
+export const systemClock: Clock = {
   now: () => Date.now(),
   after(ms, run) {
     const timer = setTimeout(run, ms);
@@ -23,7 +27,7 @@ export function unlessAborted<Result>(
   });
 }
 
-export function sleep(clock: OutboxClock, ms: number): Promise<void> {
+export function sleep(clock: Clock, ms: number): Promise<void> {
   return new Promise(resolve =>
     ms > 0 ? clock.after(ms, resolve) : resolve()
   );

@@ -1,9 +1,14 @@
 import type { ByteRange } from '@voicemail/contract';
+import type { Clock } from '../../utils/waiting';
+import type { Api } from '../api';
 import type { LocalClip } from '../clips/clipTypes';
+import type * as network from '../network';
 
 export interface PartRequest {
-  clip: LocalClip;
+  clip: Pick<LocalClip, 'id' | 'sizeBytes'>;
   range: ByteRange;
+  /** Encrypts the part. Only a browser has one. */
+  sealKey?: string;
   /** As the server gave it. */
   uploadUrl: string;
   signal: AbortSignal;
@@ -14,6 +19,7 @@ export interface PartRequest {
 export interface PartReply {
   status: number;
   body: string;
+  retryAfter?: string;
 }
 
 /** Sends byte ranges of a stored clip. */
@@ -25,12 +31,26 @@ export interface PartTransport {
   put(part: PartRequest): Promise<PartReply>;
 }
 
+/** All that an upload touches outside itself. */
+export interface UploadPorts {
+  api: Api;
+  transport: PartTransport;
+  clock: Clock;
+  device: Pick<
+    typeof network,
+    'isOnline' | 'isForeground' | 'onOnlineChange' | 'onForegroundChange'
+  >;
+}
+
 export function partHeaders({
   clip,
   range: [start, end],
+  sealKey,
 }: PartRequest): Record<string, string> {
+  // A sealed clip may still be growing.
+  const total = sealKey ? '*' : clip.sizeBytes;
   return {
     'Content-Type': 'application/octet-stream',
-    'Content-Range': `bytes ${start}-${end - 1}/${clip.sizeBytes}`,
+    'Content-Range': `bytes ${start}-${end - 1}/${total}`,
   };
 }
