@@ -2,7 +2,11 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions, PHONE } from './e2e/support/chromium';
 
-const CORE_SPECS = ['corePath.spec.ts', 'acceptance/*.spec.ts'];
+const CORE_SPECS = [
+  'corePath.spec.ts',
+  'mailLoop.spec.ts',
+  'acceptance/*.spec.ts',
+];
 const SOAK_SPECS = '*.soak.spec.ts';
 
 export default defineConfig({

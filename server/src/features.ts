@@ -6,15 +6,21 @@ import { registerErasure } from './erasure';
 import { isGreetingOnShow, registerGreetings } from './greetings';
 import { publish, registerLive } from './live';
 import { registerModeration } from './moderation';
+import { registerNotices } from './notices';
 import type { Api, Platform } from './platform';
 import { registerSubscriptions } from './subscriptions';
-import { announceVideoChange, isVideoSentTo, registerThreads } from './threads';
+import {
+  announceVideoChange,
+  followCallerChange,
+  isVideoSentTo,
+  registerThreads,
+} from './threads';
 import { registerVideos } from './videos';
 
 /** Mounts each feature, handing it what it needs from the ones after it. */
 export async function addFeatures(api: Api, platform: Platform): Promise<void> {
   registerLive(api, platform, token => identify(platform, token));
-  registerAccounts(api, platform);
+  registerAccounts(api, platform, { onContactChanged: followCallerChange });
   await registerVideos(api, platform, {
     onSettled: (tx, video) => deliverWaitingSend(platform, tx, video),
     onChanged: (tx, video) =>
@@ -32,6 +38,7 @@ export async function addFeatures(api: Api, platform: Platform): Promise<void> {
   registerThreads(api, platform);
   registerModeration(api, platform);
   registerSends(api, platform);
+  await registerNotices(api, platform);
   registerDirectory(api, platform);
   registerErasure(api, platform);
 }
