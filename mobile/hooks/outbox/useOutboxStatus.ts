@@ -12,6 +12,7 @@ import {
 import { useAccountOutbox } from '../../store/outbox';
 import { confirm, tell } from '../../utils/confirm';
 import { useOnline } from '../common/useOnline';
+import { saveVideo, type VideoLabel } from '../player/saveVideo';
 import {
   needsAttention,
   useOutboxValue,
@@ -29,6 +30,8 @@ export interface SendStatusView extends StatusWords {
   /** Null while a text is on the wire, and once it is canceled. */
   dropLabel: 'Cancel' | 'Discard' | null;
   retry(): void;
+  /** Null when there is no clip to keep. */
+  save: (() => void) | null;
   /** Asks first. */
   drop(): void;
 }
@@ -54,6 +57,11 @@ function dropLabelFor(
   const isLeaving =
     isOnline && (status === 'sending' || (status === 'queued' && !blocker));
   return !send.clip && isLeaving ? null : 'Cancel';
+}
+
+function labelOf({ target, createdAt }: Send): VideoLabel {
+  if (target.kind === 'thread') return { who: target.company.name, when: createdAt };
+  return { who: target.kind === 'reply' ? 'Reply' : 'Greeting', when: createdAt };
 }
 
 function confirmDrop(send: Send, followers: number): Promise<boolean> {
@@ -88,9 +96,9 @@ export function useOutboxStatus(send: Send): SendStatusView {
   const fraction = useSendProgress(send);
   const blocker = useOutboxValue(({ sends }) => blockerOf(send, sends));
   const situation = { isOnline, blocker, percent: Math.round(fraction * 100) };
-  const { status } = send.state;
+  const { clip, state: { status } } = send;
   const hasMeter =
-    send.clip !== null &&
+    clip !== null &&
     status !== 'refused' &&
     status !== 'canceling' &&
     (fraction > 0 || status === 'sending');
@@ -108,6 +116,7 @@ export function useOutboxStatus(send: Send): SendStatusView {
     remedy: remedyFor(send),
     dropLabel: dropLabelFor(send, situation),
     retry: () => runCommand(outbox.retry(send.id)),
+    save: clip && status !== 'canceling' ? () => void saveVideo(clip, labelOf(send)) : null,
     drop: () => runCommand(drop()),
   };
 }

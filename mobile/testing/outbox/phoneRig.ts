@@ -12,7 +12,6 @@ import { phoneDisk } from '../fakes/fileSystem';
 import { phoneUploads } from '../fakes/fileSystemLegacy';
 import { phoneNetwork } from '../phone';
 import { createApi } from '../../services/api';
-import { openDraftStore } from '../../services/recorder/deviceDrafts';
 import { clipFiles } from '../../services/clips/clipFiles';
 import { openRecords } from '../../services/outbox/records';
 import { openRecordTable } from '../../services/storage/recordTable';
@@ -64,7 +63,6 @@ export function holdUploads() {
 export async function openPhone(userName?: string) {
   const account = await signIn(world.server.url, userName);
   const accountKey = accountKeyOf(account.user.id);
-  const drafts = openDraftStore(accountKey);
   const records = openRecords(openRecordTable(accountKey));
   const launch = () => {
     const outbox = openDeviceOutbox({
@@ -80,7 +78,7 @@ export async function openPhone(userName?: string) {
   const phone = {
     account,
     accountKey,
-    drafts,
+    drafts: async () => (await records.load()).drafts,
     outbox: launch(),
     relaunch: () => void (phone.outbox = launch()),
     sends: () => phone.outbox.store.snapshot.sends,

@@ -30,7 +30,7 @@ export function SendStatus({
   onOpenRemedy,
 }: SendStatusProps): ReactElement {
   const styles = useThemedStyles(statusStyles);
-  const { headline, detail, fraction, remedy, dropLabel, retry, drop } =
+  const { headline, detail, fraction, remedy, dropLabel, retry, save, drop } =
     useOutboxStatus(send);
   // An id rather than a flag, since a list may hand this cell another send.
   const [sheetFor, setSheetFor] = useState<string | null>(null);
@@ -38,6 +38,7 @@ export function SendStatus({
     sheetFor === send.id && remedySheetOf(send, () => setSheetFor(null));
   const openRemedy = onOpenRemedy ?? (() => setSheetFor(send.id));
   const isStuck = needsAttention(send);
+  const isStacked = !!(remedy ?? save);
 
   return (
     <View style={styles.status} testID='send-status'>
@@ -48,9 +49,9 @@ export function SendStatus({
           color={isStuck ? 'danger' : 'accent'}
         />
       )}
-      <View style={remedy ? styles.stacked : styles.line}>
+      <View style={isStacked ? styles.stacked : styles.line}>
         <View
-          style={!remedy && styles.words}
+          style={!isStacked && styles.words}
           role={isStuck ? 'alert' : undefined}
         >
           <AppText variant='label' color={isStuck ? 'danger' : 'secondary'}>
@@ -67,6 +68,7 @@ export function SendStatus({
               onPress={remedy === 'retry' ? retry : openRemedy}
             />
           )}
+          {save && <Button compact variant='plain' label='Save video' onPress={save} />}
           {dropLabel && (
             <Button
               compact

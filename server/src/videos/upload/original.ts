@@ -44,7 +44,7 @@ interface ObjectSlice {
 /** Opens the uploaded file for ffmpeg: in place on a disk, or else as one joined, decrypted copy. */
 export async function openOriginal(
   { db, storage }: Platform,
-  { id, storageKey, seal }: VideoRow,
+  { id, storageKey, sizeBytes, seal }: VideoRow,
   { folder, signal }: Workspace
 ): Promise<Source> {
   const parts = await db
@@ -52,12 +52,13 @@ export async function openOriginal(
     .from(uploadParts)
     .where(eq(uploadParts.videoId, id))
     .orderBy(uploadParts.number);
-  if (parts.length === 0) throw new MissingObject(partKey(storageKey, ''));
   const slices = layOutPieces(parts).map(({ part, start, end }) => ({
     key: partKey(storageKey, part.id),
     start,
     end,
   }));
+  const held = slices.reduce((sum, { start, end }) => sum + end - start, 0);
+  if (held < sizeBytes) throw new MissingObject(partKey(storageKey, ''));
 
   const onDisk = slices.flatMap(({ key, start, end }): FileSlice[] => {
     const path = storage.localPath(key);
