@@ -9,9 +9,9 @@ import { watchLinks } from '../services/links/pendingLink';
 import { createQueryClient } from '../services/sync/queryCache';
 import { SessionProvider } from '../store/session';
 import { watchSpaceKey } from '../utils/spaceKey';
-import { AppColumn } from './components/common/AppColumn';
 import { ConfirmHost } from './components/common/ConfirmHost';
 import { CrashBoundary } from './components/common/CrashBoundary';
+import { DoubleTapGuard } from './components/common/DoubleTapGuard';
 import { SessionGate } from './navigation/SessionGate';
 
 export function App(): ReactElement {
@@ -23,7 +23,8 @@ export function App(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style='auto' />
-      <AppColumn>
+
+      <DoubleTapGuard>
         <CrashBoundary>
           <QueryClientProvider client={signedOutClient}>
             <SessionProvider>
@@ -31,8 +32,9 @@ export function App(): ReactElement {
             </SessionProvider>
           </QueryClientProvider>
         </CrashBoundary>
-      </AppColumn>
-      <ConfirmHost />
+
+        <ConfirmHost />
+      </DoubleTapGuard>
     </SafeAreaProvider>
   );
 }

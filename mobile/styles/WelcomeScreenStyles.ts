@@ -30,4 +30,6 @@ export const welcomeStyles = themed(({ colors, radius, space }) => ({
     gap: space.md,
     paddingBottom: space.sm,
   },
+  atBottom: { marginTop: 'auto' },
+  belowIntro: { alignSelf: 'flex-start', marginTop: space.lg },
 }));

@@ -2,7 +2,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { APP_SCHEME } from '@voicemail/contract';
+import { APP_SCHEME, tidyLinkPath } from '@voicemail/contract';
 import type { StackRoutes } from '../../constants/routes';
 import {
   onLinkArrival,
@@ -64,7 +64,7 @@ export const LINKING: LinkingOptions<StackRoutes> = {
   // A link that was cut short or garbled leads to Home.
   getStateFromPath: (path, options) => {
     try {
-      const state = getStateFromPath(path, options);
+      const state = getStateFromPath(tidyLinkPath(path) ?? path, options);
       return state?.routes.every(isComplete) ? state : undefined;
     } catch {
       return undefined;

@@ -6,18 +6,18 @@ type LaterScreens = typeof import('./laterScreens');
 // Lets the first screen have the connection to itself.
 const HEAD_START_MS = 1_000;
 
-const loadLater = (): Promise<LaterScreens> => import('./laterScreens');
+export const loadLaterScreens = (): Promise<LaterScreens> => import('./laterScreens');
 
 const lazyScreen: typeof lazyView = load => lazyView(load, ScreenFrame);
 
 export const SCREENS = {
-  Conversations: lazyScreen(async () => (await loadLater()).Conversations),
-  Find: lazyScreen(async () => (await loadLater()).Find),
-  Greetings: lazyScreen(async () => (await loadLater()).Greetings),
-  Plan: lazyScreen(async () => (await loadLater()).Plan),
-  Recorder: lazyScreen(async () => (await loadLater()).Recorder),
-  Settings: lazyScreen(async () => (await loadLater()).Settings),
-  Thread: lazyScreen(async () => (await loadLater()).Thread),
+  Conversations: lazyScreen(async () => (await loadLaterScreens()).Conversations),
+  Find: lazyScreen(async () => (await loadLaterScreens()).Find),
+  Greetings: lazyScreen(async () => (await loadLaterScreens()).Greetings),
+  Plan: lazyScreen(async () => (await loadLaterScreens()).Plan),
+  Recorder: lazyScreen(async () => (await loadLaterScreens()).Recorder),
+  Settings: lazyScreen(async () => (await loadLaterScreens()).Settings),
+  Thread: lazyScreen(async () => (await loadLaterScreens()).Thread),
   // Apart from the rest, since it alone needs the tables of phone numbers.
   Company: lazyScreen(
     async () => (await import('../screens/CompanyScreen')).default
@@ -29,7 +29,7 @@ export function prepareForOffline(): void {
   setTimeout(() => {
     // Offline both fail, and an insecure origin has no service worker.
     void Promise.allSettled([
-      loadLater(),
+      loadLaterScreens(),
       navigator.serviceWorker?.register('/sw.js'),
     ]);
   }, HEAD_START_MS);

@@ -1,11 +1,16 @@
+import type { CompanyPreview } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { useThemedStyles } from '../../hooks/common/useLook';
+import type { PendingLink } from '../../hooks/directory/usePendingLink';
 import { welcomeStyles } from '../../styles/WelcomeScreenStyles';
 import { SignInButtons } from '../components/account/SignInButtons';
+import { AppColumn, useIsWide } from '../components/common/AppColumn';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { ScreenFrame } from '../components/common/ScreenFrame';
+import { LoadingView } from '../components/common/StateViews';
+import { CompanyIntro } from '../components/directory/CompanyIntro';
 
 const STEPS: { icon: IconName; words: string }[] = [
   { icon: 'play', words: "Watch a business's greeting" },
@@ -13,7 +18,50 @@ const STEPS: { icon: IconName; words: string }[] = [
   { icon: 'comments', words: 'Get their answer here' },
 ];
 
-export default function WelcomeScreen(): ReactElement {
+function reasonToSignIn(company: CompanyPreview | null): string {
+  if (!company) return 'Sign in to find a business by its name.';
+  return company.accepting
+    ? 'Sign in so that their answer reaches you, and only you. Then we ask for a number that they can call.'
+    : 'Wrote to them before? Sign in to read your conversations.';
+}
+
+export default function WelcomeScreen({
+  link: { company, isLoading, isToThread },
+}: {
+  link: PendingLink;
+}): ReactElement {
+  const styles = useThemedStyles(welcomeStyles);
+  const isWide = useIsWide();
+  if (company !== undefined) {
+    return (
+      <AppColumn wide>
+        <CompanyIntro company={company}>
+          <View
+            style={[
+              styles.controls,
+              isWide ? styles.belowIntro : styles.atBottom,
+            ]}
+          >
+            <SignInButtons reason={reasonToSignIn(company)} />
+          </View>
+        </CompanyIntro>
+      </AppColumn>
+    );
+  }
+  return (
+    <AppColumn>
+      {isLoading ? (
+        <LoadingView />
+      ) : (
+        <GeneralWelcome
+          reason={isToThread ? 'Sign in to open your conversation.' : undefined}
+        />
+      )}
+    </AppColumn>
+  );
+}
+
+function GeneralWelcome({ reason }: { reason?: string }): ReactElement {
   const styles = useThemedStyles(welcomeStyles);
   return (
     <ScreenFrame scroll>
@@ -41,7 +89,7 @@ export default function WelcomeScreen(): ReactElement {
         </View>
       </View>
       <View style={styles.controls}>
-        <SignInButtons />
+        <SignInButtons reason={reason} />
       </View>
     </ScreenFrame>
   );

@@ -3,6 +3,10 @@ import type { SignInBody } from '@voicemail/contract';
 import { useEffect } from 'react';
 import { TEST_BUSINESS, TEST_CUSTOMER } from '../../constants/testAccounts';
 import {
+  type EmbeddedBrowser,
+  findEmbeddedBrowser,
+} from '../../services/links/embeddedBrowser';
+import {
   googleClientId,
   isBackFromGoogle,
   resumeGoogleSignIn,
@@ -12,6 +16,7 @@ import type { Departure } from '../../services/session/leaveAccount';
 import { useSessionControl } from '../../store/session';
 import { useServerInfo } from '../common/useServerInfo';
 
+export type { EmbeddedBrowser };
 export type SignInChoice = 'google' | 'customer' | 'business';
 
 interface Attempt {
@@ -23,6 +28,7 @@ export interface SignInOptions {
   server: ReturnType<typeof useServerInfo>;
   /** How the last sign-in on this screen ended, if one did. */
   departure?: Departure;
+  embeddedBrowser: EmbeddedBrowser | null;
   /** Null when this build has no Google client id. */
   withGoogle: (() => void) | null;
   asTestUser: (choice: 'customer' | 'business', pairingCode: string) => void;
@@ -49,6 +55,7 @@ export function useSignIn(): SignInOptions {
   return {
     server,
     departure: state.phase === 'signedOut' ? state.departure : undefined,
+    embeddedBrowser: findEmbeddedBrowser(),
     withGoogle: clientId
       ? () =>
           mutate({

@@ -1,4 +1,4 @@
-import { APP_SCHEME } from '@voicemail/contract';
+import { APP_SCHEME, tidyLinkPath } from '@voicemail/contract';
 import { serverUrl } from '../../config/server';
 
 /** The path of a link to a company or a thread, or null for any other URL. */
@@ -6,10 +6,5 @@ export function appLinkPath(url: string): string | null {
   const prefix = [`${APP_SCHEME}://`, `${serverUrl()}/`].find(start =>
     url.toLowerCase().startsWith(start)
   );
-  if (!prefix) return null;
-  const path = url
-    .slice(prefix.length)
-    .replace(/^\/*/, '/')
-    .replace(/[?#].*/, '');
-  return /^\/[ct]\/[^/]/.test(path) ? path : null;
+  return prefix ? tidyLinkPath(url.slice(prefix.length)) : null;
 }

@@ -19,19 +19,24 @@ export function watchLinks(): Unsubscribe {
   const links = Linking.addEventListener('url', ({ url }) => receive(url));
   return () => {
     links.remove();
-    forgetPendingLink();
+    pendingPath = null;
   };
 }
 
 export async function takePendingLink(): Promise<string | null> {
   await launchLinkRead;
   const path = pendingPath;
-  forgetPendingLink();
+  pendingPath = null;
   return path;
 }
 
-export function forgetPendingLink(): void {
-  pendingPath = null;
+export function peekPendingLink(): string | null {
+  return pendingPath;
 }
+
+/** Only a browser's address would open the last user's screen for the next. */
+export function forgetLastScreen(): void {}
+
+export const forgetPendingLink = forgetLastScreen;
 
 export const onLinkArrival = arrivals.subscribe;

@@ -1,4 +1,6 @@
+import { tidyLinkPath } from '@voicemail/contract';
 import type { Unsubscribe } from '../../utils/signal';
+import { currentPath } from './signInReturn';
 
 // The address bar holds the link, and the navigator reads it from there.
 const listenToNothing = (): Unsubscribe => () => {};
@@ -10,6 +12,13 @@ export async function takePendingLink(): Promise<null> {
   return null;
 }
 
-export function forgetPendingLink(): void {
-  window.history.replaceState(null, '', '/');
+export function peekPendingLink(): string | null {
+  return tidyLinkPath(currentPath());
 }
+
+/** The next user starts at Home, unless a link is waiting. */
+export function forgetLastScreen(): void {
+  window.history.replaceState(null, '', peekPendingLink() ?? '/');
+}
+
+export const forgetPendingLink = forgetLastScreen;

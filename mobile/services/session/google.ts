@@ -1,41 +1,64 @@
-import type { ServerInfo, SignInBody } from '@voicemail/contract';
+import {
+  ANDROID_SIGN_IN_PATH,
+  type ServerInfo,
+  type SignInBody,
+} from '@voicemail/contract';
 import { exchangeCodeAsync } from 'expo-auth-session';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
+import { serverUrl } from '../../config/server';
 import {
   createGoogleRequest,
   GOOGLE,
   googleFailure,
+  IMPLICIT_FLOW,
   readGoogleResult,
 } from './googleRequest';
 
-export function googleClientId(_server: ServerInfo): string | null {
-  return (
-    Platform.select({
-      ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
-      android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
-    }) || null
-  );
+/** Google offers Android's own clients no redirect, so Android uses the web's. */
+export function googleClientId(server: ServerInfo): string | null {
+  return Platform.OS === 'android'
+    ? server.googleWebClientId
+    : process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || null;
 }
 
-/** Resolves to null if the user backs out. */
-export async function startGoogleSignIn(
-  clientId: string
-): Promise<SignInBody | null> {
-  const nonce = randomUUID();
-  // The app's id is the same on both platforms.
-  const redirectUri = `${Constants.expoConfig?.android?.package}:/oauthredirect`;
-  const request = createGoogleRequest({ clientId, redirectUri }, nonce);
+/** Returns by an App Link, since any app could claim a custom scheme. */
+async function askOnAndroid(
+  clientId: string,
+  secret: string
+): Promise<string | undefined> {
+  const redirectUri = serverUrl() + ANDROID_SIGN_IN_PATH;
+  const config = { clientId, redirectUri, ...IMPLICIT_FLOW };
+  const request = await createGoogleRequest(config, secret);
+  return readGoogleResult(await request.promptAsync(GOOGLE))?.id_token;
+}
+
+async function askOnIos(
+  clientId: string,
+  secret: string
+): Promise<string | undefined> {
+  const redirectUri = `${Constants.expoConfig?.ios?.bundleIdentifier}:/oauthredirect`;
+  const request = await createGoogleRequest({ clientId, redirectUri }, secret);
   const code = readGoogleResult(await request.promptAsync(GOOGLE))?.code;
-  if (!code) return null;
+  if (!code) return undefined;
   const extraParams = { code_verifier: request.codeVerifier ?? '' };
   const tokens = await exchangeCodeAsync(
     { clientId, redirectUri, code, extraParams },
     GOOGLE
   ).catch(() => null);
   if (!tokens?.idToken) throw googleFailure();
-  return { idToken: tokens.idToken, nonce };
+  return tokens.idToken;
+}
+
+/** Resolves to null if the user backs out. */
+export async function startGoogleSignIn(
+  clientId: string
+): Promise<SignInBody | null> {
+  const secret = randomUUID();
+  const ask = Platform.OS === 'android' ? askOnAndroid : askOnIos;
+  const idToken = await ask(clientId, secret);
+  return idToken ? { idToken, nonce: secret } : null;
 }
 
 /** Only the web leaves the app to sign in, and has something to resume. */

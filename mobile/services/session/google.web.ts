@@ -1,30 +1,30 @@
-// The whole page goes to Google and back. A popup would be blocked in the
-// in-app browsers where a company's link is often opened.
+// The whole page goes to Google and back, since phones' browsers block popups.
 import type { ServerInfo, SignInBody } from '@voicemail/contract';
-import type { AuthRequestConfig } from 'expo-auth-session';
+import type { AuthRequest } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import { serverUrl } from '../../config/server';
+import { rememberPath, restorePath, RETURN_PATH } from '../links/signInReturn';
 
-const RETURN_PATH = '/app/signed-in';
+export { isBackFromGoogle } from '../links/signInReturn';
+
 const ATTEMPT_KEY = 'signIn.googleAttempt';
 
 interface Attempt {
   clientId: string;
-  nonce: string;
+  secret: string;
   state: string;
-  /** Where the user was, such as a company's link. */
-  path: string;
 }
 
-function configOf({ clientId, state }: Attempt): AuthRequestConfig {
+const loadGoogle = (): Promise<typeof import('./googleRequest')> =>
+  import('./googleRequest');
+
+async function requestOf({ secret, ...config }: Attempt): Promise<AuthRequest> {
+  const { createGoogleRequest, IMPLICIT_FLOW } = await loadGoogle();
   const redirectUri = serverUrl() + RETURN_PATH;
-  return {
-    clientId,
-    redirectUri,
-    state,
-    responseType: 'id_token',
-    usePKCE: false,
-  };
+  return createGoogleRequest(
+    { ...config, ...IMPLICIT_FLOW, redirectUri },
+    secret
+  );
 }
 
 export function googleClientId(server: ServerInfo): string | null {
@@ -32,21 +32,13 @@ export function googleClientId(server: ServerInfo): string | null {
 }
 
 export async function startGoogleSignIn(clientId: string): Promise<null> {
-  const attempt: Attempt = {
-    clientId,
-    nonce: randomUUID(),
-    state: randomUUID(),
-    path: window.location.pathname,
-  };
-  const { createGoogleRequest, GOOGLE } = await import('./googleRequest');
-  const request = createGoogleRequest(configOf(attempt), attempt.nonce);
+  const attempt = { clientId, secret: randomUUID(), state: randomUUID() };
+  const request = await requestOf(attempt);
+  const { GOOGLE } = await loadGoogle();
   sessionStorage.setItem(ATTEMPT_KEY, JSON.stringify(attempt));
+  rememberPath();
   window.location.assign(await request.makeAuthUrlAsync(GOOGLE));
   return null;
-}
-
-export function isBackFromGoogle(): boolean {
-  return window.location.pathname === RETURN_PATH;
 }
 
 export async function resumeGoogleSignIn(): Promise<SignInBody | null> {
@@ -55,12 +47,10 @@ export async function resumeGoogleSignIn(): Promise<SignInBody | null> {
     sessionStorage.getItem(ATTEMPT_KEY) ?? 'null'
   );
   sessionStorage.removeItem(ATTEMPT_KEY);
-  // This also takes the token out of the address bar and the history.
-  window.history.replaceState(null, '', attempt?.path ?? '/');
+  restorePath();
   if (!attempt) return null;
-  const { createGoogleRequest, readGoogleResult } =
-    await import('./googleRequest');
-  const request = createGoogleRequest(configOf(attempt), attempt.nonce);
+  const request = await requestOf(attempt);
+  const { readGoogleResult } = await loadGoogle();
   const idToken = readGoogleResult(request.parseReturnUrl(returnUrl))?.id_token;
-  return idToken ? { idToken, nonce: attempt.nonce } : null;
+  return idToken ? { idToken, nonce: attempt.secret } : null;
 }

@@ -3,14 +3,21 @@ import {
   type AuthRequestConfig,
   type AuthSessionResult,
 } from 'expo-auth-session';
-import { Refusal } from '@voicemail/contract';
+import { HASHED_NONCE_MARK, Refusal } from '@voicemail/contract';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 export { discovery as GOOGLE } from 'expo-auth-session/providers/google';
 
-export function createGoogleRequest(
+/** Asks for the token itself, which needs no client secret. */
+export const IMPLICIT_FLOW = { responseType: 'id_token', usePKCE: false };
+
+/** Google sees only a hash of `secret`, and our server wants the secret itself. */
+export async function createGoogleRequest(
   config: AuthRequestConfig,
-  nonce: string
-): AuthRequest {
+  secret: string
+): Promise<AuthRequest> {
+  const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, secret);
+  const nonce = HASHED_NONCE_MARK + hash;
   return new AuthRequest({
     ...config,
     scopes: ['openid', 'profile', 'email'],

@@ -1,15 +1,45 @@
 import { type ReactElement, useState } from 'react';
-import { useSignIn } from '../../../hooks/account/useSignIn';
+import {
+  type SignInOptions,
+  useSignIn,
+} from '../../../hooks/account/useSignIn';
 import { describeFailure, Unreachable } from '../../../utils/failures';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Spinner } from '../common/Spinner';
 import { TextField } from '../common/TextField';
+import { EmbeddedBrowserNotice } from '../directory/EmbeddedBrowserNotice';
+import { OperatorLinks } from './OperatorLinks';
 
-export function SignInButtons(): ReactElement {
-  const { server, departure, withGoogle, asTestUser, busyChoice, error } =
-    useSignIn();
+/** `reason` says why we ask for a sign-in. */
+export function SignInButtons({ reason }: { reason?: string }): ReactElement {
+  const options = useSignIn();
+  return (
+    <>
+      {options.embeddedBrowser && (
+        <EmbeddedBrowserNotice browser={options.embeddedBrowser} />
+      )}
+      {!!reason && (
+        <AppText variant='detail' color='secondary' centered>
+          {reason}
+        </AppText>
+      )}
+      <SignInChoices {...options} />
+      <OperatorLinks />
+    </>
+  );
+}
+
+function SignInChoices({
+  server,
+  departure,
+  embeddedBrowser,
+  withGoogle,
+  asTestUser,
+  busyChoice,
+  error,
+}: SignInOptions): ReactElement {
   const [pairingCode, setPairingCode] = useState('');
 
   if (!server.data) {
@@ -41,6 +71,9 @@ export function SignInButtons(): ReactElement {
       {!error && departure === 'deleted' && (
         <Notice tone='success' message='Your account has been deleted.' />
       )}
+      {!error && departure === 'renewing' && (
+        <Notice message='Sign in again, and we will get your email address from Google.' />
+      )}
       {pairingRequired && (
         <TextField
           label='Pairing code'
@@ -69,6 +102,7 @@ export function SignInButtons(): ReactElement {
         </>
       ) : withGoogle ? (
         <Button
+          variant={embeddedBrowser ? 'secondary' : 'primary'}
           icon='google'
           label='Sign in with Google'
           onPress={withGoogle}

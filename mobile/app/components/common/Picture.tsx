@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { pictureKey } from '../../../utils/pictureKey';
 import { resolveUrl } from '../../../utils/resolveUrl';
 
 export interface PictureProps {
@@ -12,14 +13,13 @@ export interface PictureProps {
   onError?: () => void;
 }
 
-/** Decoration that fills its parent. It is cached by path, which outlives each signature. */
+/** Decoration that fills its parent. */
 export function Picture({ url, ...look }: PictureProps): ReactElement {
-  const uri = resolveUrl(url);
-  const [path] = uri.split('?');
+  const key = pictureKey(url);
   return (
     <Image
-      source={{ uri, cacheKey: path }}
-      recyclingKey={path}
+      source={{ uri: resolveUrl(url), cacheKey: key }}
+      recyclingKey={key}
       accessibilityLabel=''
       accessible={false}
       style={StyleSheet.absoluteFill}

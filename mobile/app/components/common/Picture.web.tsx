@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { pictureKey } from '../../../utils/pictureKey';
 import { resolveUrl } from '../../../utils/resolveUrl';
 import type { PictureProps } from './Picture';
 
@@ -13,7 +14,7 @@ export function Picture({
   return (
     <img
       // A recycled row must not show the last row's picture while its own loads.
-      key={url.split('?')[0]}
+      key={pictureKey(url)}
       src={resolveUrl(url)}
       alt=''
       draggable={false}

@@ -1,4 +1,8 @@
-import { type CompanyPage, formatUsPhone } from '@voicemail/contract';
+import {
+  type CompanyPage,
+  dialString,
+  formatUsPhone,
+} from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useHandoff } from '../../../hooks/common/useHandoff';
@@ -6,9 +10,9 @@ import { useThemedStyles } from '../../../hooks/common/useLook';
 import { useStack } from '../../../hooks/common/useStack';
 import { companyPageStyles } from '../../../styles/CompanyPageScreenStyles';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { RoundButton } from '../common/RoundButton';
+import { CompanyIdentity } from '../directory/CompanyIdentity';
 
 interface CompanyBarProps {
   /** Given once the banner, which has it in full, has scrolled away. */
@@ -40,20 +44,7 @@ export function CompanyBanner({ page }: { page: CompanyPage }): ReactElement {
   const styles = useThemedStyles(companyPageStyles);
   return (
     <View style={styles.banner}>
-      <View style={styles.identity}>
-        <Avatar name={page.name} imageUrl={page.logoUrl} size={72} />
-        <View style={styles.identityWords}>
-          <AppText variant='title' level={1}>
-            {page.name}
-          </AppText>
-          <AppText variant='label' color='accent'>
-            {page.serviceType}
-          </AppText>
-          <AppText variant='detail' color='secondary'>
-            {page.city}, {page.state}
-          </AppText>
-        </View>
-      </View>
+      <CompanyIdentity company={page} />
       {page.accepting && <ContactButtons page={page} />}
     </View>
   );
@@ -68,7 +59,10 @@ function ContactButtons({ page }: { page: CompanyPage }): ReactElement | null {
       label: 'Call',
       icon: 'phone',
       open: dial,
-      to: channels.call && contactPhone,
+      to:
+        channels.call &&
+        contactPhone &&
+        dialString(contactPhone, page.contactPhoneExtension),
     },
     {
       label: 'Email',

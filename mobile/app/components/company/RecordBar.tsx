@@ -1,7 +1,11 @@
 import { type CompanyPage, type Greeting, LIMITS } from '@voicemail/contract';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useThemedStyles } from '../../../hooks/common/useLook';
 import { useNewThreadOutlook } from '../../../hooks/recorder/useSendBlock';
 import { useStack } from '../../../hooks/common/useStack';
+import { companyPageStyles } from '../../../styles/CompanyPageScreenStyles';
+import { useIsWide } from '../common/AppColumn';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -19,10 +23,18 @@ export function RecordBar({
   category,
   slug,
 }: RecordBarProps): ReactElement {
+  const styles = useThemedStyles(companyPageStyles);
+  const isWide = useIsWide();
   const navigation = useStack();
   const { block } = useNewThreadOutlook({ purpose: 'thread', slug });
   return (
-    <>
+    <View
+      style={[
+        styles.centered,
+        styles.footer,
+        isWide && styles.footerBesideAside,
+      ]}
+    >
       {block ? (
         <Notice
           tone={page.isOwn ? 'neutral' : 'warning'}
@@ -52,6 +64,6 @@ export function RecordBar({
           })
         }
       />
-    </>
+    </View>
   );
 }

@@ -1,13 +1,15 @@
 import { type CompanyPage, type Greeting, REFUSALS } from '@voicemail/contract';
 import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useLook, useThemedStyles } from '../../../hooks/common/useLook';
 import { useShareLinks } from '../../../hooks/company/useShareLinks';
 import { companyPageStyles } from '../../../styles/CompanyPageScreenStyles';
+import { useIsWide } from '../common/AppColumn';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { EmptyView } from '../common/StateViews';
+import { CompanyColumns } from '../directory/CompanyColumns';
 import { GreetingStage } from '../greetings/GreetingStage';
 import { CategoryCard } from './CategoryCard';
 import { CompanyBanner, CompanyBar } from './CompanyBanner';
@@ -19,6 +21,8 @@ const NAME_SCROLLS_AWAY = 48;
 
 interface StorefrontProps {
   page: CompanyPage;
+  /** False for a saved copy, which may lack a new category. */
+  isCurrent: boolean;
   slug: string;
   /** The open category. One that is gone leaves them all closed. */
   openId: string | undefined;
@@ -29,6 +33,7 @@ interface StorefrontProps {
 /** A company as its customers see it. */
 export function Storefront({
   page,
+  isCurrent,
   slug,
   openId,
   onOpen,
@@ -36,6 +41,7 @@ export function Storefront({
 }: StorefrontProps): ReactElement {
   const { space } = useLook();
   const styles = useThemedStyles(companyPageStyles);
+  const isWide = useIsWide();
   const { shareCompany } = useShareLinks();
   const scroller = useRef<ScrollView>(null);
   const [isNameHidden, setNameHidden] = useState(false);
@@ -45,14 +51,19 @@ export function Storefront({
   const greetings = page.accepting ? page.greetings : [];
   const categories = page.plan === 'tree' ? greetings : [];
   const soleGreeting = page.plan === 'single' ? greetings[0] : undefined;
-  const category = categories.find(({ id }) => id === openId?.toLowerCase());
+  const category = categories.find(({ id }) => id === openId);
+  const isCategoryGone =
+    isCurrent &&
+    page.accepting &&
+    !!openId &&
+    !greetings.some(({ id }) => id === openId);
 
   function stageFor(greeting: Greeting): ReactElement {
     return (
       <GreetingStage
         greeting={greeting}
         label={`${category?.categoryName ?? page.name} greeting`}
-        windowShare={0.42}
+        windowShare={isWide ? 0.55 : 0.42}
         autoPlay={greeting.id === tappedId}
         reload={async () => (await reload())?.greetings}
       />
@@ -73,19 +84,34 @@ export function Storefront({
         )
       }
     >
-      <CompanyBar
-        name={isNameHidden ? page.name : undefined}
-        onShare={() => void shareCompany(page, category)}
-      />
-      <ScrollView
+      <CompanyColumns
         ref={scroller}
-        contentContainerStyle={styles.content}
-        scrollEventThrottle={32}
+        bar={
+          <CompanyBar
+            name={isNameHidden && !isWide ? page.name : undefined}
+            onShare={() => void shareCompany(page, category)}
+          />
+        }
+        aside={
+          <>
+            <CompanyBanner page={page} />
+            <OwnConversations companyId={page.id} />
+          </>
+        }
         onScroll={({ nativeEvent }) =>
           setNameHidden(nativeEvent.contentOffset.y > NAME_SCROLLS_AWAY)
         }
       >
-        <CompanyBanner page={page} />
+        {isCategoryGone && (
+          <Notice
+            title='That category is no longer offered'
+            message={
+              categories.length > 0
+                ? 'Choose another, or send your video without one.'
+                : 'You can still send your video.'
+            }
+          />
+        )}
         {!page.accepting && (
           <EmptyView
             icon='lock'
@@ -97,7 +123,6 @@ export function Storefront({
             }
           />
         )}
-        <OwnConversations companyId={page.id} />
         {page.accepting && greetings.length === 0 && (
           <Notice
             icon='video-camera'
@@ -126,7 +151,7 @@ export function Storefront({
             {greeting === category && stageFor(greeting)}
           </CategoryCard>
         ))}
-      </ScrollView>
+      </CompanyColumns>
     </ScreenFrame>
   );
 }

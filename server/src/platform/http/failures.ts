@@ -2,6 +2,7 @@ import { LIMITS, Refusal, REFUSALS } from '@voicemail/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { errorCode, isOutage } from '../errors';
 import type { Api } from './api';
+import { plainPage } from './plainPage';
 
 // PostgreSQL's codes for a NUL, in text and in JSON.
 const UNSTORABLE_TEXT = ['22021', '22P05'];
@@ -25,7 +26,27 @@ function explainBadRequest(error: FastifyError, bodyLimit: number): string {
   }
 }
 
-/** Every failure leaves as `{code, message}`. */
+/** Someone who followed a link, rather than a program that called the API. */
+function wantsPage({ method, headers }: FastifyRequest): boolean {
+  return (
+    method === 'GET' &&
+    headers.authorization === undefined &&
+    Boolean(headers.accept?.startsWith('text/html'))
+  );
+}
+
+function failurePage(status: number, message: string): string {
+  const link = { label: 'Go to Video Voicemail', href: '/' };
+  return status === 429 || status >= 500
+    ? plainPage({ title: "That didn't load", text: message, link })
+    : plainPage({
+        title: 'Page not found',
+        text: 'The link may have been cut short, or may have expired. Check it with whoever sent it.',
+        link,
+      });
+}
+
+/** Every failure leaves as `{code, message}`, or for a browser as a page. */
 export function answerFailure(
   error: FastifyError,
   request: FastifyRequest,
@@ -36,6 +57,13 @@ export function answerFailure(
     status: number = REFUSALS[code].status
   ): void => {
     if (retryAfterSeconds) void reply.header('retry-after', retryAfterSeconds);
+    if (wantsPage(request)) {
+      const page = failurePage(status, message);
+      return void reply
+        .code(status)
+        .type('text/html; charset=utf-8')
+        .send(page);
+    }
     // A route's own response shapes and content type don't apply to a refusal.
     void reply
       .code(status)

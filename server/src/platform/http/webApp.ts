@@ -1,7 +1,8 @@
 import staticFiles from '@fastify/static';
-import { WEB_APP_PREFIXES } from '@voicemail/contract';
+import { Refusal } from '@voicemail/contract';
 import { existsSync } from 'node:fs';
-import { basename, dirname } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import type { Config } from '../config';
 import type { Api } from './api';
 
@@ -9,10 +10,26 @@ export const SAMPLE_CLIP_PATH = '/sample-clip.mp4';
 
 const HASHED_NAME = /[.-][0-9a-f]{20,}[.@]/;
 
-const PUBLIC_FILE = {
+// A company's link is the directory's to serve. Links get retyped in capitals.
+const APP_PAGES = ['/', '/app/*', '/t/*', '/T/*'];
+
+export const PUBLIC_FILE = {
   config: { access: 'public' },
   schema: { hide: true },
 } as const;
+
+/** The web app's HTML, with other markup between its `head` and `body` marks. */
+export async function fillAppPage(
+  { webDir }: Config,
+  parts: Partial<Record<'head' | 'body', string>>
+): Promise<string> {
+  if (!existsSync(webDir)) throw new Refusal('not_found');
+  const page = await readFile(join(webDir, 'index.html'), 'utf8');
+  return page.replace(
+    /<!-- (head|body) -->.*?<!-- \/\1 -->/gs,
+    (usual, name: 'head' | 'body') => parts[name] ?? usual
+  );
+}
 
 export async function serveWebApp(api: Api, config: Config): Promise<void> {
   const { webDir, sampleClipPath } = config;
@@ -38,7 +55,7 @@ export async function serveWebApp(api: Api, config: Config): Promise<void> {
   }
   if (!hasWebApp) return;
 
-  for (const page of ['/', ...WEB_APP_PREFIXES.map(prefix => `${prefix}*`)]) {
+  for (const page of APP_PAGES) {
     api.get(page, PUBLIC_FILE, (_request, reply) =>
       reply.sendFile('index.html')
     );
