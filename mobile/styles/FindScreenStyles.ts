@@ -1,7 +1,11 @@
 import { themed } from './themed';
 
 export const findStyles = themed(({ colors, space }) => ({
-  search: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  search: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
   state: { flexGrow: 1 },
   heading: {
     paddingHorizontal: space.lg,

@@ -6,12 +6,15 @@ type LaterScreens = typeof import('./laterScreens');
 // Lets the first screen have the connection to itself.
 const HEAD_START_MS = 1_000;
 
-export const loadLaterScreens = (): Promise<LaterScreens> => import('./laterScreens');
+export const loadLaterScreens = (): Promise<LaterScreens> =>
+  import('./laterScreens');
 
 const lazyScreen: typeof lazyView = load => lazyView(load, ScreenFrame);
 
 export const SCREENS = {
-  Conversations: lazyScreen(async () => (await loadLaterScreens()).Conversations),
+  Conversations: lazyScreen(
+    async () => (await loadLaterScreens()).Conversations
+  ),
   Find: lazyScreen(async () => (await loadLaterScreens()).Find),
   Greetings: lazyScreen(async () => (await loadLaterScreens()).Greetings),
   Plan: lazyScreen(async () => (await loadLaterScreens()).Plan),

@@ -1,3 +1,4 @@
+import { SEARCH_CHARACTERS } from '@voicemail/contract';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDirectory } from '../../hooks/directory/useDirectory';
@@ -5,20 +6,19 @@ import { useThemedStyles } from '../../hooks/common/useLook';
 import { useStack } from '../../hooks/common/useStack';
 import { findStyles } from '../../styles/FindScreenStyles';
 import { Button } from '../components/common/Button';
+import { Notice } from '../components/common/Notice';
 import { RoundButton } from '../components/common/RoundButton';
 import { ScreenFrame } from '../components/common/ScreenFrame';
+import { Spinner } from '../components/common/Spinner';
 import { EmptyView, PendingView } from '../components/common/StateViews';
 import { TextField } from '../components/common/TextField';
 import { DirectoryList } from '../components/directory/DirectoryList';
-
-// No company's name is longer.
-const LONGEST_SEARCH = 160;
 
 export default function FindScreen(): ReactElement {
   const styles = useThemedStyles(findStyles);
   const stack = useStack();
   const [typed, setTyped] = useState('');
-  const { query, rows, search, loadMore } = useDirectory(typed);
+  const { query, rows, search, isPartial, loadMore } = useDirectory(typed);
   const clear = (): void => setTyped('');
 
   return (
@@ -33,15 +33,35 @@ export default function FindScreen(): ReactElement {
           autoCapitalize='none'
           autoCorrect={false}
           returnKeyType='search'
-          maxLength={LONGEST_SEARCH}
+          maxLength={SEARCH_CHARACTERS}
           value={typed}
           onChangeText={setTyped}
           trailing={
             typed !== '' && (
-              <RoundButton icon='times' label='Clear search' onPress={clear} />
+              <>
+                {query.isPlaceholderData && <Spinner label='Searching' />}
+                <RoundButton
+                  icon='times'
+                  label='Clear search'
+                  onPress={clear}
+                />
+              </>
             )
           }
         />
+        {isPartial && (
+          <Notice
+            tone='warning'
+            message='Only the businesses saved on this device were searched. There may be more.'
+          >
+            <Button
+              compact
+              variant='secondary'
+              label='Try again'
+              onPress={query.refetch}
+            />
+          </Notice>
+        )}
       </View>
       {rows?.length ? (
         <DirectoryList

@@ -5,7 +5,12 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { type Listing, type Page, searchKey } from '@voicemail/contract';
+import {
+  type Listing,
+  matchesSearch,
+  type Page,
+  searchTerms,
+} from '@voicemail/contract';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { queryKeys } from '../../services/api/queryKeys';
 import { type DirectoryRow, directoryRows } from '../../utils/directoryRows';
@@ -22,6 +27,8 @@ export interface Directory {
   rows?: DirectoryRow[];
   /** The search that `rows` answers, which trails what is being typed. */
   search: string;
+  /** With no answer from the server, `rows` comes from the saved pages alone. */
+  isPartial: boolean;
   loadMore: () => void;
 }
 
@@ -30,7 +37,7 @@ export function useDirectory(typed: string): Directory {
   const isOnline = useOnline();
   const [search, setSearch] = useState('');
   useEffect(() => {
-    const next = searchKey(typed) ? typed.trim() : '';
+    const next = searchTerms(typed).length > 0 ? typed.trim() : '';
     const timer = setTimeout(() => setSearch(next), next ? TYPING_PAUSE_MS : 0);
     return () => clearTimeout(timer);
   }, [typed]);
@@ -71,7 +78,7 @@ export function useDirectory(typed: string): Directory {
     );
     if (!isOutOfReach || !saved) return undefined;
     const matches = listingsOf(saved).filter(({ name }) =>
-      searchKey(name).includes(searchKey(search))
+      matchesSearch(search, [name])
     );
     return matches.length > 0 ? directoryRows(matches) : undefined;
   }, [data, isOutOfReach, isPlaceholderData, queryClient, search]);
@@ -80,6 +87,7 @@ export function useDirectory(typed: string): Directory {
     query,
     rows,
     search,
+    isPartial: !data && rows !== undefined,
     loadMore: () => {
       if (query.hasNextPage && !query.isFetchingNextPage)
         void query.fetchNextPage();

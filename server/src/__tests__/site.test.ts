@@ -45,7 +45,7 @@ afterAll(async () => {
   rmSync(folder, { recursive: true });
 });
 
-it.each(['/', '/c/ridgeline', '/c/ridgeline/1?from=van', '/t/1', '/app/find'])(
+it.each(['/', '/t/1', '/T/1?from=mail', '/app/find'])(
   'serves the app at %s, to be checked on each visit',
   async path => {
     const { bytes, headers } = await get(path);
@@ -82,6 +82,21 @@ it.each(['/missing.js', '/_expo', '/..%2Fprivate.txt', '/sample-clip.mp4'])(
   }
 );
 
+it.each(['/c', '/c/', '/about', '/threads', '/c/half%'])(
+  'gives a browser a page at %s, and a program a refusal',
+  async path => {
+    const page = await get(path, { accept: 'text/html,*/*;q=0.8' });
+    expect(page.headers['content-type']).toContain('text/html');
+    expect(page.bytes.toString()).toContain('<h1>Page not found</h1>');
+    const refusal = await get(path);
+    expect([refusal.status, typeof refusal.body.code]).toEqual([
+      page.status,
+      'string',
+    ]);
+    expect(page.status).toBeGreaterThanOrEqual(400);
+  }
+);
+
 it('sends security headers that allow no other host and no inline script', async () => {
   const { headers } = await get('/', { host: 'videos.example.com' });
   const policy = String(headers['content-security-policy']).split(';');
@@ -107,6 +122,10 @@ it('describes itself', async () => {
     googleWebClientId: 'web.example',
     testPurchases: false,
     operatorContact: 'plans@example.com',
+    termsUrl: null,
+    privacyUrl: null,
+    mailOn: false,
+    prices: { single: null, tree: null },
     sampleClipUrl: null,
     publicUrl: 'https://videos.example.com',
   });

@@ -1,10 +1,10 @@
 import { crc32 } from 'node:zlib';
-import { searchKey } from '@voicemail/contract';
+import { searchableText, searchKey } from '@voicemail/contract';
 import type { CompanyRow } from './tables';
 
 const LONGEST_GRAM = 3;
 /** A few ligatures unfold to many letters, and an index entry has a limit. */
-const KEY_CHARACTERS = 120;
+const KEY_CHARACTERS = { sorted: 120, searched: 240 };
 /** The directory has a section for each first letter of a service type. */
 const SECTION_STARTS = ['', ...'abcdefghijklmnopqrstuvwxyz'];
 
@@ -12,16 +12,18 @@ type SearchColumns = Pick<CompanyRow, 'nameKey' | 'nameGrams' | 'sortKey'>;
 
 /**
  * A name is indexed by every run of one, two and three characters in it.
- * A trigram index can't serve the first two letters that people type.
+ * pg_trgm can't index the first two letters that people type, nor "a1" or "jb".
  * One more gram names the company's section.
  */
 export function searchColumns(
   company: Pick<CompanyRow, 'name' | 'serviceType'>
 ): SearchColumns {
-  const nameKey = boundedKey(company.name);
+  const nameKey = cut(searchableText(company.name), KEY_CHARACTERS.searched);
   const grams = [1, 2, LONGEST_GRAM].flatMap(size => hashRuns(nameKey, size));
   // A tab sorts before every character of a key, which keeps a trade together.
-  const sortKey = `${boundedKey(company.serviceType)}\t${nameKey}`;
+  const sortKey = [company.serviceType, company.name]
+    .map(text => cut(searchKey(text), KEY_CHARACTERS.sorted))
+    .join('\t');
   return {
     nameKey,
     nameGrams: [...new Set(grams), sectionGram(sectionOf(sortKey))],
@@ -68,6 +70,6 @@ function hashRuns(key: string, size: number): number[] {
     .map(run => crc32(run) & 0x7fff);
 }
 
-function boundedKey(text: string): string {
-  return Array.from(searchKey(text)).slice(0, KEY_CHARACTERS).join('');
+function cut(key: string, characters: number): string {
+  return Array.from(key).slice(0, characters).join('');
 }

@@ -1,4 +1,4 @@
-import { searchKey, type Listing, type Page } from '@voicemail/contract';
+import { searchTerms, type Listing, type Page } from '@voicemail/contract';
 import { idShape, type directoryQuery } from '@voicemail/contract/shapes';
 import { and, gt, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -17,7 +17,7 @@ export async function listCompanies(
 ): Promise<Page<Listing>> {
   const { id, slug, name, serviceType, city, state, logoId, sortKey } =
     companies;
-  const key = searchKey(q);
+  const terms = searchTerms(q);
   const after = readCursor(cursor, listPosition);
   const findable = and(
     sql`${companies.listed} and ${companies.hasGreeting}`,
@@ -27,7 +27,11 @@ export async function listCompanies(
   const rows = await db
     .select({ id, slug, name, serviceType, city, state, logoId, sortKey })
     .from(companies)
-    .where(key ? inArray(id, await searchPageIds(db, findable, key)) : findable)
+    .where(
+      terms.length > 0
+        ? inArray(id, await searchPageIds(db, findable, terms))
+        : findable
+    )
     .orderBy(sortKey, id)
     .limit(ROWS_PER_PAGE_QUERY);
   return toPage(rows, presentListing, row => [row.sortKey, row.id]);

@@ -13,8 +13,11 @@ import { drawCard } from './card';
 import { findCompanyPreview, readCompanyPage } from './companyPage';
 import { drawLinkPage } from './linkPage';
 import { listCompanies } from './listings';
+import { reindexNames } from './reindex';
 
 export function registerDirectory(api: Api, platform: Platform): void {
+  platform.sweeps.catchUp('search index', () => reindexNames(platform.db));
+
   api.get(
     '/companies',
     {

@@ -16,20 +16,25 @@ const FIRST_PAGE = sql`order by sort_key, id limit ${ROWS_PER_PAGE_QUERY}`;
 type Match = Record<'id' | 'sort_key', string>;
 
 /**
- * The ids of a page of companies whose name contains `key`. The planner can't
+ * The ids of a page of companies whose name contains all `terms`. The planner can't
  * choose the way there: it takes "roof" to be spread evenly through the list,
  * when it is all under Roofing. So each way gets a bounded try, cheapest first.
  */
 export async function searchPageIds(
   db: Database,
   findable: SQL | undefined,
-  key: string,
+  terms: string[],
   { rowsReadFirst, matchesSorted }: SearchBudget = USUAL_BUDGET
 ): Promise<string[]> {
-  const hasKey = sql`strpos(name_key, ${key}) > 0`;
-  const hasGrams = arrayContains(companies.nameGrams, gramsToFind(key));
+  const hasTerms = and(
+    ...terms.map(term => sql`strpos(name_key, ${term}) > 0`)
+  );
+  const hasGrams = arrayContains(
+    companies.nameGrams,
+    terms.flatMap(gramsToFind)
+  );
   const matchesByGrams = sql`select id, sort_key from companies
-    where ${and(findable, hasGrams, hasKey)}`;
+    where ${and(findable, hasGrams, hasTerms)}`;
   const readPage = async <Row extends Match>(query: SQL): Promise<Row[]> =>
     (await db.execute(sql`${query} ${FIRST_PAGE}`)).rows as Row[];
 
@@ -37,7 +42,7 @@ export async function searchPageIds(
     select id, sort_key from (
       select id, sort_key, name_key from companies where ${findable}
       order by sort_key, id limit ${rowsReadFirst}
-    ) as upcoming where ${hasKey}
+    ) as upcoming where ${hasTerms}
   `);
   if (nearby.length === ROWS_PER_PAGE_QUERY) return idsOf(nearby);
 
@@ -58,7 +63,7 @@ export async function searchPageIds(
       )
       select * from earlier union all (
         select id, sort_key from companies
-        where ${and(findable, hasKey)} and sort_key >= ${start} ${FIRST_PAGE}
+        where ${and(findable, hasTerms)} and sort_key >= ${start} ${FIRST_PAGE}
       )
     `)
   );

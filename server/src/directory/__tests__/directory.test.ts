@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { searchKey } from '@voicemail/contract';
+import { matchesSearch, searchTerms } from '@voicemail/contract';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { readPages, startProduct } from '../../../testing/product';
 import { searchColumns } from '../../companies';
 import { companies } from '../../companies/tables';
+import { reindexNames } from '../reindex';
 import { searchPageIds } from '../search';
 
 const product = await startProduct();
@@ -98,6 +99,11 @@ describe('search', () => {
     ['Back\\slash', ['\\', 'k\\s']],
     ['屋根の修理', ['根', '根の', '屋根の修']],
     ['Q"x{1},', ['q', '"x', '{1},']],
+    ['Smith & Sons', ['smith and sons', 'smith&sons', 'sons smith', 'h & so']],
+    ['Salt and Lime', ['salt & lime']],
+    ['A-1 Plumbing', ['a1', 'a 1 plumbing', 'plumbing, a-1']],
+    ['J.B. Electric', ['jb', 'j.b', 'J B electric', 'jbelectric']],
+    ['Mr. Rooter', ['mr rooter', 'rooter mr.']],
   ])(
     'finds %s, and nothing else, as people type it',
     async (name, spellings) => {
@@ -106,6 +112,15 @@ describe('search', () => {
         expect(await search(typed)).toEqual([name]);
     }
   );
+
+  test('a name stored under an older rule is indexed again', async () => {
+    await insertListed([{ name: 'U-Fix & Go', serviceType: 'Other' }]);
+    await db.execute(
+      sql`update companies set name_key = 'u-fix & go', name_grams = '{}' where name = 'U-Fix & Go'`
+    );
+    await reindexNames(db);
+    expect(await search('ufix and go')).toEqual(['U-Fix & Go']);
+  });
 
   test('gives the same page by each of its three ways', async () => {
     const word = (maxLength: number) =>
@@ -117,19 +132,22 @@ describe('search', () => {
       .select()
       .from(companies)
       .orderBy(companies.sortKey, companies.id);
+    const typing = fc
+      .array(word(4), { minLength: 1, maxLength: 3 })
+      .map(words => words.join(' '));
     const budget = fc.record({
       rowsReadFirst: fc.constantFrom(1, 50, 1000),
       matchesSorted: fc.constantFrom(1, 40, 1000),
     });
 
     await fc.assert(
-      fc.asyncProperty(word(5), budget, async (key, limits) => {
+      fc.asyncProperty(typing, budget, async (typed, limits) => {
         const matching = everyone.filter(({ name }) =>
-          searchKey(name).includes(key)
+          matchesSearch(typed, [name])
         );
-        expect(await searchPageIds(db, sql`true`, key, limits)).toEqual(
-          matching.slice(0, 31).map(({ id }) => id)
-        );
+        expect(
+          await searchPageIds(db, sql`true`, searchTerms(typed), limits)
+        ).toEqual(matching.slice(0, 31).map(({ id }) => id));
       }),
       { seed: 5, numRuns: 100 }
     );
