@@ -69,7 +69,7 @@ test('lists and opened threads are readable after a restart with no network', as
   });
   expect(
     savedPaths.filter(
-      path => !/^\/($|_expo\/|assets\/|favicon|metadata)/.test(path)
+      path => !/^\/($|_expo\/|assets\/|favicon|icon-|manifest)/.test(path)
     )
   ).toEqual([]);
 });
@@ -125,7 +125,7 @@ test("a first visit by a company's link loads little script, and no other host",
 
   await page.goto(`/c/${company.slug}`);
   await signUpAs(page, 'Customer');
-  await expect(page.getByText('Roof repair').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Roof repair/ })).toBeVisible();
   // What is prefetched afterwards was asked for after the page's own data.
   const scriptUrls = await page.evaluate(() => {
     const urls = performance

@@ -44,3 +44,26 @@ test('the directory is grouped, and search follows the typing', async ({
   await row('Roofer 01').click();
   await expect(page).toHaveURL('/c/roofer-01');
 });
+
+test('with no answer, a search of the saved page says that it is partial', async ({
+  product,
+  openAs,
+}) => {
+  await openBusiness(product.url, { company: { name: 'Smith & Sons' } });
+  const page = await openAs(await signIn(product.url));
+  const rows = page.getByRole('button', { name: /Smith/ });
+  const partial = page.getByText('Only the businesses saved on this device');
+  await expect(rows).toHaveCount(1);
+  await openBusiness(product.url, { company: { name: 'Sons and Smithers' } });
+
+  await page.route(/\/companies\?/, route => route.abort());
+  await page.getByLabel('Search by name').fill('smith and sons');
+  await expect(partial).toBeVisible();
+  await expect(rows).toHaveCount(1);
+  await expectAccessible(page);
+
+  await page.unroute(/\/companies\?/);
+  await tap(page, 'Try again');
+  await expect(rows).toHaveCount(2);
+  await expect(partial).toBeHidden();
+});

@@ -159,7 +159,7 @@ test('a garbled address leads to Home', async ({ product, openAs }) => {
     '/app/record?purpose=reply'
   );
   await expect(titled(page, 'Find a business')).toBeVisible();
-  for (const path of ['/app/nothing-here', '/app/inbox', '/c/']) {
+  for (const path of ['/app/nothing-here', '/app/inbox', '/t/']) {
     await page.goto(path);
     await expect(titled(page, 'Find a business')).toBeVisible();
   }

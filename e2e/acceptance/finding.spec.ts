@@ -5,7 +5,6 @@ import {
   tab,
   tap,
   titled,
-  welcome,
 } from '../support/account';
 import { expectAccessible } from '../support/checks';
 import { expect, test } from '../support/fixtures';
@@ -21,8 +20,9 @@ test('acceptance 1: Empty directory', async ({ page }) => {
 test('acceptance 9: Direct link', async ({ page, product }) => {
   const { company } = await openBusiness(product.url);
   await page.goto(`/c/${company.slug}`);
-  await expect(welcome(page)).toBeVisible();
+  await expect(titled(page, company.name)).toBeVisible();
   await tap(page, 'Continue as Test Customer');
+  await expect(page.getByText(`You're writing to ${company.name}`)).toBeVisible();
   await expect(
     page.getByRole('radio', { name: /I'm a customer/ })
   ).toBeChecked();
@@ -30,7 +30,7 @@ test('acceptance 9: Direct link', async ({ page, product }) => {
   await finishOnboarding(page);
 
   await expect(titled(page, company.name).first()).toBeVisible();
-  await expect(page.getByText('Roof repair').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Roof repair/ })).toBeVisible();
   await expect(page).toHaveURL(`/c/${company.slug}`);
   await tap(page, 'Back');
   await expect(titled(page, 'Find a business')).toBeVisible();
