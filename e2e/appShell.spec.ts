@@ -125,7 +125,9 @@ test("a first visit by a company's link loads little script, and no other host",
 
   await page.goto(`/c/${company.slug}`);
   await signUpAs(page, 'Customer');
-  await expect(page.getByRole('button', { name: /^Roof repair/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Roof repair/ })
+  ).toBeVisible();
   // What is prefetched afterwards was asked for after the page's own data.
   const scriptUrls = await page.evaluate(() => {
     const urls = performance

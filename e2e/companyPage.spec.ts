@@ -91,7 +91,9 @@ test("a category's shared link survives a rename, and opens the company once it 
   await holder.ok('DELETE', gutters);
   await customer.reload();
   await expectGreetings(customer, ['Roof repair', 'Skylights', 'New roof']);
-  await expect(shown(customer, 'That category is no longer offered')).toBeVisible();
+  await expect(
+    shown(customer, 'That category is no longer offered')
+  ).toBeVisible();
   await expect(button(customer, /^Play /)).toBeHidden();
   await expect(shown(customer, 'About:')).toBeHidden();
 });

@@ -72,7 +72,9 @@ test.describe('on Android', () => {
     page,
     product,
   }) => {
-    await page.goto('/android/signed-in#id_token=a.b&state=$&#Intent;package=other;end');
+    await page.goto(
+      '/android/signed-in#id_token=a.b&state=$&#Intent;package=other;end'
+    );
     await expect(page).toHaveURL('/android/signed-in');
     const href = await page.getByRole('link').getAttribute('href');
     const [target, ...fragments] = href!.split('#');

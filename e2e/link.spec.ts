@@ -51,7 +51,12 @@ for (const [width, logoWidth] of [
       categories: CATEGORIES,
     });
     if (logoWidth) {
-      const create = { width: logoWidth, height: 100, channels: 3, background: '#c00' } as const;
+      const create = {
+        width: logoWidth,
+        height: 100,
+        channels: 3,
+        background: '#c00',
+      } as const;
       const logo = await sharp({ create }).png().toBuffer();
       await holder.ok('PUT', '/me/company/logo', logo);
     }
@@ -70,7 +75,10 @@ for (const [width, logoWidth] of [
     }
 
     const identity = [NAME, 'Roofing', 'Austin, TX'];
-    await expectSteady([...identity, ...CATEGORIES], 'Continue as Test Customer');
+    await expectSteady(
+      [...identity, ...CATEGORIES],
+      'Continue as Test Customer'
+    );
     await expectAccessible(page);
     await seedSignIn(context, await signIn(product.url));
     await expectSteady(identity, 'Record Video Reply');
@@ -90,7 +98,9 @@ test('a link as it was passed on survives a change of account', async ({
   await tap(page, 'Continue as Test Business');
   await tap(page, 'Sign out');
   await tap(page, 'Continue as Test Customer');
-  await expect(shown(page, "You're writing to Ridgeline Roofing")).toBeVisible();
+  await expect(
+    shown(page, "You're writing to Ridgeline Roofing")
+  ).toBeVisible();
   await finishOnboarding(page);
   await expect(shown(page, 'About: Gutters')).toBeVisible();
   await expect(page).toHaveURL(`/c/ridgeline-roofing/${id}`);

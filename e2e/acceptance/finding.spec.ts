@@ -22,7 +22,9 @@ test('acceptance 9: Direct link', async ({ page, product }) => {
   await page.goto(`/c/${company.slug}`);
   await expect(titled(page, company.name)).toBeVisible();
   await tap(page, 'Continue as Test Customer');
-  await expect(page.getByText(`You're writing to ${company.name}`)).toBeVisible();
+  await expect(
+    page.getByText(`You're writing to ${company.name}`)
+  ).toBeVisible();
   await expect(
     page.getByRole('radio', { name: /I'm a customer/ })
   ).toBeChecked();
@@ -30,7 +32,9 @@ test('acceptance 9: Direct link', async ({ page, product }) => {
   await finishOnboarding(page);
 
   await expect(titled(page, company.name).first()).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Roof repair/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Roof repair/ })
+  ).toBeVisible();
   await expect(page).toHaveURL(`/c/${company.slug}`);
   await tap(page, 'Back');
   await expect(titled(page, 'Find a business')).toBeVisible();

@@ -30,9 +30,10 @@ export const SCREENS = {
 /** Fetches the rest of the app, so that it works when the signal drops. */
 export function prepareForOffline(): void {
   setTimeout(() => {
-    // Offline both fail, and an insecure origin has no service worker.
+    // Offline these fail, and an insecure origin has no service worker.
     void Promise.allSettled([
       loadLaterScreens(),
+      import('./HomeTabs'),
       navigator.serviceWorker?.register('/sw.js'),
     ]);
   }, HEAD_START_MS);
