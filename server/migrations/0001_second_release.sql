@@ -92,6 +92,8 @@ JOIN "companies" ON "companies"."id"::text = "waiting"."company_id"
 WHERE "picked"->>'categoryName' IS NOT NULL AND "companies"."owner_user_id" IS NOT NULL
   AND NOT EXISTS (SELECT FROM "greetings" WHERE "greetings"."id"::text = "picked"->>'greetingId')
 ON CONFLICT DO NOTHING;--> statement-breakpoint
+-- The rule of search changed. The server indexes again each name that has no grams.
+UPDATE "companies" SET "name_grams" = '{}';--> statement-breakpoint
 -- A side that has nothing unread has seen the other's messages. One that has, saw those that it answered.
 UPDATE "threads" SET
   "last_sender" = CASE WHEN coalesce("last"."by_holder", 0) > coalesce("last"."by_caller", 0) THEN 'holder' ELSE 'caller' END,

@@ -3,6 +3,7 @@ import {
   type CompanyPage,
   type CompanyPreview,
 } from '@voicemail/contract';
+import { sql } from 'drizzle-orm';
 import {
   channelsOf,
   hasSlug,
@@ -11,11 +12,20 @@ import {
 } from '../companies';
 import { listGreetings } from '../greetings';
 import type { Platform, Viewer } from '../platform';
-import { findMailbox } from '../subscriptions';
+import { findMailbox, type Mailbox } from '../subscriptions';
+import { isCallerBlocked, isReachable } from '../threads';
 
 /** With no sign-in, a viewer gets no media URLs. */
 const NOBODY: Viewer = { userId: '' };
 const NO_OTHER_CHANNELS = { call: false, email: false, sms: false };
+
+function findBySlug(
+  platform: Platform,
+  slug: string
+): Promise<Mailbox | undefined> {
+  const which = sql`${hasSlug(slug)} and ${isReachable(platform.config)}`;
+  return findMailbox(platform, platform.db, which);
+}
 
 /** What callers see. The owner gets the same, as a preview. */
 export async function readCompanyPage(
@@ -23,10 +33,12 @@ export async function readCompanyPage(
   viewer: Viewer,
   slug: string
 ): Promise<CompanyPage> {
-  const mailbox = await findMailbox(platform, platform.db, hasSlug(slug));
+  const mailbox = await findBySlug(platform, slug);
   if (!mailbox?.standing) throw unknownCompanyRefusal();
   const { company, standing } = mailbox;
-  const accepting = standing.running;
+  const accepting =
+    standing.running &&
+    !(await isCallerBlocked(platform, platform.db, viewer.userId, company));
   const channels = {
     ...channelsOf(company),
     ...(!accepting && NO_OTHER_CHANNELS),
@@ -57,7 +69,7 @@ export async function findCompanyPreview(
   platform: Platform,
   slug: string
 ): Promise<CompanyPreview | null> {
-  const mailbox = await findMailbox(platform, platform.db, hasSlug(slug));
+  const mailbox = await findBySlug(platform, slug);
   if (!mailbox?.standing) return null;
   const { company, standing } = mailbox;
   const hasCategories = standing.running && standing.plan === 'tree';

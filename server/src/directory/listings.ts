@@ -6,13 +6,14 @@ import { presentListing } from '../companies';
 import { companies } from '../companies/tables';
 import type { Platform } from '../platform';
 import { ROWS_PER_PAGE_QUERY, readCursor, toPage } from '../platform/pages';
+import { isReachable } from '../threads';
 import { searchPageIds } from './search';
 
 const listPosition = z.tuple([z.string().regex(/^[^\0]*$/), idShape]);
 
 /** Grouped by service type and alphabetical, whether searched or browsed. */
 export async function listCompanies(
-  { db, clock }: Platform,
+  { db, clock, config }: Platform,
   { q = '', cursor }: z.output<typeof directoryQuery>
 ): Promise<Page<Listing>> {
   const { id, slug, name, serviceType, city, state, logoId, sortKey } =
@@ -22,6 +23,7 @@ export async function listCompanies(
   const findable = and(
     sql`${companies.listed} and ${companies.hasGreeting}`,
     gt(companies.openUntil, clock.now()),
+    isReachable(config),
     after && sql`(${sortKey}, ${id}) > (${after[0]}, ${after[1]})`
   );
   const rows = await db
