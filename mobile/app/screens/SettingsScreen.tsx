@@ -1,5 +1,6 @@
 import { formatUsPhone, PLAN_NAMES, type Role } from '@voicemail/contract';
 import { type ReactElement, useState } from 'react';
+import { useHeadStartSetting } from '../../hooks/outbox/useHeadStartSetting';
 import { useUnreadCounts } from '../../hooks/threads/useUnreadCounts';
 import { usePlan } from '../../hooks/plan/usePlan';
 import { useSession } from '../../hooks/account/useSession';
@@ -17,6 +18,7 @@ import { ListRow } from '../components/common/ListRow';
 import { Notice } from '../components/common/Notice';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { Section } from '../components/common/Section';
+import { ToggleRow } from '../components/common/ToggleRow';
 
 function PlanRow(): ReactElement {
   const stack = useStack();
@@ -47,6 +49,24 @@ function OtherSideNotice({ role }: { role: Role }): ReactElement | null {
           : `Your business has ${unread}. Choose “I run a business” to open the list.`
       }
     />
+  );
+}
+
+function HeadStartSection(): ReactElement | null {
+  const headStart = useHeadStartSetting();
+  if (!headStart) return null;
+  return (
+    <Section title='Sending'>
+      <Card flush>
+        <ToggleRow
+          icon='cloud-upload'
+          label='Upload while recording'
+          hint='Sends faster. Until you tap Send the video is encrypted, and the key stays on this device.'
+          value={headStart.isOn}
+          onChange={headStart.setOn}
+        />
+      </Card>
+    </Section>
   );
 }
 
@@ -85,6 +105,7 @@ export default function SettingsScreen(): ReactElement {
       <Section title='Notifications'>
         <NotificationRows />
       </Section>
+      <HeadStartSection />
       <Section title='Account'>
         <AccountRows />
       </Section>

@@ -1,7 +1,7 @@
 import { forgetPendingLink } from '../links/pendingLink';
 import { clearAccountStorage } from '../storage/accountStorage';
 import type { Account } from './account';
-import { eraseOutbox } from './deviceOutbox';
+import { eraseUnsent } from './deviceOutbox';
 import { signInStore } from './signInStore';
 import { queueSignOut } from './signOuts';
 
@@ -27,15 +27,12 @@ const FORGET_USER: Step[] = [
 const STEPS: Record<Departure, Step[]> = {
   signedOut: [
     async ({ signIn: { token }, accountKey }) => {
-      const sends = await eraseOutbox(accountKey).catch(() => []);
-      const videoIds = sends.flatMap(send =>
-        send.clip && send.announced ? [send.videoId] : []
-      );
+      const videoIds = await eraseUnsent(accountKey).catch(() => []);
       await queueSignOut({ token, videoIds });
     },
     ...FORGET_USER,
   ],
-  deleted: [({ accountKey }) => eraseOutbox(accountKey), ...FORGET_USER],
+  deleted: [({ accountKey }) => eraseUnsent(accountKey), ...FORGET_USER],
   // After these two, drafts and sends wait for the same user to sign in again.
   refused: FORGET_SIGN_IN,
   renewing: [
