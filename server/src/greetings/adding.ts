@@ -37,7 +37,7 @@ export async function findAddedGreeting(
 }
 
 /** Refuses the greeting, or gives the step that adds it in the last place. */
-export async function judgeNewGreeting(
+export async function checkNewGreeting(
   acting: Acting,
   { id, categoryName = null, prompt = null }: NewGreeting,
   video: VideoRow

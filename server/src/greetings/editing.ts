@@ -33,7 +33,7 @@ export async function hasHadVideo(
 }
 
 /** Refuses the edits, or gives the step that makes them. */
-export async function judgeGreetingEdits(
+export async function checkGreetingEdits(
   acting: Acting,
   id: string,
   { categoryName, prompt, position }: GreetingEdits,

@@ -1,9 +1,9 @@
 export {
   findAddedGreeting,
-  judgeNewGreeting,
+  checkNewGreeting,
   type NewGreeting,
 } from './adding';
 export { findCategory, type Category } from './category';
-export { hasHadVideo, judgeGreetingEdits, type GreetingEdits } from './editing';
+export { hasHadVideo, checkGreetingEdits, type GreetingEdits } from './editing';
 export { isGreetingOnShow, listGreetings } from './lineup';
 export { registerGreetings } from './routes';

@@ -12,9 +12,9 @@ import {
 } from '@voicemail/contract/shapes';
 import type { FastifyReply } from 'fastify';
 import { actAs } from '../accounts';
-import { judgeGreetingEdits } from '../greetings';
+import { checkGreetingEdits } from '../greetings';
 import type { Api, Platform } from '../platform';
-import { findSentMessage, judgeReply } from '../threads';
+import { findSentMessage, checkReply } from '../threads';
 import { postSend, type Send } from './send';
 
 export function registerSends(api: Api, platform: Platform): void {
@@ -61,7 +61,7 @@ export function registerSends(api: Api, platform: Platform): void {
       }
       return actAs(platform, viewer, async acting => {
         const earlier = await findSentMessage(acting, threadId, body);
-        return earlier ?? (await judgeReply(acting, threadId, body, null))();
+        return earlier ?? (await checkReply(acting, threadId, body, null))();
       });
     }
   );
@@ -99,7 +99,7 @@ export function registerSends(api: Api, platform: Platform): void {
         });
       }
       return actAs(platform, viewer, async acting =>
-        (await judgeGreetingEdits(acting, id, body))()
+        (await checkGreetingEdits(acting, id, body))()
       );
     }
   );

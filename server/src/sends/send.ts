@@ -9,8 +9,8 @@ import { actAs, type Acting } from '../accounts';
 import {
   findAddedGreeting,
   hasHadVideo,
-  judgeGreetingEdits,
-  judgeNewGreeting,
+  checkGreetingEdits,
+  checkNewGreeting,
   type GreetingEdits,
   type NewGreeting,
 } from '../greetings';
@@ -18,8 +18,8 @@ import type { Platform, Transaction, Viewer } from '../platform';
 import {
   findSentMessage,
   findStartedThread,
-  judgeNewThread,
-  judgeReply,
+  checkNewThread,
+  checkReply,
   type NewMessage,
   type NewThread,
 } from '../threads';
@@ -56,21 +56,21 @@ interface SendRules<Kind extends SendKind> {
 }
 
 const SEND_RULES: { [Kind in SendKind]: SendRules<Kind> } = {
-  thread: { findResult: findStartedThread, check: judgeNewThread },
+  thread: { findResult: findStartedThread, check: checkNewThread },
   reply: {
     findResult: (acting, body) => findSentMessage(acting, body.threadId, body),
     check: (acting, body, video) =>
-      judgeReply(acting, body.threadId, body, video),
+      checkReply(acting, body.threadId, body, video),
   },
-  greeting: { findResult: findAddedGreeting, check: judgeNewGreeting },
+  greeting: { findResult: findAddedGreeting, check: checkNewGreeting },
   replacement: {
     async findResult(acting, body) {
       if (!(await hasHadVideo(acting, body.id, body.videoId))) return undefined;
-      const makeOtherEdits = await judgeGreetingEdits(acting, body.id, body);
+      const makeOtherEdits = await checkGreetingEdits(acting, body.id, body);
       return makeOtherEdits();
     },
     check: (acting, body, video) =>
-      judgeGreetingEdits(acting, body.id, body, video),
+      checkGreetingEdits(acting, body.id, body, video),
   },
 };
 

@@ -6,7 +6,7 @@ export {
 export { isCallerBlocked } from './blocks';
 export { isVideoSentTo, requireOwnThread } from './parties';
 export { isReachable } from '../companies/reach';
-export { findSentMessage, judgeReply, type NewMessage } from './replying';
+export { findSentMessage, checkReply, type NewMessage } from './replying';
 export { registerThreads } from './routes';
 export { unindexParty } from './searchIndex';
-export { findStartedThread, judgeNewThread, type NewThread } from './starting';
+export { findStartedThread, checkNewThread, type NewThread } from './starting';

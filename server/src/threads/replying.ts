@@ -40,7 +40,7 @@ export async function findSentMessage(
 }
 
 /** Refuses the reply, or gives the step that adds it to its thread. */
-export async function judgeReply(
+export async function checkReply(
   acting: Acting,
   threadId: string,
   message: NewMessage,

@@ -32,7 +32,7 @@ export async function findStartedThread(
 }
 
 /** Refuses the thread, or gives the step that starts it with its message. */
-export async function judgeNewThread(
+export async function checkNewThread(
   acting: Acting,
   newThread: NewThread,
   video: VideoRow

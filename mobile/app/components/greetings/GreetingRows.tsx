@@ -109,7 +109,7 @@ export function GreetingRow({
             />
           </View>
           <View style={styles.status}>
-            <SendStatus item={send} />
+            <SendStatus send={send} />
           </View>
         </View>
       ))}
@@ -135,7 +135,7 @@ export function QueuedGreetingRow({ send }: { send: Send }): ReactElement {
         />
       </View>
       <View style={styles.status}>
-        <SendStatus item={send} />
+        <SendStatus send={send} />
       </View>
     </Card>
   );
