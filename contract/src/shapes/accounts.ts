@@ -46,7 +46,7 @@ export const serverInfoShape = z.object({
   pairingRequired: z.boolean(),
   googleWebClientId: z.string().nullable(),
   testPurchases: z.boolean(),
-  mailOn: z.boolean().optional().describe('Whether this server sends mail'),
+  mailOn: z.boolean().describe('Whether this server sends mail'),
   operatorContact: z.string().nullable(),
   termsUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),

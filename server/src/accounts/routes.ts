@@ -26,7 +26,7 @@ interface AccountHooks {
 export function registerAccounts(
   api: Api,
   platform: Platform,
-  hooks?: AccountHooks
+  hooks: AccountHooks
 ): void {
   const checkIdentity = createIdentityCheck(platform);
   api.authenticateWith(async token => {
@@ -87,7 +87,7 @@ export function registerAccounts(
           user.displayName !== before.displayName ||
           user.phone !== before.phone
         ) {
-          await hooks?.onContactChanged(acting);
+          await hooks.onContactChanged(acting);
         }
         return presentUser(user);
       })

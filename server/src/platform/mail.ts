@@ -9,7 +9,12 @@ import type { Platform } from './open';
 export const MAIL_QUEUE = 'mail';
 
 // The first retry comes within seconds. They slow to one an hour, for three days.
-const RETRIES = { retryDelay: 2, retryDelayMax: 60 * 60, retryLimit: 80 };
+const RETRIES = {
+  retryDelay: 2,
+  retryBackoff: true,
+  retryDelayMax: 60 * 60,
+  retryLimit: 80,
+};
 // The library's own would let a silent server hold a worker for ten minutes.
 const TIMEOUTS = {
   connectionTimeout: 15_000,
