@@ -1,7 +1,7 @@
+import type { SendPurpose } from '@voicemail/contract';
 import { type ReactElement, useState } from 'react';
 import type {
   RecorderParams,
-  RecorderPurpose,
   StackScreenProps,
 } from '../../constants/routes';
 import { useRecorderExit } from '../../hooks/recorder/useRecorderExit';
@@ -16,7 +16,7 @@ import { LeaveSheet } from '../components/recorder/LeaveSheet';
 import { ReviewStage } from '../components/recorder/ReviewStage';
 import { WithSendOutlook } from '../components/recorder/WithSendOutlook';
 
-/** A link to another purpose starts afresh, so a take never changes hands. */
+/** A link to another purpose starts afresh, so a draft never changes hands. */
 export default function RecorderScreen({
   route: { params },
 }: StackScreenProps<'Recorder'>): ReactElement {
@@ -26,7 +26,7 @@ export default function RecorderScreen({
 function Recorder({ params }: { params: RecorderParams }): ReactElement {
   const { goBack } = useStack();
   const { source, ...firstPurpose } = params;
-  const [purpose, setPurpose] = useState<RecorderPurpose>(firstPurpose);
+  const [purpose, setPurpose] = useState<SendPurpose>(firstPurpose);
   const [prefersGallery, setPrefersGallery] = useState(source === 'gallery');
   const [offersRole, setOffersRole] = useState(true);
   const [stage, session] = useRecorderSession(purpose);
@@ -45,7 +45,7 @@ function Recorder({ params }: { params: RecorderParams }): ReactElement {
           stage.name === 'review' ? (
             <ReviewStage
               {...shared}
-              take={stage.take}
+              draft={stage.draft}
               origin={stage.origin}
               block={outlook.block}
               onSent={exit.follow}
@@ -54,7 +54,7 @@ function Recorder({ params }: { params: RecorderParams }): ReactElement {
             <CaptureStage
               {...shared}
               {...{ outlook, prefersGallery, offersRole }}
-              // The camera stays off while a discarded take's screen slides away.
+              // The camera stays off while a discarded draft's screen slides away.
               stage={exit.isLeaving ? { name: 'opening' } : stage}
               onUseCamera={() => setPrefersGallery(false)}
               onDeclineRole={() => setOffersRole(false)}

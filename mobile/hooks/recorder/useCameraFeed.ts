@@ -1,15 +1,15 @@
 import type { CameraView, CameraViewProps } from 'expo-camera';
+import { openSettings } from 'expo-linking';
 import { type Ref, useCallback, useEffect, useMemo, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
-import { obtainCameraAccess } from '../../services/recorder/camera/phoneAccess';
-import { phoneCamcorder } from '../../services/recorder/camera/phoneCamcorder';
+import { obtainCameraAccess, phoneCamcorder } from '../../services/recorder/phoneCamera';
 import {
   type CameraFeed,
   type CameraProblem,
   type CameraStatus,
   type Facing,
   VIDEO_BITS_PER_SECOND,
-} from '../../services/recorder/camera/types';
+} from '../../services/recorder/cameraTypes';
 import { onForegroundChange } from '../../services/network';
 
 export type CameraPicture = CameraViewProps & { ref: Ref<CameraView> };
@@ -106,5 +106,9 @@ export function useCameraFeed(
     // expo-camera can't tell. A phone's light is beside its rear camera.
     hasTorch: facing === 'back',
     retry: () => void open(true),
+    settings: {
+      directions: 'Allow it in Settings, then come back.',
+      open: () => void openSettings(),
+    },
   };
 }

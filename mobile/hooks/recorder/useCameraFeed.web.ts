@@ -2,21 +2,21 @@ import { useEffect, useReducer, useState } from 'react';
 import {
   type BrowserCamera,
   openBrowserCamera,
-} from '../../services/recorder/camera/browserCamera';
+} from '../../services/recorder/browserCamera';
 import type {
   CameraFeed,
   CameraProblem,
   CameraStatus,
   Facing,
-} from '../../services/recorder/camera/types';
+} from '../../services/recorder/cameraTypes';
 import { onForegroundChange } from '../../services/network';
 
 export type CameraPicture = Pick<BrowserCamera, 'stream' | 'facesUser'>;
 
 type Opened = BrowserCamera | CameraProblem | null;
 
-function statusOf(opened: Opened): CameraStatus {
-  if (opened === null) return { phase: 'starting' };
+function statusOf(opened: Opened, isAsking: boolean): CameraStatus {
+  if (opened === null) return { phase: isAsking ? 'asking' : 'starting' };
   return typeof opened === 'string'
     ? { phase: 'failed', problem: opened }
     : { phase: 'ready', camcorder: opened.camcorder };
@@ -27,17 +27,19 @@ export function useCameraFeed(
   torch: boolean
 ): CameraFeed<CameraPicture> {
   const [opened, setOpened] = useState<Opened>(null);
+  const [isAsking, setAsking] = useState(false);
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
   const camera = typeof opened === 'string' ? null : opened;
   const hasFailed = typeof opened === 'string';
 
   useEffect(() => {
     let isCurrent = true;
-    const opening = openBrowserCamera(facing);
+    const opening = openBrowserCamera(facing, () => isCurrent && setAsking(true));
     void opening.then(result => isCurrent && setOpened(result));
     return () => {
       isCurrent = false;
       setOpened(null);
+      setAsking(false);
       void opening.then(result => typeof result !== 'string' && result.close());
     };
   }, [facing, attempt]);
@@ -60,10 +62,16 @@ export function useCameraFeed(
   }, [camera, torch]);
 
   return {
-    status: statusOf(opened),
+    status: statusOf(opened, isAsking),
     picture: camera,
     canFlip: camera?.canFlip ?? false,
     hasTorch: camera?.hasTorch ?? false,
     retry,
+    // No page may link to a browser's settings.
+    settings: {
+      directions:
+        'Open the site settings from the icon beside this page’s address, allow the camera and microphone, then try again.',
+      open: null,
+    },
   };
 }

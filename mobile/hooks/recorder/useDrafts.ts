@@ -1,45 +1,44 @@
 import { useEffect, useMemo, useState } from 'react';
 import { onForegroundChange } from '../../services/network';
-import {
-  discardDraft,
-  listUnsentDrafts,
-  openRecorderStore,
-  draftsChanged,
-} from '../../services/recorder/drafts';
-import type { RecorderDraft } from '../../services/recorder/types';
+import { companyIdOf } from '../../services/recorder/destinations';
+import { Drafts, draftsChanged, type RecorderDraft } from '../../services/recorder/drafts';
 import { useSession } from '../account/useSession';
+import { useHeadStart } from '../outbox/useOutbox';
 
-export type { RecorderDraft };
-
-export interface Drafts {
-  /** Oldest first, without one that is open in a Recorder. */
-  drafts: RecorderDraft[];
-  discard: (id: string) => Promise<void>;
+export function useDraftStore(): Drafts {
+  const { accountKey } = useSession();
+  const headStart = useHeadStart();
+  return useMemo(() => new Drafts(accountKey, headStart), [accountKey, headStart]);
 }
 
-export function useDrafts(): Drafts {
-  const { accountKey } = useSession();
-  const store = useMemo(() => openRecorderStore(accountKey), [accountKey]);
+/** Oldest first, without one that is open in a Recorder; all, or one company's. */
+export function useDrafts(companyId?: string): {
+  drafts: RecorderDraft[];
+  discard: (id: string) => Promise<void>;
+} {
+  const store = useDraftStore();
   const [drafts, setDrafts] = useState<RecorderDraft[]>([]);
 
   useEffect(() => {
     let latest = 0;
     async function refresh(): Promise<void> {
       const mine = ++latest;
-      const unsent = await listUnsentDrafts(store).catch(() => []);
-      if (mine === latest) setDrafts(unsent);
+      const found = await store.list().catch(() => []);
+      if (mine === latest) setDrafts(found);
     }
     void refresh();
-    // Another tab may have left a take, or sent one.
-    const stops = [
-      draftsChanged.subscribe(refresh),
-      onForegroundChange(refresh),
-    ];
+    // Another tab may have left a draft, or sent one.
+    const stops = [draftsChanged.subscribe(refresh), onForegroundChange(refresh)];
     return () => {
       latest = -1;
       stops.forEach(stop => stop());
     };
   }, [store]);
 
-  return { drafts, discard: id => discardDraft(store, id) };
+  return {
+    drafts: drafts.filter(
+      ({ details }) => !companyId || companyIdOf(details.destination) === companyId
+    ),
+    discard: id => store.discard(id),
+  };
 }

@@ -4,16 +4,18 @@ import {
   GALLERY_OPENING_DELAY_MS,
   pickGalleryClip,
 } from '../../services/recorder/gallery';
-import { DraftFailure } from '../../services/recorder/failures';
+import { DraftFailure } from '../../services/recorder/drafts';
 import type { RecorderSession } from '../../services/recorder/recorderSession';
-import type { Destination } from '../../services/recorder/types';
+import type { Destination } from '../../services/recorder/destinations';
 import { resolveUrl } from '../../utils/resolveUrl';
 import { useServerInfo } from '../common/useServerInfo';
 
-/** The ways to a take other than the camera. Null where one is not offered. */
+/** The ways to a draft other than the Recorder's camera. Null where one is not offered. */
 export interface OutsideClips {
   pick: (() => Promise<void>) | null;
-  takeSample: (() => Promise<void>) | null;
+  /** The device's own camera app, for a browser that can't record. */
+  capture: () => Promise<void>;
+  fetchSample: (() => Promise<void>) | null;
 }
 
 export function useOutsideClips(
@@ -23,10 +25,14 @@ export function useOutsideClips(
   const sampleUrl = useServerInfo().data?.sampleClipUrl;
 
   const pick = (): Promise<void> =>
-    session.bringIn(pickGalleryClip, destination, 'picked');
+    session.importClip(pickGalleryClip, destination, 'picked');
 
-  const takeSample = (url: string): Promise<void> =>
-    session.bringIn(
+  const facing = destination.isFromHolder ? 'front' : 'back';
+  const capture = (): Promise<void> =>
+    session.importClip(onBusy => pickGalleryClip(onBusy, facing), destination, 'captured');
+
+  const fetchSample = (url: string): Promise<void> =>
+    session.importClip(
       onBusy => {
         onBusy();
         return downloadClip(resolveUrl(url)).catch(() => {
@@ -41,7 +47,8 @@ export function useOutsideClips(
 
   return {
     pick: destination.isFromHolder ? pick : null,
-    takeSample: sampleUrl ? () => takeSample(sampleUrl) : null,
+    capture,
+    fetchSample: sampleUrl ? () => fetchSample(sampleUrl) : null,
   };
 }
 

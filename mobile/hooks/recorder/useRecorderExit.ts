@@ -13,14 +13,14 @@ import type {
 import { useStack } from '../common/useStack';
 
 export interface RecorderExit {
-  /** Set while the user is being asked what to do with the take. */
+  /** Set while the user is being asked what to do with the draft. */
   isAsking: boolean;
   isLeaving: boolean;
   stay: () => void;
   leaveKeeping: () => void;
   leaveDiscarding: () => Promise<void>;
   /** Gives way to the screen where this send shows. */
-  follow: (item: Send) => void;
+  follow: (send: Send) => void;
 }
 
 /** Catches every way out, the back button and gestures included. */
@@ -44,8 +44,8 @@ export function useRecorderExit(
     if (allowed) navigation.dispatch(allowed);
   }, [allowed, navigation]);
 
-  function follow(item: Send): void {
-    const threadId = threadIdOf(item);
+  function follow(send: Send): void {
+    const threadId = threadIdOf(send);
     const beneath = navigation.getState().routes.at(-2);
     const isBeneath =
       beneath?.name === 'Thread' &&

@@ -1,30 +1,25 @@
+import type { SendPurpose } from '@voicemail/contract';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import type { RecorderPurpose } from '../../constants/routes';
-import { openRecorderStore, purposeKey } from '../../services/recorder/drafts';
-import {
-  createRecorderSession,
-  type Stage,
-  type RecorderSession,
-} from '../../services/recorder/recorderSession';
-import { useSession } from '../account/useSession';
+import { RecorderSession, type Stage } from '../../services/recorder/recorderSession';
+import { useDraftStore } from './useDrafts';
 
-export type { RecorderDraft, DraftOrigin } from '../../services/recorder/types';
-export { purposeKey, type Stage, type RecorderSession };
+export type { CameraFeed, CameraProblem } from '../../services/recorder/cameraTypes';
+export { purposeKey } from '../../services/recorder/destinations';
+export type { RecorderDraft } from '../../services/recorder/drafts';
+export type { DraftOrigin } from '../../services/recorder/recorderSession';
+export type { Stage, RecorderSession };
 
-/** Opens on the unsent take that was made for `purpose`, if there is one. */
-export function useRecorderSession(
-  purpose: RecorderPurpose
-): [Stage, RecorderSession] {
-  const { accountKey } = useSession();
-  const [key] = useState(() => purposeKey(purpose));
-  const [session] = useState(() =>
-    createRecorderSession(openRecorderStore(accountKey))
-  );
+/** Opens on the draft that was made for `purpose`, if there is one. */
+export function useRecorderSession(purpose: SendPurpose): [Stage, RecorderSession] {
+  const drafts = useDraftStore();
+  const [openedFor] = useState(purpose);
+  const [session] = useState(() => new RecorderSession(drafts));
 
   useEffect(() => {
-    void session.open(key);
-    return session.close;
-  }, [session, key]);
+    void session.open(openedFor);
+    return () => session.close();
+  }, [session, openedFor]);
 
-  return [useSyncExternalStore(session.subscribe, session.getStage), session];
+  const stage = useSyncExternalStore(session.changes.subscribe, () => session.stage);
+  return [stage, session];
 }

@@ -1,7 +1,8 @@
+import type { SendPurpose } from '@voicemail/contract';
 import { arrangeSlots, isGreetingSend } from '../../services/greetings/slots';
 import {
+  type Destination,
   greetingDestination,
-  type PurposeOf,
   replacementDestination,
   replyDestination,
   threadDestination,
@@ -16,7 +17,6 @@ import {
   type SendBlock,
   THREAD_GONE,
 } from '../../services/recorder/sendBlocks';
-import type { Destination } from '../../services/recorder/types';
 import { isRefusal } from '../../utils/failures';
 import { useCompanyPage } from '../company/useCompanyPage';
 import { useCompanyThreads } from '../company/useCompanyThreads';
@@ -28,7 +28,7 @@ import { useThread } from '../threads/useThread';
 export { headlineOf } from '../../services/recorder/destinations';
 export { greetingDestination, replyDestination };
 export type { WayOn } from '../../services/recorder/sendBlocks';
-export type { Destination, PurposeOf, SendBlock };
+export type { Destination, SendBlock };
 
 /**
  * Where a video would go, and what would refuse it, by what this device knows.
@@ -41,7 +41,7 @@ export interface SendOutlook {
   query: { error: unknown; isFetching: boolean; refetch: () => unknown };
 }
 
-export function useNewThreadOutlook(purpose: PurposeOf<'thread'>): SendOutlook {
+export function useNewThreadOutlook(purpose: SendPurpose<'thread'>): SendOutlook {
   const query = useCompanyPage(purpose.slug);
   const page = query.data;
   const { rows } = useCompanyThreads(page?.id);
@@ -56,7 +56,7 @@ export function useNewThreadOutlook(purpose: PurposeOf<'thread'>): SendOutlook {
   };
 }
 
-export function useReplyOutlook({ threadId }: PurposeOf<'reply'>): SendOutlook {
+export function useReplyOutlook({ threadId }: SendPurpose<'reply'>): SendOutlook {
   const {
     conversation,
     repliesLeft,
@@ -76,7 +76,7 @@ export function useReplyOutlook({ threadId }: PurposeOf<'reply'>): SendOutlook {
 }
 
 export function useGreetingOutlook(
-  purpose: PurposeOf<'greeting' | 'replacement'>
+  purpose: SendPurpose<'greeting' | 'replacement'>
 ): SendOutlook {
   const plan = usePlan().data;
   const query = useGreetings();

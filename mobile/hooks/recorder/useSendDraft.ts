@@ -1,8 +1,7 @@
 import { readMessageText, tidyMessage } from '@voicemail/contract';
 import { useRef, useState } from 'react';
 import type { Send } from '../../services/outbox/types';
-import { describeDraftFailure } from '../../services/recorder/failures';
-import type { RecorderDraft } from '../../services/recorder/types';
+import { describeDraftFailure, type RecorderDraft } from '../../services/recorder/drafts';
 import { haptics } from '../../utils/haptics';
 import { useOutboxActions } from '../outbox/useOutbox';
 
@@ -14,15 +13,15 @@ export interface DraftSending {
 }
 
 export function useSendDraft(
-  { id, draft }: RecorderDraft,
-  onSent: (item: Send) => void
+  { id, details }: RecorderDraft,
+  onSent: (send: Send) => void
 ): DraftSending {
   const outbox = useOutboxActions();
   // State alone would let in a second tap that comes before the next render.
   const wasTapped = useRef(false);
   const [isSending, setSending] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
-  const note = tidyMessage(draft.note) ? readMessageText(draft.note) : null;
+  const note = tidyMessage(details.note) ? readMessageText(details.note) : null;
 
   async function send(): Promise<void> {
     if (note?.problem) return haptics.failure();
@@ -30,7 +29,7 @@ export function useSendDraft(
     wasTapped.current = true;
     setSending(true);
     try {
-      const { target } = draft.destination;
+      const { target } = details.destination;
       onSent(await outbox.send({ target, draftId: id, text: note?.value }));
       haptics.success();
     } catch (error) {

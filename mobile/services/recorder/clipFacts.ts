@@ -1,5 +1,11 @@
 import { getThumbnailAsync } from 'expo-video-thumbnails';
-import type { ClipFacts } from './outsideClip';
+
+export interface ClipFacts {
+  /** Null when the device can't tell. */
+  durationSec: number | null;
+  /** A cached image file on phones, and a data URL on the web. */
+  thumbnailUri: string | null;
+}
 
 /** Never rejects: a clip can be sent without either fact. */
 export async function readClipFacts(uri: string): Promise<ClipFacts> {

@@ -1,4 +1,4 @@
-import { type ClipFacts, knownSeconds } from './outsideClip';
+import type { ClipFacts } from './clipFacts';
 
 const THUMBNAIL_SIDE = 240;
 /** A hidden tab, or a phone that is saving power, may never load the video. */
@@ -36,9 +36,14 @@ export async function readClipFacts(uri: string): Promise<ClipFacts> {
   Object.assign(video, { muted: true, playsInline: true, src: uri });
   try {
     await nextEvent(video, 'loadedmetadata');
-    // A browser's own recording states no length until it is read to the end.
-    if (video.duration === Infinity) await seek(video, Number.MAX_SAFE_INTEGER);
-    facts.durationSec = knownSeconds(video.duration);
+    // A browser's own recording states no length. Chromium then says infinity,
+    // and Firefox gives what it has read so far.
+    let seconds;
+    do {
+      seconds = video.duration;
+      await seek(video, Number.MAX_SAFE_INTEGER);
+    } while (video.duration !== seconds && video.duration > 0);
+    facts.durationSec = (Number.isFinite(seconds) && seconds) || null;
     await seek(video, Math.min(0.5, video.duration / 2));
     facts.thumbnailUri = drawFrame(video);
   } catch {

@@ -2,18 +2,27 @@ import {
   type CompanyPage,
   GENERAL_CATEGORY,
   type Greeting,
+  type SendPurpose,
+  type SendTarget,
 } from '@voicemail/contract';
-import type { RecorderPurpose } from '../../constants/routes';
 import type { Conversation } from '../threads/conversations';
-import type { Destination } from './types';
 
-export type PurposeOf<Name extends RecorderPurpose['purpose']> = Extract<
-  RecorderPurpose,
-  { purpose: Name }
->;
+/** Who a video is for. A draft keeps it, so that sending needs no network. */
+export interface Destination {
+  purpose: SendPurpose;
+  target: SendTarget;
+  /** The other party's name, or null for a greeting. */
+  recipient: string | null;
+  /** The company that a caller's reply goes to. A new thread's is in `target`. */
+  companyId?: string;
+  categoryName: string | null;
+  prompt: string | null;
+  /** Holders alone may send from the gallery. */
+  isFromHolder: boolean;
+}
 
 export function threadDestination(
-  purpose: PurposeOf<'thread'>,
+  purpose: SendPurpose<'thread'>,
   page: CompanyPage
 ): Destination {
   const { id, slug, name, logoUrl, plan, greetings } = page;
@@ -28,7 +37,8 @@ export function threadDestination(
     target: {
       kind: 'thread',
       company: { id, slug, name, logoUrl },
-      greetingId: greeting?.id ?? null,
+      // The server remembers the name of a category that was just deleted.
+      greetingId: greeting?.id ?? purpose.greetingId ?? null,
       categoryName,
     },
     recipient: name,
@@ -44,6 +54,7 @@ export function replyDestination(conversation: Conversation): Destination {
     purpose: { purpose: 'reply', threadId },
     target: { kind: 'reply', threadId },
     recipient: name,
+    companyId: thread?.side === 'caller' ? thread.company.id : undefined,
     categoryName,
     prompt: null,
     isFromHolder: thread?.side === 'holder',
@@ -51,7 +62,7 @@ export function replyDestination(conversation: Conversation): Destination {
 }
 
 export function greetingDestination(
-  purpose: PurposeOf<'greeting'>
+  purpose: SendPurpose<'greeting'>
 ): Destination {
   const categoryName = purpose.categoryName || null;
   const prompt = purpose.prompt || null;
@@ -81,4 +92,22 @@ export function replacementDestination(greeting: Greeting): Destination {
 export function headlineOf({ recipient, target }: Destination): string {
   if (recipient !== null) return `To ${recipient}`;
   return target.kind === 'replacement' ? 'Replace greeting' : 'New greeting';
+}
+
+export function companyIdOf({ target, companyId }: Destination): string | undefined {
+  return target.kind === 'thread' ? target.company.id : companyId;
+}
+
+/** Equal for two ways of opening the Recorder that mean the same video. */
+export function purposeKey(purpose: SendPurpose): string {
+  switch (purpose.purpose) {
+    case 'thread':
+      return `thread/${purpose.slug.toLowerCase()}/${purpose.greetingId ?? ''}`;
+    case 'reply':
+      return `reply/${purpose.threadId}`;
+    case 'greeting':
+      return `greeting/${purpose.categoryName ?? ''}`;
+    case 'replacement':
+      return `replacement/${purpose.greetingId}`;
+  }
 }

@@ -1,149 +1,184 @@
-import { LIMITS } from '@voicemail/contract';
-import type { RecorderPurpose } from '../../constants/routes';
+import { LIMITS, type SendPurpose } from '@voicemail/contract';
+import { randomUUID } from 'expo-crypto';
 import { createSignal } from '../../utils/signal';
-import {
-  abandonedDraftId,
-  findStrayFootage,
-  releaseCameraFolder,
-} from './camera/strayFootage';
-import { openClipPlayback } from '../clips/clipFiles';
-import { readClipFacts } from './clipFacts';
-import { openDraftStore } from './deviceDrafts';
-import { createProcessLocks, withLock } from '../storage/processLocks';
-import type {
-  HeldDraft,
-  RecorderStore,
-  RecorderDraft,
-  DraftDetails,
-} from './types';
+import { clipFiles, openClipPlayback } from '../clips/clipFiles';
+import type { ClipSource } from '../clips/clipTypes';
+import type { HeadStart } from '../outbox/headStart';
+import { type Draft, DraftGoneError, openRecords } from '../outbox/records';
+import { deviceLocks } from '../storage/deviceLocks';
+import { withLock } from '../storage/processLocks';
+import { openRecordTable } from '../storage/recordTable';
+import { abandonedDraftId, findStrayClip, releaseCameraFolder } from './cameraStorage';
+import { type ClipFacts, readClipFacts } from './clipFacts';
+import { type Destination, purposeKey } from './destinations';
 
 /** Less than this is a file header with no picture after it. */
-const LEAST_FOOTAGE_BYTES = 4096;
+const LEAST_CLIP_BYTES = 4096;
 
-const turns = createProcessLocks();
+export interface DraftDetails {
+  destination: Destination;
+  note: string;
+  /** False while filming, and so also after a crash or a closed tab. */
+  isFinished: boolean;
+  /** The microphone gave nothing from start to end. */
+  isSilent?: boolean;
+}
 
-/** Emitted when this tab lets go of a take, or discards one. */
+export type RecorderDraft = Draft<DraftDetails>;
+
+/** Why there is no draft, in words for the user. */
+export class DraftFailure extends Error {}
+
+export const DISK_FULL_WORDS =
+  'This device is out of storage. Free up some space, then try again.';
+
+export function describeDraftFailure(error: unknown): string {
+  if (error instanceof DraftFailure || error instanceof DraftGoneError) {
+    return error.message;
+  }
+  const { name = '', message = '' } = (error ?? {}) as Partial<Error>;
+  return /quota|space|ENOSPC|SQLITE_FULL/i.test(name + message)
+    ? DISK_FULL_WORDS
+    : `The video could not be saved on this device. ${message}`.trim();
+}
+
+/** Emitted when this tab lets go of a draft, or discards one. */
 export const draftsChanged = createSignal();
 
-export function openRecorderStore(accountKey: string): RecorderStore {
-  return openDraftStore<DraftDetails>(accountKey);
-}
+// A tab of the last release that is still open knows the lock by this name.
+const lockOf = (id: string): string => `take/${id}`;
 
-function announcing(release: () => void): () => void {
-  return () => {
-    release();
-    // A lock comes free a moment after it is let go.
-    setTimeout(draftsChanged.emit, 100);
-  };
-}
+/** One account's drafts, on this device's disk. */
+export class Drafts {
+  private readonly records;
 
-/** Holds a new take while `fill` gives it a video, and after. */
-export async function withNewDraft(
-  store: RecorderStore,
-  mimeType: string,
-  draft: DraftDetails,
-  fill: (id: string) => Promise<Omit<HeldDraft, 'release'>>
-): Promise<HeldDraft> {
-  const begun = await store.beginDraft({ mimeType, draft });
-  const release = announcing(begun.release);
-  try {
-    return { ...(await fill(begun.id)), release };
-  } catch (error) {
-    // Footage that was stored is offered later. An empty take clears itself.
-    release();
-    throw error;
+  constructor(
+    accountKey: string,
+    private readonly headStart: Pick<HeadStart, 'draftChanged' | 'draftDiscarded'>
+  ) {
+    this.records = openRecords(openRecordTable(accountKey));
   }
-}
 
-/** Null, and the take is gone, when nothing was filmed. */
-export async function finishFilmedDraft(
-  store: RecorderStore,
-  id: string,
-  filmedSeconds?: number
-): Promise<RecorderDraft | null> {
-  const { clip, draft } = await store.updateDraft(id, {});
-  if (clip.sizeBytes < LEAST_FOOTAGE_BYTES) {
-    await store.discardDraft(id);
-    return null;
+  /** No tab is offered the draft until the function that this gives is called. */
+  async hold(id: string): Promise<() => void> {
+    const release = await deviceLocks.acquire(lockOf(id));
+    return () => {
+      release();
+      // A lock comes free a moment after it is let go.
+      setTimeout(draftsChanged.emit, 100);
+    };
   }
-  const playback = await openClipPlayback(clip);
-  const facts = await readClipFacts(playback.uri).finally(playback.release);
-  const seconds = facts.durationSec ?? filmedSeconds;
-  return store.updateDraft(id, {
-    // A recorder that stops at 5:00 writes a little more. The server trims it.
-    durationSec:
-      seconds === undefined ? null : Math.min(seconds, LIMITS.clipSeconds),
-    thumbnailUri: facts.thumbnailUri,
-    draft: { ...draft, isFinished: true },
-  });
-}
 
-/** A phone that killed the app mid-recording may have left a playable file. */
-async function adoptAbandonedFootage(store: RecorderStore): Promise<void> {
-  const id = abandonedDraftId();
-  if (!id) return;
-  // Throws for another account's take, whose footage must stay theirs.
-  await store.updateDraft(id, {});
-  const footage = await findStrayFootage(id);
-  if (footage) await store.addToDraft(id, footage);
-  releaseCameraFolder(id);
-}
-
-/** Oldest first, without those that a recorder in any tab has open. */
-export async function listUnsentDrafts(
-  store: RecorderStore
-): Promise<RecorderDraft[]> {
-  // One at a time: a second mover would delete the file that the first put in.
-  await withLock(turns, 'adoption', () => adoptAbandonedFootage(store)).catch(
-    () => {}
-  );
-  const unsent: RecorderDraft[] = [];
-  for (const take of await store.listDrafts()) {
-    if (take.draft.isFinished || take.clip.sizeBytes >= LEAST_FOOTAGE_BYTES) {
-      unsent.push(take);
-    } else await store.discardDraft(take.id);
+  /** The new draft is empty, and held. */
+  async begin(
+    mimeType: string,
+    details: DraftDetails
+  ): Promise<{ id: string; release: () => void }> {
+    const id = randomUUID();
+    const release = await this.hold(id);
+    const clip = { id, mimeType, sizeBytes: 0, durationSec: null, thumbnail: null };
+    await this.records.change(id, () => ({
+      draft: { id, startedAt: Date.now(), clip, details },
+    }));
+    return { id, release };
   }
-  return unsent;
-}
 
-/** Equal for two ways of opening the Recorder that mean the same video. */
-export function purposeKey(purpose: RecorderPurpose): string {
-  switch (purpose.purpose) {
-    case 'thread':
-      return `thread/${purpose.slug.toLowerCase()}/${purpose.greetingId ?? ''}`;
-    case 'reply':
-      return `reply/${purpose.threadId}`;
-    case 'greeting':
-      return `greeting/${purpose.categoryName ?? ''}`;
-    case 'replacement':
-      return `replacement/${purpose.greetingId}`;
+  /** Phones move the one file in. The web appends each chunk, in call order. */
+  async add(id: string, source: ClipSource): Promise<void> {
+    await clipFiles.add(id, source);
+    this.headStart.draftChanged(id);
   }
-}
 
-/** The unsent take that was made for this purpose, if there is one. */
-export async function resumeDraft(
-  store: RecorderStore,
-  key: string
-): Promise<HeldDraft | null> {
-  const found = (await listUnsentDrafts(store)).find(
-    ({ draft }) => purposeKey(draft.destination.purpose) === key
-  );
-  if (!found) return null;
-  const release = announcing(await store.holdDraft(found.id));
-  const take = await (
-    found.draft.isFinished
-      ? store.updateDraft(found.id, {})
-      : finishFilmedDraft(store, found.id)
-  ).catch(() => null);
-  if (take) return { take, origin: 'resumed', release };
-  release();
-  return null;
-}
+  /** Also measures the clip. Throws once the draft is sent or discarded. */
+  async update(
+    id: string,
+    details: Partial<DraftDetails> = {},
+    facts?: ClipFacts
+  ): Promise<RecorderDraft> {
+    if (!(await this.records.read(id)).draft) throw new DraftGoneError();
+    const clipChanges = {
+      sizeBytes: await clipFiles.measure(id),
+      ...(facts && { durationSec: facts.durationSec }),
+      ...(facts?.thumbnailUri && {
+        thumbnail: await clipFiles.keepThumbnail(id, facts.thumbnailUri),
+      }),
+    };
+    const { draft } = await this.records.change(id, record => {
+      const before = record.draft as RecorderDraft | undefined;
+      if (!before) return record;
+      const clip = { ...before.clip, ...clipChanges };
+      return { draft: { ...before, clip, details: { ...before.details, ...details } } };
+    });
+    if (!draft) throw new DraftGoneError();
+    this.headStart.draftChanged(id);
+    return draft as RecorderDraft;
+  }
 
-export async function discardDraft(
-  store: RecorderStore,
-  id: string
-): Promise<void> {
-  await store.discardDraft(id);
-  draftsChanged.emit();
+  /** Ends a recording. Null, and the draft is gone, when nothing was filmed. */
+  async finish(
+    id: string,
+    filmed?: { seconds: number; isSilent: boolean }
+  ): Promise<RecorderDraft | null> {
+    const { clip } = await this.update(id);
+    if (clip.sizeBytes < LEAST_CLIP_BYTES) {
+      await this.discard(id);
+      return null;
+    }
+    const playback = await openClipPlayback(clip);
+    const facts = await readClipFacts(playback.uri).finally(playback.release);
+    const seconds = facts.durationSec ?? filmed?.seconds ?? null;
+    return this.update(
+      id,
+      { isFinished: true, isSilent: filmed?.isSilent },
+      // A recorder that stops at 5:00 writes a little more. The server trims it.
+      { ...facts, durationSec: seconds && Math.min(seconds, LIMITS.clipSeconds) }
+    );
+  }
+
+  /** Does nothing to a draft that has been sent. */
+  async discard(id: string): Promise<void> {
+    if ((await this.records.read(id)).send) return;
+    // Files go first: a crash then leaves an empty draft, which listing clears.
+    await clipFiles.remove(id);
+    let discarded: Draft | undefined;
+    await this.records.change(id, record => {
+      discarded = record.draft;
+      return record.send ? record : {};
+    });
+    if (discarded) this.headStart.draftDiscarded(discarded);
+    draftsChanged.emit();
+  }
+
+  /** Oldest first, without those that a Recorder in any tab holds. */
+  async list(): Promise<RecorderDraft[]> {
+    // One at a time: a second mover would delete the file that the first put in.
+    await withLock(deviceLocks, 'strayClip', () =>
+      this.adoptStrayClip().catch(() => {})
+    );
+    const found: RecorderDraft[] = [];
+    for (const draft of (await this.records.load()).drafts as RecorderDraft[]) {
+      if (await deviceLocks.isHeld(lockOf(draft.id))) continue;
+      const sizeBytes = await clipFiles.measure(draft.id);
+      const leastBytes = draft.details.isFinished ? 1 : LEAST_CLIP_BYTES;
+      if (sizeBytes < leastBytes) await this.discard(draft.id);
+      else found.push({ ...draft, clip: { ...draft.clip, sizeBytes } });
+    }
+    return found.sort((a, b) => a.startedAt - b.startedAt);
+  }
+
+  async find(purpose: SendPurpose): Promise<RecorderDraft | undefined> {
+    return (await this.list()).find(
+      ({ details }) => purposeKey(details.destination.purpose) === purposeKey(purpose)
+    );
+  }
+
+  /** A phone that killed the app mid-recording may have left a playable file. */
+  private async adoptStrayClip(): Promise<void> {
+    const id = abandonedDraftId();
+    // Another account's clip must stay theirs.
+    if (!id || !(await this.records.read(id)).draft) return;
+    const stray = await findStrayClip(id);
+    if (stray) await this.add(id, stray);
+    releaseCameraFolder(id);
+  }
 }

@@ -1,7 +1,18 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
-import { readClipFacts } from './clipFacts';
-import { GalleryFailure, knownSeconds, type OutsideClip } from './outsideClip';
+import type { ClipSource } from '../clips/clipTypes';
+import type { Facing } from './cameraTypes';
+import { type ClipFacts, readClipFacts } from './clipFacts';
+import { DraftFailure } from './drafts';
+
+/** A clip from the gallery or the camera app, or the demo's sample. */
+export interface OutsideClip extends ClipFacts {
+  source: ClipSource;
+  mimeType: string;
+  sizeBytes: number;
+  /** Removes the copies that were made on the way here. */
+  cleanUp: () => void;
+}
 
 /** iOS drops a picker that is asked for while a screen is still sliding in. */
 export const GALLERY_OPENING_DELAY_MS = 600;
@@ -25,10 +36,10 @@ const CAUSES: [RegExp, string][] = [
   ],
 ];
 
-function failureOf(error: unknown): GalleryFailure {
+function failureOf(error: unknown): DraftFailure {
   const said = error instanceof Error ? error.message : String(error);
   const [, cause] = CAUSES.find(([pattern]) => pattern.test(said)) ?? [];
-  return new GalleryFailure(cause ?? `The gallery could not be read: ${said}`);
+  return new DraftFailure(cause ?? `The gallery could not be read: ${said}`);
 }
 
 // iOS leaves its full-size copy here too, beside the one that it hands over.
@@ -59,22 +70,26 @@ async function describeFile(
 
 /** Null when the user backs out. `onBusy` marks the start of a long wait. */
 export async function pickGalleryClip(
-  onBusy: () => void
+  onBusy: () => void,
+  // Phones always have the Recorder's own camera.
+  _capture?: Facing
 ): Promise<OutsideClip | null> {
   // The picker converts the video before it answers.
   onBusy();
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'videos',
     // The default hands over originals, and fails for those kept in iCloud.
-    videoExportPreset: VideoExportPreset.H264_1280x720,
+    // The 720p preset writes more than the 8 Mbit/s that the server copies.
+    videoExportPreset: VideoExportPreset.H264_960x540,
   }).catch((error: unknown) => {
     removePickerCopies();
     throw failureOf(error);
   });
   const asset = assets?.[0];
   if (!asset) return null;
-  const durationMs = asset.duration ?? 0;
-  return describeFile(new File(asset.uri), knownSeconds(durationMs / 1000));
+  // Devices write "unknown" as null, zero or NaN.
+  const durationSec = (asset.duration ?? 0) / 1000 || null;
+  return describeFile(new File(asset.uri), durationSec);
 }
 
 export async function downloadClip(url: string): Promise<OutsideClip> {

@@ -1,14 +1,19 @@
 import { REFUSALS } from '@voicemail/contract';
+import type { Facing } from './cameraTypes';
 import { readClipFacts } from './clipFacts';
-import { GalleryFailure, type OutsideClip } from './outsideClip';
+import { DraftFailure } from './drafts';
+import type { OutsideClip } from './gallery';
 
 /** A browser opens its chooser only just after a tap. */
 export const GALLERY_OPENING_DELAY_MS = 0;
 
 // expo-image-picker never answers for a file whose type the browser doesn't know.
-function chooseFile(): Promise<File | undefined> {
+function chooseFile(capture?: Facing): Promise<File | undefined> {
   const input = document.createElement('input');
   Object.assign(input, { type: 'file', accept: 'video/*', hidden: true });
+  if (capture) {
+    input.setAttribute('capture', capture === 'back' ? 'environment' : 'user');
+  }
   // Safari sends no events to an input that is outside the page.
   document.body.append(input);
   return new Promise(resolve => {
@@ -31,14 +36,15 @@ async function describeBlob(blob: Blob): Promise<OutsideClip> {
   };
 }
 
-/** Null when the user backs out. `onBusy` marks the start of a long wait. */
+/** With `capture`, a phone opens that camera in its own camera app. */
 export async function pickGalleryClip(
-  onBusy: () => void
+  onBusy: () => void,
+  capture?: Facing
 ): Promise<OutsideClip | null> {
-  const file = await chooseFile();
+  const file = await chooseFile(capture);
   if (!file) return null;
   if (/^(image|audio|text)\/|\/pdf$/.test(file.type)) {
-    throw new GalleryFailure(REFUSALS.not_a_video.message);
+    throw new DraftFailure(REFUSALS.not_a_video.message);
   }
   onBusy();
   return describeBlob(file);

@@ -1,151 +1,233 @@
-import { createSignal, type Unsubscribe } from '../../utils/signal';
-import type { Camcorder } from './camera/types';
-import type { OutsideClip } from './outsideClip';
-import { describeDraftFailure } from './failures';
-import { importClip } from './importClip';
-import { type Recording, startRecording } from './recording';
-import { resumeDraft } from './drafts';
-import type {
-  Destination,
-  HeldDraft,
-  RecorderStore,
-  RecorderDraft,
-  DraftOrigin,
-} from './types';
+import { LIMITS, refuseDeclaredClip, type SendPurpose } from '@voicemail/contract';
+import { createSignal } from '../../utils/signal';
+import { onForegroundChange } from '../network';
+import { freeDiskBytes, releaseCameraFolder } from './cameraStorage';
+import { type Camcorder, DISK_RESERVE_BYTES } from './cameraTypes';
+import type { Destination } from './destinations';
+import {
+  describeDraftFailure,
+  DISK_FULL_WORDS,
+  DraftFailure,
+  type Drafts,
+  type RecorderDraft,
+} from './drafts';
+import type { OutsideClip } from './gallery';
+
+const LIMIT_MS = LIMITS.clipSeconds * 1000;
+/** A phone's own limit may end a recording a moment before ours does. */
+const LIMIT_SLACK_MS = 1000;
+const SHORTEST_USEFUL_CLIP_BYTES = 10_000_000;
+
+type StopReason = 'stopped' | 'limit' | 'interrupted' | 'diskFull';
+/** `captured` is from the device's own camera app. */
+export type OutsideOrigin = 'picked' | 'captured' | 'sample';
+/** How a draft came to be. The preview explains what the user didn't cause. */
+export type DraftOrigin = StopReason | OutsideOrigin | 'resumed';
 
 export type Stage =
-  /** Looks for an unsent take first. */
+  /** Looks for a draft from earlier. */
   | { name: 'opening' }
   | { name: 'framing'; failure: string | null }
   /** `startedAt` is null until the camera rolls, and again once it has stopped. */
-  | { name: 'filming'; startedAt: number | null }
+  | { name: 'filming'; startedAt: number | null; isSilent?: boolean }
   | { name: 'importing' }
-  | { name: 'review'; take: RecorderDraft; origin: DraftOrigin };
+  | { name: 'review'; draft: RecorderDraft; origin: DraftOrigin };
 
-export type FetchClip = (onBusy: () => void) => Promise<OutsideClip | null>;
+type Review = Stage & { name: 'review' };
 
-/** One visit to the Recorder. Whatever it still has when closed is offered again. */
-export interface RecorderSession {
-  getStage: () => Stage;
-  subscribe: (listener: () => void) => Unsubscribe;
-  open: (purposeKey: string) => Promise<void>;
-  close: () => void;
-  film: (camcorder: Camcorder, destination: Destination) => Promise<void>;
-  stop: (reason: 'stopped' | 'interrupted') => void;
-  bringIn: (
-    fetchClip: FetchClip,
-    destination: Destination,
-    origin: 'picked' | 'sample'
-  ) => Promise<void>;
-  /** Changes the take's note or destination, on screen at once and then on disk. */
-  amend: (changes: { note?: string; destination?: Destination }) => void;
-  discard: () => Promise<void>;
+const NOTHING_KEPT: Partial<Record<StopReason, string>> = {
+  stopped: 'That was too short to keep. Record for a little longer.',
+  diskFull: DISK_FULL_WORDS,
+};
+const CAMERA_FAILED =
+  'The camera stopped before anything could be saved. Please record again.';
+
+async function isDiskFull(): Promise<boolean> {
+  const free = await freeDiskBytes();
+  return free < DISK_RESERVE_BYTES + SHORTEST_USEFUL_CLIP_BYTES;
 }
 
-export function createRecorderSession(store: RecorderStore): RecorderSession {
-  const changed = createSignal();
-  let stage: Stage = { name: 'opening' };
-  let recording: Recording | null = null;
-  let release: (() => void) | null = null;
-  let saving: Promise<unknown> = Promise.resolve();
-  let isClosed = false;
-  // A retake keeps what was typed.
-  let note = '';
+/** One visit to the Recorder. A draft that it still has when closed is offered again. */
+export class RecorderSession {
+  readonly changes = createSignal();
+  stage: Stage = { name: 'opening' };
+  private stopped?: { reason: StopReason; at: number };
+  private stopCamera?: () => void;
+  private release?: () => void;
+  private saving: Promise<unknown> = Promise.resolve();
+  private isClosed = false;
+  /** A retake keeps what was typed. */
+  private note = '';
 
-  function show(next: Stage): void {
-    stage = next;
-    changed.emit();
+  constructor(private readonly drafts: Drafts) {}
+
+  /** Opens on the draft that was made for this purpose, if there is one. */
+  open(purpose: SendPurpose): Promise<void> {
+    return this.review(async () => {
+      const found = await this.drafts.find(purpose);
+      if (!found) return null;
+      this.release = await this.drafts.hold(found.id);
+      const draft = await (
+        found.details.isFinished
+          ? this.drafts.update(found.id)
+          : this.drafts.finish(found.id)
+      ).catch(() => null);
+      return draft && { name: 'review', draft, origin: 'resumed' };
+    });
   }
 
-  function letGo(): void {
-    void saving.then(release);
-    release = null;
+  /** Films one clip, to its end, whether or not a screen is still watching. */
+  async film(camcorder: Camcorder, destination: Destination): Promise<void> {
+    if (this.stage.name !== 'framing') return;
+    this.stopped = undefined;
+    this.show({ name: 'filming', startedAt: null });
+    await this.review(async () => {
+      if (await isDiskFull()) throw new DraftFailure(DISK_FULL_WORDS);
+      const id = await this.begin(camcorder.mimeType, destination, false);
+      const { origin, ...filmed } = await this.roll(camcorder, id);
+      releaseCameraFolder(id);
+      const draft = await this.drafts.finish(id, filmed);
+      if (!draft) throw new DraftFailure(NOTHING_KEPT[origin] ?? CAMERA_FAILED);
+      return { name: 'review', draft, origin };
+    });
   }
 
-  async function review(coming: Promise<HeldDraft | null>): Promise<void> {
-    try {
-      const held = await coming;
-      if (!held) return show({ name: 'framing', failure: null });
-      release = held.release;
-      note = held.take.draft.note;
-      if (isClosed) letGo();
-      show({ name: 'review', take: held.take, origin: held.origin });
-    } catch (error) {
-      show({ name: 'framing', failure: describeDraftFailure(error) });
-    }
+  stop(reason: StopReason): void {
+    this.stopped ??= { reason, at: Date.now() };
+    if (!this.stopCamera) return;
+    this.stopCamera();
+    this.show({ name: 'filming', startedAt: null });
   }
 
-  function stop(reason: 'stopped' | 'interrupted'): void {
-    recording?.stop(reason);
+  /** Makes a draft of a clip that was not filmed here. */
+  async importClip(
+    fetchClip: (onBusy: () => void) => Promise<OutsideClip | null>,
+    destination: Destination,
+    origin: OutsideOrigin
+  ): Promise<void> {
+    const isFree = (): boolean => this.stage.name === 'framing';
+    if (!isFree()) return;
+    // A browser may never say that its chooser was dismissed, so the screen
+    // stays usable until there is a file.
+    let isMine = false;
+    const fetching = fetchClip(() => {
+      isMine = isFree();
+      if (isMine) this.show({ name: 'importing' });
+    });
+    const clip = await fetching.catch(() => null);
+    if (!isMine && !isFree()) return clip?.cleanUp();
+    await this.review(async () => {
+      if (!clip) return fetching.then(() => null);
+      try {
+        // What the camera app filmed exists nowhere else, so it is always kept.
+        const refusal = origin !== 'captured' && refuseDeclaredClip(clip);
+        if (refusal) throw new DraftFailure(refusal.message);
+        const id = await this.begin(clip.mimeType, destination, true);
+        await this.drafts.add(id, clip.source);
+        const draft = await this.drafts.update(id, {}, clip);
+        return { name: 'review', draft, origin };
+      } finally {
+        clip.cleanUp();
+      }
+    });
   }
 
-  return {
-    getStage: () => stage,
-    subscribe: changed.subscribe,
-    open: purposeKey => review(resumeDraft(store, purposeKey)),
-    stop,
+  /** Changes the draft on screen at once, and then on disk. */
+  amend(changes: { note?: string; destination?: Destination }): void {
+    if (this.stage.name !== 'review') return;
+    const details = { ...this.stage.draft.details, ...changes };
+    const draft = { ...this.stage.draft, details };
+    this.note = details.note;
+    this.show({ ...this.stage, draft });
+    // Of keystrokes that come faster than the disk, only the last is written.
+    const isLatest = (): boolean =>
+      this.stage.name === 'review' && this.stage.draft === draft;
+    this.saving = this.saving
+      .then(() => isLatest() && this.drafts.update(draft.id, details))
+      .catch(() => {});
+  }
 
-    close() {
-      isClosed = true;
-      stop('interrupted');
-      letGo();
-    },
+  async discard(): Promise<void> {
+    if (this.stage.name !== 'review') return;
+    const { id } = this.stage.draft;
+    await this.review(() => this.drafts.discard(id).then(() => null));
+  }
 
-    async film(camcorder, destination) {
-      if (stage.name !== 'framing') return;
-      const onRolling = (startedAt: number | null): void =>
-        show({ name: 'filming', startedAt });
-      onRolling(null);
-      recording = startRecording({
-        store,
-        camcorder,
-        destination,
-        note,
-        onRolling,
-      });
-      await review(recording.finished);
-      recording = null;
-    },
+  close(): void {
+    this.isClosed = true;
+    this.stop('interrupted');
+    // A draft still in the making is let go once it is whole.
+    if (this.stage.name === 'review') this.letGo();
+  }
 
-    async bringIn(fetchClip, destination, origin) {
-      const isFree = (): boolean => stage.name === 'framing';
-      if (!isFree()) return;
-      // A browser may never say that its chooser was dismissed, so the screen
-      // stays usable until there is a file.
-      let isMine = false;
-      const onBusy = (): void => {
-        isMine = isFree();
-        if (isMine) show({ name: 'importing' });
-      };
-      const fetching = fetchClip(onBusy);
-      const clip = await fetching.catch(() => undefined);
-      if (!isMine && !isFree()) return clip?.cleanUp();
-      await review(
-        fetching.then(
-          found =>
-            found && importClip(store, found, { destination, note }, origin)
-        )
-      );
-    },
+  private async begin(
+    mimeType: string,
+    destination: Destination,
+    isFinished: boolean
+  ): Promise<string> {
+    const details = { destination, note: this.note, isFinished };
+    const { id, release } = await this.drafts.begin(mimeType, details);
+    this.release = release;
+    return id;
+  }
 
-    amend(changes) {
-      if (stage.name !== 'review') return;
-      const draft = { ...stage.take.draft, ...changes };
-      const { id } = stage.take;
-      note = draft.note;
-      show({ ...stage, take: { ...stage.take, draft } });
-      // Of keystrokes that come faster than the disk, only the last is written.
-      const isLatest = (): boolean =>
-        stage.name === 'review' && stage.take.draft === draft;
-      saving = saving
-        .then(() => (isLatest() ? store.updateDraft(id, { draft }) : null))
-        .catch(() => {});
-    },
+  /** Runs the camera until something stops it, and says what did. */
+  private async roll(
+    camcorder: Camcorder,
+    id: string
+  ): Promise<{ origin: StopReason; seconds: number; isSilent: boolean }> {
+    const startedAt = Date.now();
+    const filming = camcorder.film({
+      draftId: id,
+      keep: source => this.drafts.add(id, source),
+      onSilence: isSilent => {
+        if (!this.stopped) this.show({ name: 'filming', startedAt, isSilent });
+      },
+    });
+    this.stopCamera = filming.stop;
+    const limit = setTimeout(() => this.stop('limit'), LIMIT_MS);
+    const stopWatching = onForegroundChange(
+      isForeground => isForeground || this.stop('interrupted')
+    );
+    this.show({ name: 'filming', startedAt });
+    // Asked to stop while the draft's record was being written.
+    if (this.stopped) this.stop(this.stopped.reason);
 
-    async discard() {
-      if (stage.name !== 'review') return;
-      const discarding = store.discardDraft(stage.take.id).finally(letGo);
-      await review(discarding.then(() => null));
-    },
-  };
+    const wasStored = await filming.ended.then(
+      () => true,
+      () => false
+    );
+    this.stopCamera = undefined;
+    clearTimeout(limit);
+    stopWatching();
+    this.show({ name: 'filming', startedAt: null });
+
+    const filmedMs = (this.stopped?.at ?? Date.now()) - startedAt;
+    let origin = wasStored ? this.stopped?.reason : 'diskFull';
+    if (filmedMs >= LIMIT_MS - LIMIT_SLACK_MS) origin ??= 'limit';
+    origin ??= (await isDiskFull()) ? 'diskFull' : 'interrupted';
+    return { origin, seconds: filmedMs / 1000, isSilent: filming.wasSilent() };
+  }
+
+  /** Shows the draft that `make` gives, or else the camera and why there is none. */
+  private async review(make: () => Promise<Review | null>): Promise<void> {
+    const next = await make().then(
+      (review): Stage => review ?? { name: 'framing', failure: null },
+      (error): Stage => ({ name: 'framing', failure: describeDraftFailure(error) })
+    );
+    if (next.name === 'review') this.note = next.draft.details.note;
+    // After a failure, what was stored is offered later. An empty draft clears itself.
+    if (next.name !== 'review' || this.isClosed) this.letGo();
+    this.show(next);
+  }
+
+  private letGo(): void {
+    void this.saving.then(this.release);
+    this.release = undefined;
+  }
+
+  private show(stage: Stage): void {
+    this.stage = stage;
+    this.changes.emit();
+  }
 }

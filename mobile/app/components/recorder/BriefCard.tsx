@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import {
   type Destination,
@@ -8,6 +8,9 @@ import {
 import { cameraStyles } from '../../../styles/RecorderScreenStyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+
+/** Any lower, as a phone on its side is, and the card would cover the picture. */
+const ROOMY_HEIGHT = 500;
 
 /** Who the video is for and what to film. A long prompt folds out of the way. */
 export function BriefCard({
@@ -18,20 +21,22 @@ export function BriefCard({
   isFilming: boolean;
 }): ReactElement {
   const styles = useThemedStyles(cameraStyles);
-  const [chosen, setOpen] = useState<boolean>();
-  const isOpen = chosen ?? !isFilming;
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const [chosen, choose] = useState<{ isOpen: boolean; isRoomy: boolean }>();
+  const isOpen = chosen?.isRoomy === isRoomy ? chosen.isOpen : isRoomy && !isFilming;
   const { categoryName, prompt, recipient } = destination;
+  const isOneLine = !!prompt && !isOpen && !isRoomy;
   const words = (
     <View style={prompt ? styles.briefWords : styles.titleWords}>
-      <AppText
+      {!isOneLine && <AppText
         level={1}
         variant={categoryName ? 'caption' : 'strong'}
         color='onMedia'
         numberOfLines={1}
       >
         {headlineOf(destination)}
-      </AppText>
-      {!!categoryName && (
+      </AppText>}
+      {!!categoryName && !isOneLine && (
         <AppText
           variant='strong'
           color='onMedia'
@@ -44,7 +49,7 @@ export function BriefCard({
         <AppText
           variant='detail'
           color='onMedia'
-          numberOfLines={isOpen ? undefined : 2}
+          numberOfLines={isOpen ? undefined : isOneLine ? 1 : 2}
         >
           {recipient ? 'What to show us' : 'Ask them to show'}: {prompt}
         </AppText>
@@ -57,7 +62,7 @@ export function BriefCard({
     <Pressable
       role='button'
       aria-expanded={isOpen}
-      onPress={() => setOpen(!isOpen)}
+      onPress={() => choose({ isOpen: !isOpen, isRoomy })}
       style={({ pressed }) => [styles.brief, pressed && styles.dimmed]}
     >
       {words}

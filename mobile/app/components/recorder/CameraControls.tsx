@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useCountdown } from '../../../hooks/recorder/useCountdown';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import type { Destination } from '../../../hooks/recorder/useSendBlock';
-import type { Stage } from '../../../hooks/recorder/useRecorderSession';
+import type { CameraFeed, Stage } from '../../../hooks/recorder/useRecorderSession';
 import { cameraStyles } from '../../../styles/RecorderScreenStyles';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
@@ -17,27 +17,52 @@ import { Shutter } from './Shutter';
 interface CameraControlsProps {
   stage: Stage;
   destination: Destination;
+  camera: CameraFeed<unknown>['status']['phase'];
   torch: { isOn: boolean; set: (isOn: boolean) => void } | null;
   onFlip: (() => void) | null;
   onPick: (() => unknown) | null;
-  onStart: (() => unknown) | null;
+  onStart: () => unknown;
   onStop: () => void;
   onClose: () => void;
 }
 
 function hintFor(
-  stage: Stage,
+  { stage, camera }: CameraControlsProps,
   isEnding: boolean,
   hasRun: boolean
 ): string | null {
   if (stage.name === 'importing') return 'Preparing your video…';
-  if (stage.name !== 'filming') return 'Tap to record, up to 5 minutes';
+  if (stage.name !== 'filming') {
+    if (camera === 'ready') return 'Tap to record, up to 5 minutes';
+    return camera === 'asking'
+      ? 'Waiting for you to allow the camera and microphone. Your browser is asking, near this page’s address.'
+      : 'Starting the camera…';
+  }
   if (stage.startedAt === null && hasRun) return 'Saving…';
   return isEnding ? 'Almost out of time. Your video will be kept.' : null;
 }
 
+function StatusLine({ stage, hint }: { stage: Stage; hint: string | null }): ReactElement | null {
+  const styles = useThemedStyles(cameraStyles);
+  if (stage.name === 'framing' && stage.failure) {
+    return <Notice tone='danger' message={stage.failure} />;
+  }
+  if (hint) {
+    return (
+      <View role='status' style={styles.tag}>
+        <AppText variant='label' color='onMedia' centered>
+          {hint}
+        </AppText>
+      </View>
+    );
+  }
+  return stage.name === 'filming' && stage.isSilent ? (
+    <Notice tone='warning' icon='microphone-slash' message='No sound. Your microphone may be muted.' />
+  ) : null;
+}
+
 export function CameraControls(props: CameraControlsProps): ReactElement {
-  const { stage, destination, torch, onFlip, onPick, onStart } = props;
+  const { stage, destination, camera, torch, onFlip, onPick, onStart } = props;
   const styles = useThemedStyles(cameraStyles);
   const countdown = useCountdown(stage);
   const secondsUsed = LIMITS.clipSeconds - countdown.secondsLeft;
@@ -45,7 +70,7 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
   const isFree = stage.name === 'framing';
   // The second half of a double tap must not end the recording.
   const canStop = isFilming && stage.startedAt !== null && secondsUsed > 0;
-  const hint = hintFor(stage, countdown.isEnding, secondsUsed > 0);
+  const hint = hintFor(props, countdown.isEnding, secondsUsed > 0);
 
   return (
     <View style={styles.controls}>
@@ -76,17 +101,7 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
 
       <View style={styles.middle}>
         <BriefCard destination={destination} isFilming={isFilming} />
-        {isFree && stage.failure ? (
-          <Notice tone='danger' message={stage.failure} />
-        ) : (
-          hint && (
-            <View role='status' style={styles.tag}>
-              <AppText variant='label' color='onMedia' centered>
-                {hint}
-              </AppText>
-            </View>
-          )
-        )}
+        <StatusLine {...{ stage, hint }} />
       </View>
 
       <View aria-hidden style={[styles.track, !isFilming && { opacity: 0 }]}>
@@ -113,8 +128,8 @@ export function CameraControls(props: CameraControlsProps): ReactElement {
         </View>
         <Shutter
           isFilming={isFilming}
-          disabled={isFilming ? !canStop : !(isFree && onStart)}
-          onPress={isFilming ? props.onStop : () => onStart?.()}
+          disabled={isFilming ? !canStop : !isFree || camera !== 'ready'}
+          onPress={isFilming ? props.onStop : onStart}
         />
         <View style={styles.beside}>
           {onFlip && (

@@ -74,9 +74,8 @@ function LiveCamera({
   if (status.phase === 'failed' && !isFilming) {
     return (
       <CameraProblemView
-        {...{ stage, destination, outside, onClose }}
+        {...{ stage, destination, outside, feed, onClose }}
         problem={status.problem}
-        onRetry={feed.retry}
       />
     );
   }
@@ -90,7 +89,7 @@ function LiveCamera({
   async function film(): Promise<void> {
     if (status.phase !== 'ready') return;
     await session.film(status.camcorder, destination);
-    if (session.getStage().name === 'framing') onNothingFilmed();
+    if (session.stage.name === 'framing') onNothingFilmed();
   }
 
   return (
@@ -108,17 +107,18 @@ function LiveCamera({
     >
       <StatusBar style='light' />
       {feed.picture && <Viewfinder picture={feed.picture} />}
-      {!feed.picture && (
+      {!feed.picture && status.phase !== 'asking' && (
         <View style={styles.waiting}>
-          <Spinner large color='onMedia' label='Starting the camera' />
+          <Spinner large color='onMedia' />
         </View>
       )}
       <CameraControls
         {...{ stage, destination, onClose }}
+        camera={status.phase}
         torch={feed.hasTorch ? { isOn: torch, set: setTorch } : null}
         onFlip={feed.canFlip ? flip : null}
         onPick={outside.pick}
-        onStart={status.phase === 'ready' ? film : null}
+        onStart={film}
         onStop={() => session.stop('stopped')}
       />
     </View>

@@ -27,11 +27,11 @@ interface CaptureStageProps {
   onClose: () => void;
 }
 
-/** Everything before there is a take: what stands in the way, then the camera. */
+/** Everything before there is a draft: what stands in the way, then the camera. */
 export function CaptureStage(props: CaptureStageProps): ReactElement {
   const { stage, session, outlook, onRedirect, onClose } = props;
   const { role } = useSession().user;
-  // News that comes mid-recording must not take the camera away.
+  // News that comes mid-recording must not remove the camera.
   const isBusy = stage.name === 'filming' || stage.name === 'importing';
   const [firstKnown, setFirstKnown] = useState(outlook.destination);
   if (outlook.destination && !firstKnown) setFirstKnown(outlook.destination);

@@ -6,14 +6,14 @@ import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { confirmDiscard } from './confirmDiscard';
 
-/** Offers the oldest video that was recorded and never sent. */
-export function DraftNotice(): ReactElement | null {
+/** Offers the oldest video that was recorded and never sent: any, or one for this company. */
+export function DraftNotice({ companyId }: { companyId?: string }): ReactElement | null {
   const navigation = useStack();
-  const { drafts, discard } = useDrafts();
-  const [take] = drafts;
-  if (!take) return null;
+  const { drafts, discard } = useDrafts(companyId);
+  const [draft] = drafts;
+  if (!draft) return null;
 
-  const { purpose, recipient, categoryName } = take.draft.destination;
+  const { purpose, recipient, categoryName } = draft.details.destination;
   const subject = [recipient ? `For ${recipient}` : 'Greeting', categoryName];
   return (
     <Notice
@@ -24,7 +24,7 @@ export function DraftNotice(): ReactElement | null {
           : `You have ${drafts.length} videos that weren’t sent`
       }
       message={subject.filter(Boolean).join(' · ')}
-      style={{ margin: SPACE.sm }}
+      style={companyId ? undefined : { margin: SPACE.sm }}
     >
       <Button
         compact
@@ -36,7 +36,7 @@ export function DraftNotice(): ReactElement | null {
         variant='plain'
         label='Discard'
         onPress={async () => {
-          if (await confirmDiscard()) await discard(take.id);
+          if (await confirmDiscard()) await discard(draft.id);
         }}
       />
     </Notice>

@@ -5,16 +5,19 @@ import {
   clipThumbnailUri,
   useLocalClipUri,
 } from '../../../hooks/outbox/useOutbox';
+import type { VideoLabel } from '../../../hooks/player/saveVideo';
 import type { RecorderDraft } from '../../../hooks/recorder/useRecorderSession';
 import { reviewStyles } from '../../../styles/RecorderScreenStyles';
 import { ClipPlayer } from '../player/ClipPlayer';
 
 export function DraftPlayer({
-  take: { id, clip },
+  draft: { id, clip },
   autoPlay,
+  saveAs,
 }: {
-  take: RecorderDraft;
+  draft: RecorderDraft;
   autoPlay: boolean;
+  saveAs: VideoLabel | null;
 }): ReactElement {
   const styles = useThemedStyles(reviewStyles);
   const playbackUrl = useLocalClipUri(clip);
@@ -25,6 +28,7 @@ export function DraftPlayer({
           fill
           autoPlay={autoPlay}
           label='your video'
+          saveAs={saveAs ? { ...saveAs, clip } : undefined}
           clip={{
             id,
             playbackUrl,

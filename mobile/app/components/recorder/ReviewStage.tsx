@@ -1,7 +1,8 @@
-import { formatUsPhone, LIMITS } from '@voicemail/contract';
+import { formatUsPhone, LIMITS, refuseDeclaredClip } from '@voicemail/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useLook';
+import { saveVideo } from '../../../hooks/player/saveVideo';
 import type { RecorderExit } from '../../../hooks/recorder/useRecorderExit';
 import type {
   Destination,
@@ -33,7 +34,7 @@ const EXPLANATIONS: Partial<Record<DraftOrigin, string>> = {
 };
 
 interface ReviewStageProps {
-  take: RecorderDraft;
+  draft: RecorderDraft;
   origin: DraftOrigin;
   session: RecorderSession;
   block: SendBlock | null;
@@ -43,15 +44,18 @@ interface ReviewStageProps {
 }
 
 export function ReviewStage(props: ReviewStageProps): ReactElement {
-  const { take, origin, session, onRedirect, onClose } = props;
+  const { draft, origin, session, onRedirect, onClose } = props;
   const styles = useThemedStyles(reviewStyles);
-  const { destination, note } = take.draft;
+  const { destination, note, isSilent } = draft.details;
   const { noteProblem, isSending, failure, send } = useSendDraft(
-    take,
+    draft,
     props.onSent
   );
+  const refusal = refuseDeclaredClip(draft.clip);
+  const clipBlock = refusal && { title: refusal.message, detail: 'Record another to send.', waysOn: [] };
   // Once queued, this send counts against the limit itself.
-  const block = isSending ? null : props.block;
+  const block = isSending ? null : (props.block ?? clipBlock);
+  const saveAs = { who: destination.recipient ?? 'Greeting', when: draft.startedAt };
   const isMessage = destination.recipient !== null;
   const explanation = EXPLANATIONS[origin];
   const retakeLabel = origin === 'picked' ? 'Change' : 'Retake';
@@ -86,7 +90,7 @@ export function ReviewStage(props: ReviewStageProps): ReactElement {
       scroll={false}
       footer={buttons}
     >
-      <DraftPlayer take={take} autoPlay={!explanation} />
+      <DraftPlayer draft={draft} autoPlay={!explanation} saveAs={block ? null : saveAs} />
       {!!(isMessage || explanation || block || failure) && (
         <ScrollView
           keyboardShouldPersistTaps='handled'
@@ -100,11 +104,16 @@ export function ReviewStage(props: ReviewStageProps): ReactElement {
                 tone='warning'
                 title={block.title}
                 message={`${block.detail} Your video is safe on this device.`}
-              />
+              >
+                <Button compact variant='secondary' icon='download' label='Save video' onPress={() => saveVideo(draft.clip, saveAs)} />
+              </Notice>
               <WaysOn ways={block.waysOn} {...{ destination, onRedirect }} />
             </>
           ) : (
             !!explanation && <Notice message={explanation} />
+          )}
+          {isSilent && (
+            <Notice tone='warning' icon='microphone-slash' title='No sound' message='Your microphone may be muted. Check it and retake, or go on without sound.' />
           )}
           {isMessage && (
             <TextField

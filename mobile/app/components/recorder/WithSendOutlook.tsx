@@ -1,7 +1,6 @@
+import type { SendPurpose } from '@voicemail/contract';
 import type { ReactElement } from 'react';
-import type { RecorderPurpose } from '../../../constants/routes';
 import {
-  type PurposeOf,
   type SendOutlook,
   useGreetingOutlook,
   useNewThreadOutlook,
@@ -17,7 +16,7 @@ interface OutlookProps<Purpose> {
 export function WithSendOutlook({
   purpose,
   children,
-}: OutlookProps<RecorderPurpose>): ReactElement {
+}: OutlookProps<SendPurpose>): ReactElement {
   switch (purpose.purpose) {
     case 'thread':
       return <ForNewThread purpose={purpose}>{children}</ForNewThread>;
@@ -28,16 +27,16 @@ export function WithSendOutlook({
   }
 }
 
-function ForNewThread(props: OutlookProps<PurposeOf<'thread'>>): ReactElement {
+function ForNewThread(props: OutlookProps<SendPurpose<'thread'>>): ReactElement {
   return props.children(useNewThreadOutlook(props.purpose));
 }
 
-function ForReply(props: OutlookProps<PurposeOf<'reply'>>): ReactElement {
+function ForReply(props: OutlookProps<SendPurpose<'reply'>>): ReactElement {
   return props.children(useReplyOutlook(props.purpose));
 }
 
 function ForGreeting(
-  props: OutlookProps<PurposeOf<'greeting' | 'replacement'>>
+  props: OutlookProps<SendPurpose<'greeting' | 'replacement'>>
 ): ReactElement {
   return props.children(useGreetingOutlook(props.purpose));
 }

@@ -86,7 +86,7 @@ test('Flipping the camera ends the recording with an error: nothing is lost, and
   expect(wakeTags.size).toBe(0);
 });
 
-test('an unsent take is offered after a restart, to its own account only, and sends offline', async () => {
+test('a draft is offered after a restart, to its own account only, and sends offline', async () => {
   const { company, holder } = await openBusiness(server.url);
   const caller = await signIn(server.url);
   const link = `/c/${company.slug}`;

@@ -10,7 +10,11 @@ const claimOf = (draftId: string): File =>
 
 let draftBeingFilmed: string | null = null;
 
-/** Empties the folder, so that whatever appears there next is this take's. */
+export async function freeDiskBytes(): Promise<number> {
+  return Paths.availableDiskSpace;
+}
+
+/** Empties the folder, so that whatever appears there next is this draft's. */
 export function claimCameraFolder(draftId: string): void {
   const folder = cameraFolder();
   if (folder.exists) folder.delete();
@@ -24,7 +28,7 @@ export function releaseCameraFolder(draftId: string): void {
   if (draftBeingFilmed === draftId) draftBeingFilmed = null;
 }
 
-/** The take that was being filmed when the app last died. */
+/** The draft that was being filmed when the app last died. */
 export function abandonedDraftId(): string | null {
   const folder = cameraFolder();
   if (draftBeingFilmed || !folder.exists) return null;
@@ -33,7 +37,7 @@ export function abandonedDraftId(): string | null {
 }
 
 /** The file of a recording that failed or died with the app, if it plays. */
-export async function findStrayFootage(
+export async function findStrayClip(
   draftId: string
 ): Promise<string | null> {
   if (!claimOf(draftId).exists) return null;

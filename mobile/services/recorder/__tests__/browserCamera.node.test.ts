@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { bestRecordingFormat, browserCamcorder } from '../browserCamcorder';
+import { bestRecordingFormat, browserCamcorder } from '../browserCamera';
 
 const NO_TRACKS: any = { getTracks: () => [], getAudioTracks: () => [] };
 
-/** Each piece is the stretch of time that it holds. */
+/** Each chunk is the stretch of time that it holds. */
 class TimedRecorder {
   static latest: TimedRecorder;
   static isTypeSupported: (format: string) => boolean;
@@ -27,7 +27,7 @@ class TimedRecorder {
   stop() {
     this.state = 'inactive';
     const stoppedAt = Date.now();
-    // A frozen page hears of the last piece long after it was filmed.
+    // A frozen page hears of the last chunk long after it was filmed.
     setTimeout(() => {
       this.flush(stoppedAt);
       this.onstop();
@@ -35,15 +35,23 @@ class TimedRecorder {
   }
 }
 
+class SuspendedAudio {
+  state = 'suspended';
+  createMediaStreamSource = () => ({ connect() {} });
+  close() {}
+}
+
 afterEach(() => {
   vi.useRealTimers();
   vi.unstubAllGlobals();
 });
 
-async function film(gapsMs: number[], keep: (piece: any) => Promise<void>) {
+async function film(gapsMs: number[], keep: (chunk: any) => Promise<void>) {
   vi.useFakeTimers({ now: 0 });
   vi.stubGlobal('MediaRecorder', TimedRecorder);
-  const filming = browserCamcorder(NO_TRACKS, 'video/mp4').film('take', keep);
+  vi.stubGlobal('AudioContext', SuspendedAudio);
+  vi.stubGlobal('AnalyserNode', Object);
+  const filming = browserCamcorder(NO_TRACKS, 'video/mp4').film({ draftId: 'draft', keep, onSilence: () => {} });
   const ended = filming.ended.then(
     () => 'stored',
     () => 'failed'
@@ -58,7 +66,7 @@ async function film(gapsMs: number[], keep: (piece: any) => Promise<void>) {
   return ended;
 }
 
-test('however late the page runs, it keeps an unbroken start of the take, under 301 s', async () => {
+test('however late the page runs, it keeps an unbroken start of the clip, under 301 s', async () => {
   const gap = fc.oneof(
     fc.integer({ min: 1, max: 1500 }),
     fc.constantFrom(60_000, 149_500, 299_000)
@@ -83,7 +91,7 @@ test('however late the page runs, it keeps an unbroken start of the take, under 
   );
 });
 
-test('after a piece fails to store, no later one is stored', async () => {
+test('after a chunk fails to store, no later one is stored', async () => {
   const keep = vi
     .fn(async () => {})
     .mockResolvedValueOnce()
@@ -93,10 +101,12 @@ test('after a piece fails to store, no later one is stored', async () => {
 });
 
 test.each([
-  ['Safari', /mp4/, 'video/mp4;codecs=avc1,mp4a.40.2'],
-  ['Chromium on Linux', /^(?!.*mp4a)/, 'video/mp4;codecs=avc1,opus'],
+  ['Safari', /mp4(?!.*avc3)/, 'video/mp4;codecs=avc1,mp4a.40.2'],
+  ['Chrome', /./, 'video/mp4;codecs=avc3,mp4a.40.2'],
+  ['Chromium on Linux', /^(?!.*mp4a)/, 'video/mp4;codecs=avc3,opus'],
+  ['Chrome before avc3', /^(?!.*avc3)/, 'video/webm;codecs=h264,opus'],
   ['Firefox', /vp8/, 'video/webm;codecs=vp8,opus'],
-])('%s records in the format that needs least converting', (_, can, best) => {
+])('%s records in the format that survives a turn and needs least converting', (_, can, best) => {
   TimedRecorder.isTypeSupported = format => can.test(format);
   vi.stubGlobal('MediaRecorder', TimedRecorder);
   expect(bestRecordingFormat()).toBe(best);
