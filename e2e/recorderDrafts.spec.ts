@@ -20,7 +20,7 @@ async function threadsOf(account: Account) {
   return (await account.ok<List<Thread>>('GET', '/threads')).items;
 }
 
-test('a take and its note survive a reload, and go only when the user says so', async ({
+test('a draft and its note survive a reload, and go only when the user says so', async ({
   product,
   openAs,
 }) => {
@@ -77,7 +77,7 @@ test('a take and its note survive a reload, and go only when the user says so', 
   await expect.poll(() => storedEntries(page)).toBe(0);
 });
 
-test('a take cut off by a closed tab is offered, but not while it is being filmed', async ({
+test('a draft cut off by a closed tab is offered, but not while it is being filmed', async ({
   product,
   openAs,
 }) => {
@@ -89,7 +89,7 @@ test('a take cut off by a closed tab is offered, but not while it is being filme
   );
   await startFilming(filming);
 
-  // A second Recorder opens on the camera only once it has looked for takes.
+  // A second Recorder opens on the camera only once it has looked for drafts.
   const other = await filming.context().newPage();
   await other.goto(filming.url());
   await expect(other.getByRole('timer')).toHaveText('5:00');

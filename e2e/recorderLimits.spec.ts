@@ -14,7 +14,7 @@ import {
 
 const FIVE_OPEN = 'You have 5 open conversations with this business';
 
-test('It fails at 100%: a sixth open thread is refused before recording, and a take made earlier can join one', async ({
+test('It fails at 100%: a sixth open thread is refused before recording, and a draft made earlier can join one', async ({
   product,
   openAs,
 }) => {

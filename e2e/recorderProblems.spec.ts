@@ -1,23 +1,9 @@
-import type { BrowserContextOptions, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { generateClip } from '../testing/clips';
-import { type Account, openBusiness, signIn } from '../testing/scenarios';
-import { expect, test as base } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { button } from './support/locators';
-import { expectDraftPlays, recorderPath, sendDraft } from './support/recorder';
-
-const test = base.extend<{
-  /** As a new customer of a new business. */
-  openRecorder(
-    options?: BrowserContextOptions
-  ): Promise<{ page: Page; holder: Account }>;
-}>({
-  openRecorder: ({ product: { url }, openAs }, provide) =>
-    provide(async options => {
-      const { company, holder } = await openBusiness(url, { categories: [] });
-      const path = recorderPath({ purpose: 'thread', slug: company.slug });
-      return { page: await openAs(await signIn(url), path, options), holder };
-    }),
-});
+import { expectDraftPlays, sendDraft } from './support/recorder';
+import { test } from './support/recorderFixture';
 
 /** Makes the next tries at the camera fail as a device would, or work again. */
 function breakCamera(
@@ -100,7 +86,7 @@ test('a full disk is said before filming, and keeps what fitted when it fills up
     let bytesLeft = 250_000;
     IDBObjectStore.prototype.add = function (value, key) {
       if (bytesLeft < 0) throw new DOMException('', 'QuotaExceededError');
-      bytesLeft -= value.size;
+      bytesLeft -= value.size ?? value.byteLength;
       return add.call(this, value, key);
     };
   });

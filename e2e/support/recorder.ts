@@ -16,8 +16,8 @@ export async function secondsFilmed(page: Page): Promise<number> {
   return 300 - (minutes! * 60 + seconds!);
 }
 
-/** How many pieces of the take being filmed are in the browser's storage. */
-function piecesStored(page: Page): Promise<number> {
+/** How many chunks of the clip being filmed are in the browser's storage. */
+function chunksStored(page: Page): Promise<number> {
   return page.evaluate(async () => {
     const resultOf = <Result>(request: IDBRequest<Result>) =>
       new Promise<Result>(resolve => {
@@ -29,6 +29,7 @@ function piecesStored(page: Page): Promise<number> {
     const records = await resultOf(table('records').getAll());
     const keys = await resultOf(table('chunks').getAllKeys());
     database.close();
+    // As format 1 stores a draft.
     const filming = records.find(({ take }) => take && !take.draft.isFinished);
     return keys.filter(key => (key as string[])[0] === filming?.take.id).length;
   });
@@ -44,10 +45,47 @@ export async function startFilming(page: Page, seconds = 2): Promise<void> {
     })
     .toBeGreaterThanOrEqual(seconds);
   // The countdown says nothing of the encoder, which can be seconds behind it.
-  // Its first piece is only a header.
+  // Its first chunk is only a header.
   await expect
-    .poll(() => piecesStored(page), { intervals: [100] })
+    .poll(() => chunksStored(page), { intervals: [100] })
     .toBeGreaterThanOrEqual(2);
+}
+
+/** The camera's picture changes shape, as it does when a phone is turned. */
+export async function turnCamera(page: Page): Promise<void> {
+  const preview = page.getByLabel('Camera preview');
+  await preview.evaluate((video: HTMLVideoElement) =>
+    (video.srcObject as MediaStream)
+      .getVideoTracks()[0]!
+      .applyConstraints({ width: { exact: 404 }, height: { exact: 720 } })
+  );
+  await expect(preview).toHaveJSProperty('videoWidth', 404);
+}
+
+/** Plays through, with no error for the player to skip, and gives the last second seen. */
+export async function playToEnd(
+  page: Page,
+  playLabel: string | RegExp
+): Promise<number> {
+  const outcome = await page.evaluateHandle(() => ({
+    ending: new Promise<number | string>(resolve => {
+      const on = (name: string, act: (video: HTMLVideoElement) => unknown) =>
+        window.addEventListener(
+          name,
+          ({ target }) => target instanceof HTMLVideoElement && act(target),
+          true
+        );
+      on('timeupdate', video => {
+        Object.assign(video, { loop: false, playbackRate: video.duration > 60 ? 4 : 1 });
+        if (video.ended) resolve(video.currentTime);
+      });
+      on('error', video => resolve(`${video.error?.message} at ${video.currentTime} s`));
+    }),
+  }));
+  await expectDraftPlays(page, playLabel);
+  const lastSecond = await outcome.evaluate(({ ending }) => ending);
+  expect(lastSecond).toEqual(expect.any(Number));
+  return Number(lastSecond);
 }
 
 /** Films in real time, and ends on the preview. */

@@ -1,9 +1,6 @@
 import type { SendPurpose } from '@voicemail/contract';
 import { type ReactElement, useState } from 'react';
-import type {
-  RecorderParams,
-  StackScreenProps,
-} from '../../constants/routes';
+import type { RecorderParams, StackScreenProps } from '../../constants/routes';
 import { useRecorderExit } from '../../hooks/recorder/useRecorderExit';
 import type { Destination } from '../../hooks/recorder/useSendBlock';
 import { useStack } from '../../hooks/common/useStack';

@@ -28,7 +28,7 @@ export type PlaybackEvent =
   | { type: 'seek'; positionMs: number }
   /** The place where an earlier visit left it. */
   | { type: 'resume'; positionMs: number }
-  /** A browser's recording has no length in its header, and reads as infinite. */
+  /** A browser's recording states no length, and reads as infinite or too short. */
   | { type: 'loaded'; durationMs: number }
   | { type: 'progress'; positionMs: number; isPlaying: boolean }
   | { type: 'finish' }
@@ -106,7 +106,7 @@ export function advancePlayback(
         ...state,
         source: 'loaded',
         durationMs: Number.isFinite(event.durationMs)
-          ? event.durationMs
+          ? Math.max(durationMs, event.durationMs)
           : durationMs,
       };
     case 'progress':

@@ -2,7 +2,10 @@ import type { CameraView, CameraViewProps } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { type Ref, useCallback, useEffect, useMemo, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
-import { obtainCameraAccess, phoneCamcorder } from '../../services/recorder/phoneCamera';
+import {
+  obtainCameraAccess,
+  phoneCamcorder,
+} from '../../services/recorder/phoneCamera';
 import {
   type CameraFeed,
   type CameraProblem,

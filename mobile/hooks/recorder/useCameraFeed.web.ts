@@ -34,7 +34,10 @@ export function useCameraFeed(
 
   useEffect(() => {
     let isCurrent = true;
-    const opening = openBrowserCamera(facing, () => isCurrent && setAsking(true));
+    const opening = openBrowserCamera(
+      facing,
+      () => isCurrent && setAsking(true)
+    );
     void opening.then(result => isCurrent && setOpened(result));
     return () => {
       isCurrent = false;

@@ -1,14 +1,21 @@
 import { useEffect, useMemo, useState } from 'react';
 import { onForegroundChange } from '../../services/network';
 import { companyIdOf } from '../../services/recorder/destinations';
-import { Drafts, draftsChanged, type RecorderDraft } from '../../services/recorder/drafts';
+import {
+  Drafts,
+  draftsChanged,
+  type RecorderDraft,
+} from '../../services/recorder/drafts';
 import { useSession } from '../account/useSession';
 import { useHeadStart } from '../outbox/useOutbox';
 
 export function useDraftStore(): Drafts {
   const { accountKey } = useSession();
   const headStart = useHeadStart();
-  return useMemo(() => new Drafts(accountKey, headStart), [accountKey, headStart]);
+  return useMemo(
+    () => new Drafts(accountKey, headStart),
+    [accountKey, headStart]
+  );
 }
 
 /** Oldest first, without one that is open in a Recorder; all, or one company's. */
@@ -28,7 +35,10 @@ export function useDrafts(companyId?: string): {
     }
     void refresh();
     // Another tab may have left a draft, or sent one.
-    const stops = [draftsChanged.subscribe(refresh), onForegroundChange(refresh)];
+    const stops = [
+      draftsChanged.subscribe(refresh),
+      onForegroundChange(refresh),
+    ];
     return () => {
       latest = -1;
       stops.forEach(stop => stop());
@@ -37,7 +47,8 @@ export function useDrafts(companyId?: string): {
 
   return {
     drafts: drafts.filter(
-      ({ details }) => !companyId || companyIdOf(details.destination) === companyId
+      ({ details }) =>
+        !companyId || companyIdOf(details.destination) === companyId
     ),
     discard: id => store.discard(id),
   };

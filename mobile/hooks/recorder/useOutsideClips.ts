@@ -29,7 +29,11 @@ export function useOutsideClips(
 
   const facing = destination.isFromHolder ? 'front' : 'back';
   const capture = (): Promise<void> =>
-    session.importClip(onBusy => pickGalleryClip(onBusy, facing), destination, 'captured');
+    session.importClip(
+      onBusy => pickGalleryClip(onBusy, facing),
+      destination,
+      'captured'
+    );
 
   const fetchSample = (url: string): Promise<void> =>
     session.importClip(

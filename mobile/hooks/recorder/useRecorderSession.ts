@@ -1,16 +1,24 @@
 import type { SendPurpose } from '@voicemail/contract';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { RecorderSession, type Stage } from '../../services/recorder/recorderSession';
+import {
+  RecorderSession,
+  type Stage,
+} from '../../services/recorder/recorderSession';
 import { useDraftStore } from './useDrafts';
 
-export type { CameraFeed, CameraProblem } from '../../services/recorder/cameraTypes';
+export type {
+  CameraFeed,
+  CameraProblem,
+} from '../../services/recorder/cameraTypes';
 export { purposeKey } from '../../services/recorder/destinations';
 export type { RecorderDraft } from '../../services/recorder/drafts';
 export type { DraftOrigin } from '../../services/recorder/recorderSession';
 export type { Stage, RecorderSession };
 
 /** Opens on the draft that was made for `purpose`, if there is one. */
-export function useRecorderSession(purpose: SendPurpose): [Stage, RecorderSession] {
+export function useRecorderSession(
+  purpose: SendPurpose
+): [Stage, RecorderSession] {
   const drafts = useDraftStore();
   const [openedFor] = useState(purpose);
   const [session] = useState(() => new RecorderSession(drafts));
@@ -20,6 +28,9 @@ export function useRecorderSession(purpose: SendPurpose): [Stage, RecorderSessio
     return () => session.close();
   }, [session, openedFor]);
 
-  const stage = useSyncExternalStore(session.changes.subscribe, () => session.stage);
+  const stage = useSyncExternalStore(
+    session.changes.subscribe,
+    () => session.stage
+  );
   return [stage, session];
 }

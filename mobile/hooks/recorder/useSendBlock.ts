@@ -41,7 +41,9 @@ export interface SendOutlook {
   query: { error: unknown; isFetching: boolean; refetch: () => unknown };
 }
 
-export function useNewThreadOutlook(purpose: SendPurpose<'thread'>): SendOutlook {
+export function useNewThreadOutlook(
+  purpose: SendPurpose<'thread'>
+): SendOutlook {
   const query = useCompanyPage(purpose.slug);
   const page = query.data;
   const { rows } = useCompanyThreads(page?.id);
@@ -56,7 +58,9 @@ export function useNewThreadOutlook(purpose: SendPurpose<'thread'>): SendOutlook
   };
 }
 
-export function useReplyOutlook({ threadId }: SendPurpose<'reply'>): SendOutlook {
+export function useReplyOutlook({
+  threadId,
+}: SendPurpose<'reply'>): SendOutlook {
   const {
     conversation,
     repliesLeft,

@@ -1,7 +1,10 @@
 import { readMessageText, tidyMessage } from '@voicemail/contract';
 import { useRef, useState } from 'react';
 import type { Send } from '../../services/outbox/types';
-import { describeDraftFailure, type RecorderDraft } from '../../services/recorder/drafts';
+import {
+  describeDraftFailure,
+  type RecorderDraft,
+} from '../../services/recorder/drafts';
 import { haptics } from '../../utils/haptics';
 import { useOutboxActions } from '../outbox/useOutbox';
 

@@ -1,5 +1,10 @@
 import { LIMITS } from '@voicemail/contract';
-import { type Camcorder, type CameraProblem, type Facing, VIDEO_BITS_PER_SECOND } from './cameraTypes';
+import {
+  type Camcorder,
+  type CameraProblem,
+  type Facing,
+  VIDEO_BITS_PER_SECOND,
+} from './cameraTypes';
 
 // Best first. The server copies H.264 and AAC untouched, and converts the rest.
 // avc3 and WebM can change frame size, as when a phone is turned. Chromium's
@@ -40,7 +45,9 @@ async function permissionOf(
   name: 'camera' | 'microphone'
 ): Promise<PermissionState> {
   // Not every browser knows these two names.
-  const permission = await navigator.permissions?.query({ name }).catch(() => null);
+  const permission = await navigator.permissions
+    ?.query({ name })
+    .catch(() => null);
   return permission?.state ?? 'prompt';
 }
 
@@ -48,7 +55,8 @@ async function problemBehind(error: unknown): Promise<CameraProblem> {
   switch ((error as DOMException).name) {
     case 'NotAllowedError':
     case 'SecurityError':
-      return (await permissionOf('microphone')) === 'denied' && (await permissionOf('camera')) !== 'denied'
+      return (await permissionOf('microphone')) === 'denied' &&
+        (await permissionOf('camera')) !== 'denied'
         ? 'microphoneDenied'
         : 'cameraDenied';
     case 'NotFoundError':
@@ -68,7 +76,11 @@ function requestStream(facing: Facing): Promise<MediaStream> {
     },
     // The filters meant for calls would erase the drip or rattle being shown.
     // One channel, where the browser obliges, is quicker for the server to convert.
-    audio: { noiseSuppression: false, echoCancellation: false, channelCount: 1 },
+    audio: {
+      noiseSuppression: false,
+      echoCancellation: false,
+      channelCount: 1,
+    },
   });
 }
 
@@ -79,7 +91,10 @@ export async function openBrowserCamera(
   if (!globalThis.isSecureContext) return 'insecureOrigin';
   const format = bestRecordingFormat();
   if (!format || !navigator.mediaDevices) return 'oldBrowser';
-  const states = [await permissionOf('camera'), await permissionOf('microphone')];
+  const states = [
+    await permissionOf('camera'),
+    await permissionOf('microphone'),
+  ];
   if (states.includes('prompt')) onAsking();
   const stream = await requestStream(facing).catch(problemBehind);
   if (typeof stream === 'string') return stream;
@@ -180,7 +195,11 @@ export function browserCamcorder(
       const stopped = new Promise(resolve => (recorder.onstop = resolve));
       recorder.start(CHUNK_MS);
       const microphone = listen(stream, onSilence);
-      return { stop, ended: stopped.then(microphone.close).then(() => kept), wasSilent: microphone.wasSilent };
+      return {
+        stop,
+        ended: stopped.then(microphone.close).then(() => kept),
+        wasSilent: microphone.wasSilent,
+      };
     },
   };
 }

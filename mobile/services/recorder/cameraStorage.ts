@@ -37,9 +37,7 @@ export function abandonedDraftId(): string | null {
 }
 
 /** The file of a recording that failed or died with the app, if it plays. */
-export async function findStrayClip(
-  draftId: string
-): Promise<string | null> {
+export async function findStrayClip(draftId: string): Promise<string | null> {
   if (!claimOf(draftId).exists) return null;
   const stray = cameraFolder()
     .list()

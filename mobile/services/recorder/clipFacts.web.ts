@@ -36,14 +36,10 @@ export async function readClipFacts(uri: string): Promise<ClipFacts> {
   Object.assign(video, { muted: true, playsInline: true, src: uri });
   try {
     await nextEvent(video, 'loadedmetadata');
-    // A browser's own recording states no length. Chromium then says infinity,
-    // and Firefox gives what it has read so far.
-    let seconds;
-    do {
-      seconds = video.duration;
-      await seek(video, Number.MAX_SAFE_INTEGER);
-    } while (video.duration !== seconds && video.duration > 0);
-    facts.durationSec = (Number.isFinite(seconds) && seconds) || null;
+    // A browser's own recording states no length until it is read to the end.
+    if (video.duration === Infinity) await seek(video, Number.MAX_SAFE_INTEGER);
+    const { duration } = video;
+    if (duration > 0 && duration < Infinity) facts.durationSec = duration;
     await seek(video, Math.min(0.5, video.duration / 2));
     facts.thumbnailUri = drawFrame(video);
   } catch {

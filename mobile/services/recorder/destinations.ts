@@ -94,7 +94,10 @@ export function headlineOf({ recipient, target }: Destination): string {
   return target.kind === 'replacement' ? 'Replace greeting' : 'New greeting';
 }
 
-export function companyIdOf({ target, companyId }: Destination): string | undefined {
+export function companyIdOf({
+  target,
+  companyId,
+}: Destination): string | undefined {
   return target.kind === 'thread' ? target.company.id : companyId;
 }
 

@@ -8,7 +8,11 @@ import { type Draft, DraftGoneError, openRecords } from '../outbox/records';
 import { deviceLocks } from '../storage/deviceLocks';
 import { withLock } from '../storage/processLocks';
 import { openRecordTable } from '../storage/recordTable';
-import { abandonedDraftId, findStrayClip, releaseCameraFolder } from './cameraStorage';
+import {
+  abandonedDraftId,
+  findStrayClip,
+  releaseCameraFolder,
+} from './cameraStorage';
 import { type ClipFacts, readClipFacts } from './clipFacts';
 import { type Destination, purposeKey } from './destinations';
 
@@ -54,7 +58,10 @@ export class Drafts {
 
   constructor(
     accountKey: string,
-    private readonly headStart: Pick<HeadStart, 'draftChanged' | 'draftDiscarded'>
+    private readonly headStart: Pick<
+      HeadStart,
+      'draftChanged' | 'draftDiscarded'
+    >
   ) {
     this.records = openRecords(openRecordTable(accountKey));
   }
@@ -76,7 +83,13 @@ export class Drafts {
   ): Promise<{ id: string; release: () => void }> {
     const id = randomUUID();
     const release = await this.hold(id);
-    const clip = { id, mimeType, sizeBytes: 0, durationSec: null, thumbnail: null };
+    const clip = {
+      id,
+      mimeType,
+      sizeBytes: 0,
+      durationSec: null,
+      thumbnail: null,
+    };
     await this.records.change(id, () => ({
       draft: { id, startedAt: Date.now(), clip, details },
     }));
@@ -107,7 +120,9 @@ export class Drafts {
       const before = record.draft as RecorderDraft | undefined;
       if (!before) return record;
       const clip = { ...before.clip, ...clipChanges };
-      return { draft: { ...before, clip, details: { ...before.details, ...details } } };
+      return {
+        draft: { ...before, clip, details: { ...before.details, ...details } },
+      };
     });
     if (!draft) throw new DraftGoneError();
     this.headStart.draftChanged(id);
@@ -126,12 +141,17 @@ export class Drafts {
     }
     const playback = await openClipPlayback(clip);
     const facts = await readClipFacts(playback.uri).finally(playback.release);
-    const seconds = facts.durationSec ?? filmed?.seconds ?? null;
+    // Firefox gives a WebM's length as what it has read of it so far.
+    const stated = clip.mimeType === 'video/webm' ? null : facts.durationSec;
+    const seconds = stated ?? filmed?.seconds ?? null;
     return this.update(
       id,
       { isFinished: true, isSilent: filmed?.isSilent },
       // A recorder that stops at 5:00 writes a little more. The server trims it.
-      { ...facts, durationSec: seconds && Math.min(seconds, LIMITS.clipSeconds) }
+      {
+        ...facts,
+        durationSec: seconds && Math.min(seconds, LIMITS.clipSeconds),
+      }
     );
   }
 
@@ -151,10 +171,7 @@ export class Drafts {
 
   /** Oldest first, without those that a Recorder in any tab holds. */
   async list(): Promise<RecorderDraft[]> {
-    // One at a time: a second mover would delete the file that the first put in.
-    await withLock(deviceLocks, 'strayClip', () =>
-      this.adoptStrayClip().catch(() => {})
-    );
+    await this.adoptStrayClip().catch(() => {});
     const found: RecorderDraft[] = [];
     for (const draft of (await this.records.load()).drafts as RecorderDraft[]) {
       if (await deviceLocks.isHeld(lockOf(draft.id))) continue;
@@ -168,7 +185,8 @@ export class Drafts {
 
   async find(purpose: SendPurpose): Promise<RecorderDraft | undefined> {
     return (await this.list()).find(
-      ({ details }) => purposeKey(details.destination.purpose) === purposeKey(purpose)
+      ({ details }) =>
+        purposeKey(details.destination.purpose) === purposeKey(purpose)
     );
   }
 
@@ -177,8 +195,11 @@ export class Drafts {
     const id = abandonedDraftId();
     // Another account's clip must stay theirs.
     if (!id || !(await this.records.read(id)).draft) return;
-    const stray = await findStrayClip(id);
-    if (stray) await this.add(id, stray);
-    releaseCameraFolder(id);
+    // One at a time: a second mover would delete the file that the first put in.
+    await withLock(deviceLocks, 'strayClip', async () => {
+      const stray = await findStrayClip(id);
+      if (stray) await this.add(id, stray);
+      releaseCameraFolder(id);
+    });
   }
 }

@@ -3,7 +3,11 @@ import { Camera, type CameraView, type PermissionResponse } from 'expo-camera';
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { claimCameraFolder, findStrayClip } from './cameraStorage';
-import { type Camcorder, type CameraProblem, DISK_RESERVE_BYTES } from './cameraTypes';
+import {
+  type Camcorder,
+  type CameraProblem,
+  DISK_RESERVE_BYTES,
+} from './cameraTypes';
 
 /** iOS can leave a recording's promise unsettled for good. */
 export const STOP_TIMEOUT_MS = 8000;

@@ -1,4 +1,8 @@
-import { LIMITS, refuseDeclaredClip, type SendPurpose } from '@voicemail/contract';
+import {
+  LIMITS,
+  refuseDeclaredClip,
+  type SendPurpose,
+} from '@voicemail/contract';
 import { createSignal } from '../../utils/signal';
 import { onForegroundChange } from '../network';
 import { freeDiskBytes, releaseCameraFolder } from './cameraStorage';
@@ -213,7 +217,10 @@ export class RecorderSession {
   private async review(make: () => Promise<Review | null>): Promise<void> {
     const next = await make().then(
       (review): Stage => review ?? { name: 'framing', failure: null },
-      (error): Stage => ({ name: 'framing', failure: describeDraftFailure(error) })
+      (error): Stage => ({
+        name: 'framing',
+        failure: describeDraftFailure(error),
+      })
     );
     if (next.name === 'review') this.note = next.draft.details.note;
     // After a failure, what was stored is offered later. An empty draft clears itself.

@@ -23,19 +23,22 @@ export function BriefCard({
   const styles = useThemedStyles(cameraStyles);
   const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const [chosen, choose] = useState<{ isOpen: boolean; isRoomy: boolean }>();
-  const isOpen = chosen?.isRoomy === isRoomy ? chosen.isOpen : isRoomy && !isFilming;
+  const isOpen =
+    chosen?.isRoomy === isRoomy ? chosen.isOpen : isRoomy && !isFilming;
   const { categoryName, prompt, recipient } = destination;
   const isOneLine = !!prompt && !isOpen && !isRoomy;
   const words = (
     <View style={prompt ? styles.briefWords : styles.titleWords}>
-      {!isOneLine && <AppText
-        level={1}
-        variant={categoryName ? 'caption' : 'strong'}
-        color='onMedia'
-        numberOfLines={1}
-      >
-        {headlineOf(destination)}
-      </AppText>}
+      {!isOneLine && (
+        <AppText
+          level={1}
+          variant={categoryName ? 'caption' : 'strong'}
+          color='onMedia'
+          numberOfLines={1}
+        >
+          {headlineOf(destination)}
+        </AppText>
+      )}
       {!!categoryName && !isOneLine && (
         <AppText
           variant='strong'

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { useCountdown } from '../../../hooks/recorder/useCountdown';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import type { Destination } from '../../../hooks/recorder/useSendBlock';
-import type { CameraFeed, Stage } from '../../../hooks/recorder/useRecorderSession';
+import type {
+  CameraFeed,
+  Stage,
+} from '../../../hooks/recorder/useRecorderSession';
 import { cameraStyles } from '../../../styles/RecorderScreenStyles';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
@@ -42,7 +45,13 @@ function hintFor(
   return isEnding ? 'Almost out of time. Your video will be kept.' : null;
 }
 
-function StatusLine({ stage, hint }: { stage: Stage; hint: string | null }): ReactElement | null {
+function StatusLine({
+  stage,
+  hint,
+}: {
+  stage: Stage;
+  hint: string | null;
+}): ReactElement | null {
   const styles = useThemedStyles(cameraStyles);
   if (stage.name === 'framing' && stage.failure) {
     return <Notice tone='danger' message={stage.failure} />;
@@ -57,7 +66,11 @@ function StatusLine({ stage, hint }: { stage: Stage; hint: string | null }): Rea
     );
   }
   return stage.name === 'filming' && stage.isSilent ? (
-    <Notice tone='warning' icon='microphone-slash' message='No sound. Your microphone may be muted.' />
+    <Notice
+      tone='warning'
+      icon='microphone-slash'
+      message='No sound. Your microphone may be muted.'
+    />
   ) : null;
 }
 

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import type { OutsideClips } from '../../../hooks/recorder/useOutsideClips';
 import type { Destination } from '../../../hooks/recorder/useSendBlock';
-import type { CameraFeed, CameraProblem, Stage } from '../../../hooks/recorder/useRecorderSession';
+import type {
+  CameraFeed,
+  CameraProblem,
+  Stage,
+} from '../../../hooks/recorder/useRecorderSession';
 import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { Notice } from '../common/Notice';
@@ -88,10 +92,19 @@ export function CameraProblemView({
         hint={settings ? `${hint} ${settings.directions}` : hint}
       >
         {problem === 'oldBrowser' && (
-          <Button icon='video-camera' label='Open the camera app' onPress={capture} />
+          <Button
+            icon='video-camera'
+            label='Open the camera app'
+            onPress={capture}
+          />
         )}
         {fetchSample && (
-          <Button variant={problem === 'oldBrowser' ? 'secondary' : 'primary'} icon='film' label='Use a sample clip' onPress={fetchSample} />
+          <Button
+            variant={problem === 'oldBrowser' ? 'secondary' : 'primary'}
+            icon='film'
+            label='Use a sample clip'
+            onPress={fetchSample}
+          />
         )}
         {settings?.open && (
           <Button icon='cog' label='Open Settings' onPress={settings.open} />

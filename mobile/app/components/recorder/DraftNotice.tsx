@@ -7,7 +7,11 @@ import { Notice } from '../common/Notice';
 import { confirmDiscard } from './confirmDiscard';
 
 /** Offers the oldest video that was recorded and never sent: any, or one for this company. */
-export function DraftNotice({ companyId }: { companyId?: string }): ReactElement | null {
+export function DraftNotice({
+  companyId,
+}: {
+  companyId?: string;
+}): ReactElement | null {
   const navigation = useStack();
   const { drafts, discard } = useDrafts(companyId);
   const [draft] = drafts;

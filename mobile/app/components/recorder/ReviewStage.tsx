@@ -52,10 +52,17 @@ export function ReviewStage(props: ReviewStageProps): ReactElement {
     props.onSent
   );
   const refusal = refuseDeclaredClip(draft.clip);
-  const clipBlock = refusal && { title: refusal.message, detail: 'Record another to send.', waysOn: [] };
+  const clipBlock = refusal && {
+    title: refusal.message,
+    detail: 'Record another to send.',
+    waysOn: [],
+  };
   // Once queued, this send counts against the limit itself.
   const block = isSending ? null : (props.block ?? clipBlock);
-  const saveAs = { who: destination.recipient ?? 'Greeting', when: draft.startedAt };
+  const saveAs = {
+    who: destination.recipient ?? 'Greeting',
+    when: draft.startedAt,
+  };
   const isMessage = destination.recipient !== null;
   const explanation = EXPLANATIONS[origin];
   const retakeLabel = origin === 'picked' ? 'Change' : 'Retake';
@@ -90,7 +97,11 @@ export function ReviewStage(props: ReviewStageProps): ReactElement {
       scroll={false}
       footer={buttons}
     >
-      <DraftPlayer draft={draft} autoPlay={!explanation} saveAs={block ? null : saveAs} />
+      <DraftPlayer
+        draft={draft}
+        autoPlay={!explanation}
+        saveAs={block ? null : saveAs}
+      />
       {!!(isMessage || explanation || block || failure) && (
         <ScrollView
           keyboardShouldPersistTaps='handled'
@@ -105,7 +116,13 @@ export function ReviewStage(props: ReviewStageProps): ReactElement {
                 title={block.title}
                 message={`${block.detail} Your video is safe on this device.`}
               >
-                <Button compact variant='secondary' icon='download' label='Save video' onPress={() => saveVideo(draft.clip, saveAs)} />
+                <Button
+                  compact
+                  variant='secondary'
+                  icon='download'
+                  label='Save video'
+                  onPress={() => saveVideo(draft.clip, saveAs)}
+                />
               </Notice>
               <WaysOn ways={block.waysOn} {...{ destination, onRedirect }} />
             </>
@@ -113,7 +130,12 @@ export function ReviewStage(props: ReviewStageProps): ReactElement {
             !!explanation && <Notice message={explanation} />
           )}
           {isSilent && (
-            <Notice tone='warning' icon='microphone-slash' title='No sound' message='Your microphone may be muted. Check it and retake, or go on without sound.' />
+            <Notice
+              tone='warning'
+              icon='microphone-slash'
+              title='No sound'
+              message='Your microphone may be muted. Check it and retake, or go on without sound.'
+            />
           )}
           {isMessage && (
             <TextField

@@ -27,7 +27,9 @@ export function WithSendOutlook({
   }
 }
 
-function ForNewThread(props: OutlookProps<SendPurpose<'thread'>>): ReactElement {
+function ForNewThread(
+  props: OutlookProps<SendPurpose<'thread'>>
+): ReactElement {
   return props.children(useNewThreadOutlook(props.purpose));
 }
 

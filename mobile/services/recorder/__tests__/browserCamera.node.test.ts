@@ -51,7 +51,11 @@ async function film(gapsMs: number[], keep: (chunk: any) => Promise<void>) {
   vi.stubGlobal('MediaRecorder', TimedRecorder);
   vi.stubGlobal('AudioContext', SuspendedAudio);
   vi.stubGlobal('AnalyserNode', Object);
-  const filming = browserCamcorder(NO_TRACKS, 'video/mp4').film({ draftId: 'draft', keep, onSilence: () => {} });
+  const filming = browserCamcorder(NO_TRACKS, 'video/mp4').film({
+    draftId: 'draft',
+    keep,
+    onSilence: () => {},
+  });
   const ended = filming.ended.then(
     () => 'stored',
     () => 'failed'
@@ -106,8 +110,11 @@ test.each([
   ['Chromium on Linux', /^(?!.*mp4a)/, 'video/mp4;codecs=avc3,opus'],
   ['Chrome before avc3', /^(?!.*avc3)/, 'video/webm;codecs=h264,opus'],
   ['Firefox', /vp8/, 'video/webm;codecs=vp8,opus'],
-])('%s records in the format that survives a turn and needs least converting', (_, can, best) => {
-  TimedRecorder.isTypeSupported = format => can.test(format);
-  vi.stubGlobal('MediaRecorder', TimedRecorder);
-  expect(bestRecordingFormat()).toBe(best);
-});
+])(
+  '%s records in the format that survives a turn and needs least converting',
+  (_, can, best) => {
+    TimedRecorder.isTypeSupported = format => can.test(format);
+    vi.stubGlobal('MediaRecorder', TimedRecorder);
+    expect(bestRecordingFormat()).toBe(best);
+  }
+);

@@ -5,7 +5,10 @@ import { createElement } from 'react';
 import { generateClip } from '../../../../testing/clips';
 import { CameraView, phoneCamera } from '../../../testing/fakes/camera';
 import { phoneDisk } from '../../../testing/fakes/fileSystem';
-import { phoneGallery, VideoExportPreset } from '../../../testing/fakes/imagePicker';
+import {
+  phoneGallery,
+  VideoExportPreset,
+} from '../../../testing/fakes/imagePicker';
 import * as thumbnails from '../../../testing/fakes/videoThumbnails';
 import { setAppState } from '../../../testing/phone';
 import { phoneCamcorder, STOP_TIMEOUT_MS } from '../phoneCamera';
@@ -166,15 +169,27 @@ describe('the camera', () => {
 
 test('a draft stored in format 1 opens, and the head start hears of its discarding', async () => {
   const id = randomUUID();
-  const clip = { id, mimeType: 'video/mp4', sizeBytes: 1, durationSec: 2, thumbnail: null };
+  const clip = {
+    id,
+    mimeType: 'video/mp4',
+    sizeBytes: 1,
+    durationSec: 2,
+    thumbnail: null,
+  };
   const details = { destination, note: 'From last week', isFinished: true };
   await AsyncStorage.setItem(
     `clips/${accountKey}/${id}`,
-    JSON.stringify({ format: 1, take: { id, startedAt: 1, clip, draft: details } })
+    JSON.stringify({
+      format: 1,
+      take: { id, startedAt: 1, clip, draft: details },
+    })
   );
   await clipFiles.add(id, phoneDisk.putInCache(await generateClip(), 'a.mp4'));
   await session.open(destination.purpose);
-  expect(session.stage).toMatchObject({ origin: 'resumed', draft: { id, details } });
+  expect(session.stage).toMatchObject({
+    origin: 'resumed',
+    draft: { id, details },
+  });
   expect(headStart.draftChanged).toHaveBeenLastCalledWith(id);
 
   await session.discard();
