@@ -52,7 +52,10 @@ function useBusyPicture() {
   const { mediaDevices } = navigator;
   const ask = mediaDevices.getUserMedia.bind(mediaDevices);
   mediaDevices.getUserMedia = async () => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 360 });
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: 640,
+      height: 360,
+    });
     const pen = canvas.getContext('2d')!;
     setInterval(() => {
       for (let dots = 0; dots < 400; dots += 1) {
@@ -72,20 +75,29 @@ test('Firefox records a clip with its real length, sends it and plays it to the 
   const { company, holder } = await openBusiness(product.url);
   const page = await openAs(await signIn(product.url, 'customer'), '/health');
   await page.evaluateOnNewDocument(useBusyPicture);
-  await page.goto(product.url + recorderPath({ purpose: 'thread', slug: company.slug }));
+  await page.goto(
+    product.url + recorderPath({ purpose: 'thread', slug: company.slug })
+  );
   await tap(page, 'Start recording');
   await expect
-    .poll(() => textOf(page, '[role=timer]'), { timeout: 60_000, intervals: [200] })
+    .poll(() => textOf(page, '[role=timer]'), {
+      timeout: 60_000,
+      intervals: [200],
+    })
     .toMatch(/^4:([0-3]\d|4[0-5])/);
   await tap(page, 'Stop recording');
   await page.waitForSelector('[aria-label="Retake"]');
 
   await page.reload();
   await expect.poll(() => textOf(page, '[role=main]')).toMatch(/\d:\d\d/);
-  const labeled = Number(/0:(\d\d)/.exec((await textOf(page, '[role=main]'))!)![1]);
+  const labeled = Number(
+    /0:(\d\d)/.exec((await textOf(page, '[role=main]'))!)![1]
+  );
   expect(labeled).toBeGreaterThanOrEqual(SECONDS);
   await tap(page, 'Send');
-  await expect.poll(() => allMessages(holder), { timeout: 120_000 }).toHaveLength(1);
+  await expect
+    .poll(() => allMessages(holder), { timeout: 120_000 })
+    .toHaveLength(1);
   const { durationSec } = (await allMessages(holder))[0]!.video!;
   expect(Math.abs(durationSec! - labeled)).toBeLessThanOrEqual(1);
 
@@ -96,7 +108,8 @@ test('Firefox records a clip with its real length, sends it and plays it to the 
       const report = ({ target }: Event) => {
         if (!(target instanceof HTMLVideoElement)) return;
         const { error, ended, currentTime, videoWidth } = target;
-        if (error || ended) resolve({ error: error?.message, currentTime, videoWidth });
+        if (error || ended)
+          resolve({ error: error?.message, currentTime, videoWidth });
       };
       addEventListener('timeupdate', report, true);
       addEventListener('error', report, true);

@@ -19,11 +19,22 @@ test('the filmstrip shows the whole video, and a tap on a frame plays from there
   product,
   openAs,
 }) => {
-  const { holder, path } = await startConversation(product.url, { clipPath: await longClip() });
+  const { holder, path } = await startConversation(product.url, {
+    clipPath: await longClip(),
+  });
   const page = await openAs(holder, path);
   const strip = page.getByTestId('filmstrip');
-  await expect(strip.getByRole('button')).toHaveText(['0:15', '0:35', '1:05', '1:25', '1:45']);
-  await expect(strip.locator('img').last()).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(strip.getByRole('button')).toHaveText([
+    '0:15',
+    '0:35',
+    '1:05',
+    '1:25',
+    '1:45',
+  ]);
+  await expect(strip.locator('img').last()).not.toHaveJSProperty(
+    'naturalWidth',
+    0
+  );
   await expectAccessible(page);
 
   await tap(page, 'Jump to 1:25');
@@ -47,7 +58,10 @@ test('a video is saved under a name that says who and when, however old its URL'
   const download = await saving;
 
   const [message] = await allMessages(holder);
-  const when = message!.createdAt.slice(0, 16).replace('T', ' ').replace(':', '.');
+  const when = message!.createdAt
+    .slice(0, 16)
+    .replace('T', ' ')
+    .replace(':', '.');
   expect(download.suggestedFilename()).toBe(`Test Customer ${when}.mp4`);
   const served = await page.request.get(message!.video!.playbackUrl!);
   expect(await readFile(await download.path())).toEqual(await served.body());
@@ -57,7 +71,9 @@ test('a long video resumes where it was left, at the chosen speed, until sign-ou
   product,
   openAs,
 }) => {
-  const { holder, path } = await startConversation(product.url, { clipPath: await longClip() });
+  const { holder, path } = await startConversation(product.url, {
+    clipPath: await longClip(),
+  });
   const page = await openAs(holder, path);
   await tap(page, 'Jump to 1:05');
   await expectVideoPlaying(page);
@@ -79,16 +95,27 @@ test('a long video resumes where it was left, at the chosen speed, until sign-ou
   await expect.poll(() => savedText(page)).not.toContain('player/');
 });
 
-test('Space and the arrows work the player, except while typing', async ({ product, openAs }) => {
-  const { holder, path } = await startConversation(product.url, { clipPath: await longClip() });
-  const page = await openAs(holder, path, { viewport: { width: 1440, height: 900 } });
+test('Space and the arrows work the player, except while typing', async ({
+  product,
+  openAs,
+}) => {
+  const { holder, path } = await startConversation(product.url, {
+    clipPath: await longClip(),
+  });
+  const page = await openAs(holder, path, {
+    viewport: { width: 1440, height: 900 },
+  });
   const { keyboard } = page;
   await tap(page, PLAY);
   await expectVideoPlaying(page);
   await keyboard.press('Space');
   await expect(video(page)).toHaveJSProperty('paused', true);
   const pausedAt = await timeOf(page);
-  for (const [key, seconds] of [['ArrowRight', 5], ['ArrowRight', 10], ['ArrowLeft', 5]] as const) {
+  for (const [key, seconds] of [
+    ['ArrowRight', 5],
+    ['ArrowRight', 10],
+    ['ArrowLeft', 5],
+  ] as const) {
     await keyboard.press(key);
     await expect.poll(() => timeOf(page)).toBeCloseTo(pausedAt + seconds, 0);
   }
@@ -104,12 +131,29 @@ test('Space and the arrows work the player, except while typing', async ({ produ
   await expect(button(page, PAUSE)).toBeVisible();
 });
 
-for (const [track, stream] of [['sound', 'a'], ['picture', 'v']]) {
-  test(`damaged ${track} is skipped, and the rest plays`, async ({ product, openAs }) => {
+for (const [track, stream] of [
+  ['sound', 'a'],
+  ['picture', 'v'],
+]) {
+  test(`damaged ${track} is skipped, and the rest plays`, async ({
+    product,
+    openAs,
+  }) => {
     const clipPath = await generateClip({ seconds: 12 });
     const damaged = await readFile(
       await generateFile('mp4', [
-        ...['-i', clipPath, '-c:v', 'libx264', '-g', '30', '-c:a', 'copy', '-movflags', 'faststart'],
+        ...[
+          '-i',
+          clipPath,
+          '-c:v',
+          'libx264',
+          '-g',
+          '30',
+          '-c:a',
+          'copy',
+          '-movflags',
+          'faststart',
+        ],
         ...[`-bsf:${stream}`, "noise=amount='between(pts*tb\\,3\\,3.3)'"],
       ])
     );
@@ -121,7 +165,9 @@ for (const [track, stream] of [['sound', 'a'], ['picture', 'v']]) {
       return route.fulfill({
         status: 206,
         contentType: 'video/mp4',
-        headers: { 'content-range': `bytes ${from}-${damaged.length - 1}/${damaged.length}` },
+        headers: {
+          'content-range': `bytes ${from}-${damaged.length - 1}/${damaged.length}`,
+        },
         body: damaged.subarray(from),
       });
     });

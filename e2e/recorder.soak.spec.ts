@@ -1,4 +1,9 @@
-import { type Company, type Page as List, type Thread, threadPath } from '@voicemail/contract';
+import {
+  type Company,
+  type Page as List,
+  type Thread,
+  threadPath,
+} from '@voicemail/contract';
 import { openBusiness, signIn } from '../testing/scenarios';
 import { expect, test } from './support/fixtures';
 import {
@@ -17,7 +22,12 @@ const { DEMO_URL } = process.env;
 const RUNS = [
   { name: 'turned half-way', isTurned: true, frozenMs: 0, leastSeconds: 299 },
   // The page can't stop the recorder until 5:07, and gives up its last chunks.
-  { name: 'with the page frozen at the end', isTurned: false, frozenMs: 10_000, leastSeconds: 290 },
+  {
+    name: 'with the page frozen at the end',
+    isTurned: false,
+    frozenMs: 10_000,
+    leastSeconds: 290,
+  },
 ];
 
 for (const { name, isTurned, frozenMs, leastSeconds } of RUNS) {
@@ -30,7 +40,10 @@ for (const { name, isTurned, frozenMs, leastSeconds } of RUNS) {
     const holder = await signIn(url, 'business');
     const { slug } = await holder.ok<Company>('GET', '/me/company');
     const caller = await signIn(url);
-    const page = await openAs(caller, url + recorderPath({ purpose: 'thread', slug }));
+    const page = await openAs(
+      caller,
+      url + recorderPath({ purpose: 'thread', slug })
+    );
     const filmUntil = (seconds: number) =>
       expect
         .poll(() => secondsFilmed(page), { timeout: 330_000, intervals: [250] })
@@ -45,7 +58,9 @@ for (const { name, isTurned, frozenMs, leastSeconds } of RUNS) {
     }, frozenMs);
     await expect(page.getByText('stopped at the 5:00 limit')).toBeVisible();
     await sendDraft(page);
-    await expect.poll(() => allMessages(caller), { timeout: 400_000 }).toHaveLength(1);
+    await expect
+      .poll(() => allMessages(caller), { timeout: 400_000 })
+      .toHaveLength(1);
 
     const { durationSec, sizeBytes } = (await allMessages(caller))[0]!.video!;
     expect(durationSec).toBeGreaterThanOrEqual(leastSeconds);

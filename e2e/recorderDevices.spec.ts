@@ -59,7 +59,11 @@ test('tapping Stop twice ends on the preview', async ({ openRecorder }) => {
   await page.touchscreen.tap(x, y);
   await expect(sendButton(page)).toBeVisible();
   const send = (await sendButton(page).boundingBox())!;
-  expect([x > send.x, y > send.y, y < send.y + send.height]).toEqual([true, true, true]);
+  expect([x > send.x, y > send.y, y < send.y + send.height]).toEqual([
+    true,
+    true,
+    true,
+  ]);
   await page.touchscreen.tap(x, y);
   await browser.send('Animation.setPlaybackRate', { playbackRate: 1 });
 
@@ -120,7 +124,9 @@ test('an unanswered permission question is named as what it waits for', async ({
       const { mediaDevices } = navigator;
       const ask = mediaDevices.getUserMedia.bind(mediaDevices);
       mediaDevices.getUserMedia = wanted =>
-        new Promise(answer => addEventListener('allow', () => answer(ask(wanted))));
+        new Promise(answer =>
+          addEventListener('allow', () => answer(ask(wanted)))
+        );
     },
   });
   await page.context().clearPermissions();
@@ -154,7 +160,9 @@ test('where IndexedDB refuses Blobs, as in a private tab of Safari, it records a
   });
   await recordDraft(page);
   await sendDraft(page);
-  await expect.poll(() => allMessages(holder)).toMatchObject([{ video: { status: 'ready' } }]);
+  await expect
+    .poll(() => allMessages(holder))
+    .toMatchObject([{ video: { status: 'ready' } }]);
 });
 
 test('a browser that can’t record opens the camera app, and never drops what that filmed', async ({
@@ -166,12 +174,17 @@ test('a browser that can’t record opens the camera app, and never drops what t
   const filmWithCameraApp = (path: string) =>
     pickGalleryFile(page, path, async () => {
       await button(page, 'Open the camera app').click();
-      await expect(page.locator('input[type=file]')).toHaveAttribute('capture', 'environment');
+      await expect(page.locator('input[type=file]')).toHaveAttribute(
+        'capture',
+        'environment'
+      );
     });
   await expect(button(page, 'Open the camera app')).toBeVisible();
   await expect(button(page, 'Choose from gallery')).toBeHidden();
 
-  await filmWithCameraApp(await generateClip({ seconds: 310, fps: 1, width: 64, height: 64 }));
+  await filmWithCameraApp(
+    await generateClip({ seconds: 310, fps: 1, width: 64, height: 64 })
+  );
   await expect(page.getByText('That video is 5:10 long')).toBeVisible();
   await expect(sendButton(page)).toBeDisabled();
   await expect(button(page, 'Save video')).toBeVisible();
@@ -180,5 +193,7 @@ test('a browser that can’t record opens the camera app, and never drops what t
 
   await filmWithCameraApp(await generateClip());
   await sendDraft(page);
-  await expect.poll(() => allMessages(holder)).toMatchObject([{ video: { durationSec: 2 } }]);
+  await expect
+    .poll(() => allMessages(holder))
+    .toMatchObject([{ video: { durationSec: 2 } }]);
 });

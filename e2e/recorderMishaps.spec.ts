@@ -53,7 +53,9 @@ test('after a reload in mid-recording, that company’s page offers the draft, a
     company: { name: 'Clearwater Plumbing' },
   });
   const link = `/c/${business.company.slug}`;
-  const offer = page.getByRole('main').getByRole('button', { name: 'Review video' });
+  const offer = page
+    .getByRole('main')
+    .getByRole('button', { name: 'Review video' });
   await startFilming(page);
   await page.goto(`/c/${other.company.slug}`);
   await expect(button(page, 'Record Video Reply')).toBeVisible();

@@ -76,10 +76,15 @@ export async function playToEnd(
           true
         );
       on('timeupdate', video => {
-        Object.assign(video, { loop: false, playbackRate: video.duration > 60 ? 4 : 1 });
+        Object.assign(video, {
+          loop: false,
+          playbackRate: video.duration > 60 ? 4 : 1,
+        });
         if (video.ended) resolve(video.currentTime);
       });
-      on('error', video => resolve(`${video.error?.message} at ${video.currentTime} s`));
+      on('error', video =>
+        resolve(`${video.error?.message} at ${video.currentTime} s`)
+      );
     }),
   }));
   await expectDraftPlays(page, playLabel);

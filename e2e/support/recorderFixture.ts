@@ -1,5 +1,10 @@
 import type { BrowserContextOptions, Page } from '@playwright/test';
-import { type Account, type Business, openBusiness, signIn } from '../../testing/scenarios';
+import {
+  type Account,
+  type Business,
+  openBusiness,
+  signIn,
+} from '../../testing/scenarios';
 import { test as base } from './fixtures';
 import { recorderPath } from './recorder';
 
@@ -10,7 +15,9 @@ interface RecorderOptions extends BrowserContextOptions {
 
 export const test = base.extend<{
   /** As a new customer of a new business, under "Roof repair". */
-  openRecorder(options?: RecorderOptions): Promise<Business & { page: Page; caller: Account }>;
+  openRecorder(
+    options?: RecorderOptions
+  ): Promise<Business & { page: Page; caller: Account }>;
 }>({
   openRecorder: ({ product: { url }, openAs }, provide) =>
     provide(async ({ device, ...options } = {}) => {

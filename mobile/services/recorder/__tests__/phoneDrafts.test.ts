@@ -13,9 +13,12 @@ import * as thumbnails from '../../../testing/fakes/videoThumbnails';
 import { setAppState } from '../../../testing/phone';
 import { phoneCamcorder, STOP_TIMEOUT_MS } from '../phoneCamera';
 import { clipFiles } from '../../clips/clipFiles';
+import { openRecords } from '../../outbox/records';
+import type { Send } from '../../outbox/types';
+import { openRecordTable } from '../../storage/recordTable';
 import { pickGalleryClip } from '../gallery';
 import { greetingDestination } from '../destinations';
-import { Drafts } from '../drafts';
+import { Drafts, type RecorderDraft } from '../drafts';
 import { RecorderSession } from '../recorderSession';
 
 const destination = greetingDestination({ purpose: 'greeting' });
@@ -194,6 +197,23 @@ test('a draft stored in format 1 opens, and the head start hears of its discardi
 
   await session.discard();
   expect(headStart.draftDiscarded.mock.lastCall).toMatchObject([{ id }]);
+});
+
+test('a draft is its own account’s alone, and once sent is neither listed nor discarded', async () => {
+  phoneGallery.choice = { path: await generateClip() };
+  await session.importClip(pickGalleryClip, destination, 'picked');
+  session.close();
+  const drafts = draftsOf(accountKey);
+  await waitFor(async () => expect(await drafts.list()).toHaveLength(1));
+  expect(await draftsOf('neighbor').list()).toEqual([]);
+
+  const [{ id, clip }] = (await drafts.list()) as [RecorderDraft];
+  const records = openRecords(openRecordTable(accountKey));
+  await records.change(id, () => ({ send: { id, clip } as Send }));
+  await drafts.discard(id);
+  expect(await drafts.list()).toEqual([]);
+  expect((await records.read(id)).send).toBeDefined();
+  expect(await clipFiles.measure(id)).toBe(clip.sizeBytes);
 });
 
 describe('the gallery', () => {
