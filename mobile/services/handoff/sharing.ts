@@ -31,5 +31,3 @@ export async function saveFile(
   releaseUri?.();
   await shareAsync(copy.uri);
 }
-
-export const sharePng = saveFile;

@@ -29,5 +29,3 @@ export async function saveFile(
   link.click();
   if (releaseUri) setTimeout(releaseUri, DOWNLOAD_QUESTION_MS);
 }
-
-export const sharePng = saveFile;

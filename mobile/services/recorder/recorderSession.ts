@@ -147,7 +147,7 @@ export class RecorderSession {
     const isLatest = (): boolean =>
       this.stage.name === 'review' && this.stage.draft === draft;
     this.saving = this.saving
-      .then(() => isLatest() && this.drafts.update(draft.id, details))
+      .then(() => (isLatest() ? this.drafts.update(draft.id, details) : null))
       .catch(() => {});
   }
 
