@@ -8,13 +8,13 @@ import {
 
 // Best first. The server copies H.264 and AAC untouched, and converts the rest.
 // avc3 and WebM can change frame size, as when a phone is turned. Chromium's
-// avc1 can't be decoded after that, so it is left to browsers with no avc3.
+// avc1 can't be decoded after that, so it is here only for Safari.
 // Chromium reads a plain "video/mp4" as VP9, so that comes last.
 const FORMATS = [
   'video/mp4;codecs=avc3,mp4a.40.2',
   'video/mp4;codecs=avc3,opus',
-  'video/webm;codecs=h264,opus',
   'video/mp4;codecs=avc1,mp4a.40.2',
+  'video/webm;codecs=h264,opus',
   'video/webm;codecs=vp8,opus',
   'video/mp4',
 ];
