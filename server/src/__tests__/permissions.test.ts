@@ -41,6 +41,8 @@ const SECRETS = [
   video.id,
 ];
 const threadPath = `/threads/${thread.id}`;
+const companyPath = `/companies/${business.company.slug}`;
+const forgedUnsubscribe = `/unsubscribe/${caller.user.id}/${'A'.repeat(43)}`;
 const greetingPath = `/greetings/${business.greetings[0].id}`;
 const uploadPath = `/videos/${upload.id}`;
 
@@ -76,6 +78,8 @@ const ROUTES: Record<string, Row> = {
   'GET /*': open(200, { path: '/index.html' }),
   'GET /app/*': open(200),
   'GET /c/*': open(200, { path: `/c/${business.company.slug}` }),
+  'GET /C/*': open(200, { path: `/C/${business.company.slug}` }),
+  'GET /T/*': open(200, { path: `/T/${thread.id}` }),
   'GET /t/*': open(200, { path: `/t/${thread.id}` }),
   'GET /health': open(200),
   'GET /server': open(200),
@@ -90,8 +94,23 @@ const ROUTES: Record<string, Row> = {
   'GET /logos/:id/logo.webp': open('not_found', {
     path: `/logos/${randomUUID()}/logo.webp`,
   }),
-  'GET /media/:id/:viewerId/:expires/:signature.:extension': open('not_found', {
-    path: video.playbackUrl.replace(caller.user.id, holder.user.id),
+  'GET /media/:use/:id/:fileId/:signInId/:expires/:signature.:extension': open(
+    'not_found',
+    {
+      path: business.greetings[0].video.playbackUrl.replace(
+        business.greetings[0].video.id,
+        video.id
+      ),
+    }
+  ),
+  'GET /companies/:slug/sign': open(200, { path: `${companyPath}/sign` }),
+  'GET /companies/:slug/preview': open(200, { path: `${companyPath}/preview` }),
+  'GET /companies/:slug/card.png': open(200, {
+    path: `${companyPath}/card.png`,
+  }),
+  'GET /unsubscribe/:userId/:signature': open(404, { path: forgedUnsubscribe }),
+  'POST /unsubscribe/:userId/:signature': open(404, {
+    path: forgedUnsubscribe,
   }),
 
   'GET /me': { stranger: 200 },
@@ -103,6 +122,8 @@ const ROUTES: Record<string, Row> = {
   'DELETE /auth/session': { stranger: 204 },
   'POST /devices': { body: { token: 'push', platform: 'web' }, stranger: 204 },
   'GET /me/inbox': { stranger: 200 },
+  'GET /me/unread': { stranger: 200 },
+  'POST /me/inbox/erased': { body: { threadIds: [] }, stranger: 200 },
 
   'GET /me/company': holdersCompany(200),
   'PUT /me/company': {
@@ -120,9 +141,11 @@ const ROUTES: Record<string, Row> = {
   'POST /me/company/subscription': holdersCompany(200, { plan: 'single' }),
   'PATCH /me/company/subscription': holdersCompany(200, { renews: false }),
   'GET /companies': { stranger: 200 },
-  'GET /companies/:slug': {
-    path: `/companies/${business.company.slug}`,
-    stranger: 200,
+  'GET /companies/:slug': { path: companyPath, stranger: 200 },
+  'POST /companies/:slug/report': {
+    path: `${companyPath}/report`,
+    body: { reason: 'Spam' },
+    stranger: 204,
   },
 
   'POST /videos': {
@@ -149,16 +172,21 @@ const ROUTES: Record<string, Row> = {
   'DELETE /greetings/:id': holdersOwn(greetingPath),
 
   'GET /threads': {
-    path: `/threads?companyId=${business.company.id}`,
+    path: `/threads?companyId=${business.company.id}&q=private`,
     stranger: 200,
   },
   'POST /threads': callersOwn('/threads', threadBody(business, upload.id)),
   'GET /threads/:id': { path: threadPath, stranger: 'not_found' },
   'PATCH /threads/:id': {
     path: threadPath,
-    body: { status: 'closed', read: false },
+    body: { status: 'closed', read: false, blocked: true },
     stranger: 'not_found',
     wrongParty: [caller, 'forbidden'],
+  },
+  'POST /threads/:id/report': {
+    path: `${threadPath}/report`,
+    body: { reason: 'Spam' },
+    stranger: 'not_found',
   },
   'GET /threads/:id/messages': {
     path: `${threadPath}/messages`,

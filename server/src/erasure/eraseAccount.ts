@@ -6,6 +6,7 @@ import { searchColumns } from '../companies';
 import { companies, logos, slugs } from '../companies/tables';
 import { greetings } from '../greetings/tables';
 import { disconnect } from '../live';
+import { eraseMailOf } from '../notices';
 import type { Platform, Transaction } from '../platform';
 import { subscriptions } from '../subscriptions/tables';
 import { threads } from '../threads/tables';
@@ -28,6 +29,7 @@ export function eraseAccount(
     await lockAccount(tx, userId);
     const acting = { platform, tx, userId };
 
+    await eraseMailOf(platform, tx, userId);
     const shellIds = [
       ...(await eraseCompany(acting)),
       ...(await leaveThreads(
@@ -56,7 +58,9 @@ async function eraseCompany(acting: Acting): Promise<string[]> {
       city: '',
       state: '',
       logoId: null,
+      logoAspect: 1,
       contactPhone: null,
+      contactPhoneExtension: null,
       contactEmail: null,
       smsNumber: null,
       callChannel: false,

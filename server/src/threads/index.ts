@@ -4,7 +4,8 @@ export {
   followCallerChange,
 } from './announcing';
 export { isCallerBlocked } from './blocks';
-export { isVideoSentTo, requireOwnThread } from './parties';
+export { COLUMNS, isVideoSentTo, requireOwnThread } from './parties';
+export { kindOf } from './present';
 export { isReachable } from '../companies/reach';
 export { findSentMessage, checkReply, type NewMessage } from './replying';
 export { registerThreads } from './routes';

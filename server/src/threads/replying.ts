@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import type { Acting } from '../accounts';
 import { checkAllowance, spendAllowance } from '../allowances';
 import { publish } from '../live';
+import { queueMail } from '../platform/mail';
 import { claimVideo } from '../videos';
 import { videos, type VideoRow } from '../videos/tables';
 import {
@@ -85,6 +86,7 @@ export async function appendMessage(
   if (video) await claimVideo(tx, video, { kind: 'message', id });
   await tx.insert(messages).values(message);
   await indexMessage(tx, thread, message);
+  await queueMail(platform, tx, id);
   await tx
     .update(threads)
     .set({

@@ -13,10 +13,13 @@ import type { Api, Platform } from '../platform';
 import { findErasedThreads, listMessages, listThreads } from './lists';
 import { markThread } from './marking';
 import { presentThread } from './present';
+import { indexStoredThreads } from './searchIndex';
 import { summarizeInbox } from './summary';
 
 /** Sending may wait for a video, so `sends` has those routes. */
 export function registerThreads(api: Api, platform: Platform): void {
+  platform.sweeps.catchUp('thread search', () => indexStoredThreads(platform));
+
   api.get(
     '/threads',
     {
