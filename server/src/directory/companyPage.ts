@@ -7,13 +7,14 @@ import { sql } from 'drizzle-orm';
 import {
   channelsOf,
   hasSlug,
+  isReachable,
   presentListing,
   unknownCompanyRefusal,
 } from '../companies';
 import { listGreetings } from '../greetings';
 import type { Platform, Viewer } from '../platform';
 import { findMailbox, type Mailbox } from '../subscriptions';
-import { isCallerBlocked, isReachable } from '../threads';
+import { isCallerBlocked } from '../threads';
 
 /** With no sign-in, a viewer gets no media URLs. */
 const NOBODY: Viewer = { userId: '' };

@@ -2,11 +2,10 @@ import { searchTerms, type Listing, type Page } from '@voicemail/contract';
 import { idShape, type directoryQuery } from '@voicemail/contract/shapes';
 import { and, gt, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { presentListing } from '../companies';
+import { isReachable, presentListing } from '../companies';
 import { companies } from '../companies/tables';
 import type { Platform } from '../platform';
 import { ROWS_PER_PAGE_QUERY, readCursor, toPage } from '../platform/pages';
-import { isReachable } from '../threads';
 import { searchPageIds } from './search';
 
 const listPosition = z.tuple([z.string().regex(/^[^\0]*$/), idShape]);

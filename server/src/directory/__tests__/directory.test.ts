@@ -98,7 +98,7 @@ describe('search', () => {
     ['Under_Score', ['_', 'r_s']],
     ['Back\\slash', ['\\', 'k\\s']],
     ['屋根の修理', ['根', '根の', '屋根の修']],
-    ['Q"x{1},', ['q', '"x', '{1}x', '{},']],
+    ['Q"x{1},', ['q', '"x', 'x{1}', '{},']],
     ['Smith & Sons', ['smith and sons', 'smith&sons', 'sons smith', 'h & so']],
     ['Salt and Lime', ['salt & lime']],
     ['A-1 Plumbing', ['a1', 'a 1 plumbing', 'plumbing, a-1']],
