@@ -11,6 +11,7 @@ import { ScreenFrame } from '../common/ScreenFrame';
 import { EmptyView } from '../common/StateViews';
 import { CompanyColumns } from '../directory/CompanyColumns';
 import { GreetingStage } from '../greetings/GreetingStage';
+import { DraftNotice } from '../recorder/DraftNotice';
 import { CategoryCard } from './CategoryCard';
 import { CompanyBanner, CompanyBar } from './CompanyBanner';
 import { OwnConversations } from './OwnConversations';
@@ -102,6 +103,7 @@ export function Storefront({
           setNameHidden(nativeEvent.contentOffset.y > NAME_SCROLLS_AWAY)
         }
       >
+        <DraftNotice companyId={page.id} />
         {isCategoryGone && (
           <Notice
             title='That category is no longer offered'
