@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   openBusiness,
   sendText,
@@ -7,14 +6,15 @@ import {
 } from '../testing/scenarios';
 import { expectAccessible } from './support/checks';
 import { expect, test } from './support/fixtures';
-import { button } from './support/locators';
-import { bubble, textsInOrder } from './support/threads';
-
-const rows = (page: Page) => page.getByTestId('conversation-row');
-const row = (page: Page, category: string) =>
-  rows(page).filter({ hasText: category });
-const radio = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true });
+import { button, field, tab } from './support/locators';
+import {
+  bubble,
+  conversationRow as row,
+  conversationRows as rows,
+  radio,
+  startConversation,
+  textsInOrder,
+} from './support/threads';
 
 test('the Inbox follows new threads, reading, closing and its filters', async ({
   product,
@@ -33,7 +33,7 @@ test('the Inbox follows new threads, reading, closing and its filters', async ({
   await expect(dots).toHaveCount(2);
   await expect(page.getByRole('tab', { name: /Inbox/ })).toContainText('2');
   await expect(row(page, 'Roof repair')).toHaveAccessibleName(
-    /^Test Customer, Unread, Roof repair, Open, Video: It drips, \d+:\d\d [AP]M$/
+    /^Test Customer, Unread, Roof repair, Open, Video: It drips, length 0:02, \d+:\d\d [AP]M$/
   );
   await expect(row(page, 'Gutters').locator('img')).toHaveJSProperty(
     'naturalWidth',
@@ -83,6 +83,90 @@ test('the Inbox follows new threads, reading, closing and its filters', async ({
     await sendText(caller, roof.id, 'Are you still coming?');
     await expect(row(page, 'Roof repair')).toContainText('Open');
   });
+});
+
+test('search and Needs reply find a customer, together and apart', async ({
+  product,
+  openAs,
+}) => {
+  const business = await openBusiness(product.url, {
+    categories: ['Roof repair', 'Gutters'],
+  });
+  const write = async (
+    displayName: string,
+    phone: string,
+    greeting: number
+  ) => {
+    const caller = await signIn(product.url, undefined, { displayName, phone });
+    const thread = await startThread(caller, business, {
+      greeting: business.greetings[greeting],
+    });
+    return { caller, id: thread.id };
+  };
+  const first = await write('José First', '(415) 555-0111', 0);
+  const second = await write('Second Customer', '(512) 555-0199', 1);
+  await sendText(first.caller, first.id, 'The skylight leaks');
+  await sendText(business.holder, first.id, 'We can come Tuesday');
+  const page = await openAs(business.holder);
+  const search = field(page, 'Search conversations');
+  await expect(row(page, 'José First')).toContainText('0:02');
+
+  for (const [typed, found] of [
+    ['first JOSE', /José First/],
+    ['(512) 555-01', /Second Customer/],
+    ['skylight', /José First/],
+    ['gutters', /Second Customer/],
+  ] as const) {
+    await search.fill(typed);
+    await expect(rows(page)).toHaveText([found]);
+    await expect(search).toBeFocused();
+  }
+
+  await search.fill('skylight');
+  await radio(page, 'Needs reply (1)').click();
+  await expect(page.getByText('No matches')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Clear search').click();
+  await expect(rows(page)).toHaveText([/Second Customer/]);
+
+  await sendText(first.caller, first.id, 'What time?');
+  await expect(radio(page, 'Needs reply (2)')).toBeChecked();
+  await expect(rows(page)).toHaveCount(2);
+  await sendText(business.holder, first.id, 'At nine');
+  await sendText(business.holder, second.id, 'On our way');
+  await expect(page.getByText('Nobody is waiting for a reply')).toBeVisible();
+  await expect(radio(page, 'Needs reply')).toBeChecked();
+});
+
+test('times turn into Yesterday when midnight passes', async ({
+  product,
+  openAs,
+}) => {
+  const { holder } = await startConversation(product.url);
+  const page = await openAs(holder, '/app/settings');
+  await page.clock.install();
+  await page.goto('/app/inbox');
+  await expect(rows(page)).toHaveCount(1);
+  await page.clock.fastForward('24:00:00');
+  await expect(rows(page)).toContainText('Yesterday');
+});
+
+test('Settings is marked when an owner’s other side has something unread', async ({
+  product,
+  openAs,
+}) => {
+  const [own, other] = [
+    await openBusiness(product.url),
+    await openBusiness(product.url),
+  ];
+  const thread = await startThread(own.holder, other);
+  const page = await openAs(own.holder);
+  await expect(tab(page, 'Settings')).toBeVisible();
+  await sendText(other.holder, thread.id, 'We can come Tuesday');
+  await expect(tab(page, 'Settings, 1 unread as a customer')).toContainText(
+    '1'
+  );
+  await expect(tab(page, 'Inbox')).toBeVisible();
 });
 
 test('an empty list leads to the next step', async ({ product, openAs }) => {

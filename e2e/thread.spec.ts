@@ -46,7 +46,7 @@ test('a text keeps its draft and its limit, and shows once on every device', asy
     return seen;
   }, text);
   await page.context().setOffline(false);
-  await expect(bubble(page, text)).toContainText('Sent');
+  await expect(bubble(page, text)).toContainText('Delivered');
   await expect(bubble(otherDevice, text)).toBeVisible();
   expect(await counts.evaluate(seen => [...seen])).toEqual([1]);
   const { items } = await caller.ok('GET', `/threads/${thread.id}/messages`);
@@ -168,7 +168,7 @@ test('a thread that is only in the outbox has a row, and takes a text', async ({
 
   const first = await bubble(page, 'It drips').elementHandle();
   release();
-  await expect(shown(page, /· Sent$/)).toBeVisible();
+  await expect(shown(page, /· Delivered$/)).toBeVisible();
   await expect(page.getByTestId('send-status')).toHaveCount(0);
   await expect(page.getByTestId('message')).toHaveCount(2);
   expect(await first!.evaluate(({ isConnected }) => isConnected)).toBe(true);

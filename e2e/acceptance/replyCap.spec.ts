@@ -19,7 +19,7 @@ test('acceptance 7: Single Box reply cap', async ({ product, openAs }) => {
   await expect(page.getByText('3 replies left')).toBeVisible();
   await typeAndSend(page, 'First');
   await expect(page.getByText('2 replies left')).toBeVisible();
-  await expect(bubble(page, 'First')).toContainText('Sent');
+  await expect(bubble(page, 'First')).toContainText('Delivered');
 
   // Replies that are still queued count too.
   await page.context().setOffline(true);
@@ -28,7 +28,7 @@ test('acceptance 7: Single Box reply cap', async ({ product, openAs }) => {
   await typeAndSend(page, 'Third');
   await expect(page.getByText('0 replies left')).toBeVisible();
   await page.context().setOffline(false);
-  await expect(bubble(page, 'Third')).toContainText('Sent');
+  await expect(bubble(page, 'Third')).toContainText('Delivered');
 
   await sendText(caller, thread.id, 'One more question');
   await expect(bubble(page, 'One more question')).toBeVisible();

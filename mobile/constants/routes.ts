@@ -1,13 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SendPurpose } from '@voicemail/contract';
 
-export type RecorderPurpose =
-  | { purpose: 'thread'; slug: string; greetingId?: string }
-  | { purpose: 'reply'; threadId: string }
-  | { purpose: 'greeting'; categoryName?: string; prompt?: string }
-  | { purpose: 'replacement'; greetingId: string };
-
-export type RecorderParams = RecorderPurpose & { source?: 'gallery' };
+export type RecorderParams = SendPurpose & { source?: 'gallery' };
 
 /** A caller has Find and Conversations; a holder has the next three. */
 export type TabRoutes = {

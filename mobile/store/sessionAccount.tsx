@@ -8,7 +8,6 @@ import {
   useMemo,
 } from 'react';
 import { queryKeys } from '../services/api/queryKeys';
-import { refreshQueries } from '../services/sync';
 import type { Account } from '../services/session/account';
 import { signInStore } from '../services/session/signInStore';
 import { useProvided } from './useProvided';
@@ -43,14 +42,11 @@ export function AccountProvider({
 
   useEffect(() => {
     savedCache.start();
-    const stops = [
-      savedCache.stop,
-      live.subscribe(event => void refreshQueries(queryClient, event)),
-      live.open(),
-      () => queryClient.clear(),
-    ];
-    return () => stops.forEach(stop => stop());
-  }, [live, queryClient, savedCache]);
+    return () => {
+      savedCache.stop();
+      queryClient.clear();
+    };
+  }, [queryClient, savedCache]);
 
   useEffect(() => {
     void signInStore.updateUser(user);

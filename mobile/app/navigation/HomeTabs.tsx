@@ -12,7 +12,6 @@ import {
   type ReactNode,
   useContext,
   useEffect,
-  useState,
 } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '../../constants/routes';
@@ -121,18 +120,12 @@ function TabScene({
   );
 }
 
-export function HomeTabs(): ReactElement | null {
+export function HomeTabs(): ReactElement {
   const { colors } = useLook();
   const insets = useSafeAreaInsets();
   const { role } = useSession().user;
   const unread = useUnreadCounts();
-  const { isSplit, openThreadId } = useContext(PanesContext);
-
-  // Beneath a linked screen, Home waits its turn to load its script and lists.
-  const isShown = useIsFocused() || openThreadId !== null;
-  const [wasShown, setShown] = useState(isShown);
-  if (isShown && !wasShown) setShown(true);
-  if (!wasShown) return null;
+  const { isSplit } = useContext(PanesContext);
 
   return (
     <Tabs.Navigator
@@ -147,6 +140,7 @@ export function HomeTabs(): ReactElement | null {
           ? {
               tabBarPosition: 'left',
               tabBarVariant: 'material',
+              tabBarActiveBackgroundColor: colors.accentTint,
               tabBarStyle: { width: TAB_RAIL_WIDTH },
             }
           : { tabBarStyle: { height: BAR_HEIGHT + insets.bottom } }),

@@ -4,6 +4,7 @@ import {
   NavigationContainer,
   StackActions,
   type Theme,
+  useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
@@ -17,7 +18,7 @@ import {
 } from 'react';
 import { Platform } from 'react-native';
 import type { StackRoutes } from '../../constants/routes';
-import { useLiveThreads } from '../../hooks/threads/useLiveThreads';
+import { useLiveEvents } from '../../hooks/threads/useLiveEvents';
 import { useLook } from '../../hooks/common/useLook';
 import { usePushDelivery } from '../../hooks/account/usePushDelivery';
 import { useUnreadInTitle } from '../../hooks/account/useUnreadInTitle';
@@ -28,10 +29,10 @@ import { ScreenNotices } from '../components/common/ScreenFrame';
 import { OutboxNotice } from '../components/outbox/OutboxNotice';
 import { PanesContext } from '../components/threads/panes';
 import CompanyPageScreen from '../screens/CompanyPageScreen';
-import { HomeTabs } from './HomeTabs';
 import { LINKING } from './linking';
 import { prepareForOffline, SCREENS } from './screens';
 import { Stack } from './stack';
+import { HomeTabs } from './tabs';
 
 const NOTICES = <OutboxNotice />;
 
@@ -63,6 +64,15 @@ function subjectOf(params: object | undefined): string | undefined {
     ...params,
   };
   return threadId ?? slug;
+}
+
+/** Beneath a linked screen, Home waits its turn to load its script and lists. */
+function Home(): ReactElement | null {
+  const { openThreadId } = useContext(PanesContext);
+  const isShown = useIsFocused() || openThreadId !== null;
+  const [wasShown, setShown] = useState(isShown);
+  if (isShown && !wasShown) setShown(true);
+  return wasShown ? <HomeTabs /> : null;
 }
 
 function Scene({
@@ -102,7 +112,7 @@ export function RootStack(): ReactElement {
   }, [navigation]);
   usePushDelivery(isReady ? threads : null);
   useUnreadInTitle();
-  useLiveThreads();
+  useLiveEvents();
   useEffect(prepareForOffline, []);
 
   return (
@@ -126,7 +136,7 @@ export function RootStack(): ReactElement {
           </CrashBoundary>
         )}
       >
-        <Stack.Screen name='Home' component={HomeTabs} />
+        <Stack.Screen name='Home' component={Home} />
         <Stack.Screen name='CompanyPage' component={CompanyPageScreen} />
         <Stack.Screen name='Thread' component={SCREENS.Thread} />
         <Stack.Screen name='Plan' component={SCREENS.Plan} />

@@ -1,142 +1,120 @@
-import { useScrollToTop } from '@react-navigation/native';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import type { Role } from '@voicemail/contract';
+import { useContext, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import {
-  useConversations,
-  type Conversation,
-} from '../../hooks/threads/useConversations';
-import { useThemedStyles } from '../../hooks/common/useLook';
 import { useSession } from '../../hooks/account/useSession';
-import { useStack } from '../../hooks/common/useStack';
-import { useInboxSummary } from '../../hooks/threads/useUnreadCounts';
-import { useChangeThread } from '../../hooks/threads/useUpdateThread';
+import { useThemedStyles } from '../../hooks/common/useLook';
+import { useOnline } from '../../hooks/common/useOnline';
+import { useConversations } from '../../hooks/threads/useConversations';
+import { useSearch } from '../../hooks/threads/useSearch';
 import { conversationsScreenStyles } from '../../styles/ConversationsScreenStyles';
-import { describeFailure } from '../../utils/failures';
 import { Button } from '../components/common/Button';
 import { Notice } from '../components/common/Notice';
 import { ScreenFrame } from '../components/common/ScreenFrame';
-import { Spinner } from '../components/common/Spinner';
-import { PendingView } from '../components/common/StateViews';
+import { EmptyView, PendingView } from '../components/common/StateViews';
 import { PlanWarning } from '../components/plan/PlanWarning';
-import { ConversationRow } from '../components/threads/ConversationRow';
+import { ConversationList } from '../components/threads/ConversationList';
 import {
   InboxFilters,
   type InboxFilter,
 } from '../components/threads/InboxFilters';
 import { NoConversations } from '../components/threads/NoConversations';
-import { ThreadOptionsSheet } from '../components/threads/ThreadOptionsSheet';
-
-// FlashList would otherwise hold the first row still, and hide new ones above it.
-const SHOW_NEW_ROWS = { disabled: true };
+import { LIST_PANE_WIDTH, PanesContext } from '../components/threads/panes';
 
 /** A caller's Conversations tab, and a holder's Inbox. */
 export default function ConversationsScreen(): ReactElement {
   const styles = useThemedStyles(conversationsScreenStyles);
-  const navigation = useStack();
   const { role } = useSession().user;
-  const [filter, setFilter] = useState<InboxFilter>({});
-  const { rows, isLoaded, hasMore, loadMore, query } = useConversations({
-    role,
-    ...filter,
-  });
-  const categories = useInboxSummary().data?.categories ?? [];
-  const [optionsId, setOptionsId] = useState('');
-  const changeThread = useChangeThread(optionsId);
-  const chosen = rows.find(row => row.threadId === optionsId);
-  const [isRefreshing, setRefreshing] = useState(false);
-  const list = useRef<FlashListRef<Conversation>>(null);
-  useScrollToTop(list);
-
-  const open = useCallback(
-    (threadId: string) => navigation.navigate('Thread', { threadId }),
-    [navigation]
+  const { isSplit, openThreadId } = useContext(PanesContext);
+  return (
+    <View style={styles.panes}>
+      <View
+        style={
+          isSplit ? [styles.listPane, { width: LIST_PANE_WIDTH }] : styles.fill
+        }
+      >
+        <ListPane role={role} />
+      </View>
+      {isSplit && !openThreadId && (
+        <View style={styles.threadPane}>
+          <EmptyView
+            icon='comments-o'
+            title='No conversation is open'
+            hint='Choose one from the list, and it opens here.'
+          />
+        </View>
+      )}
+    </View>
   );
-  const renderRow: ListRenderItem<Conversation> = useCallback(
-    ({ item }) => (
-      <ConversationRow row={item} onOpen={open} onShowOptions={setOptionsId} />
-    ),
-    [open]
-  );
+}
 
-  function refresh(): void {
-    setRefreshing(true);
-    void query.refetch().finally(() => setRefreshing(false));
-  }
+function ListPane({ role }: { role: Role }): ReactElement {
+  const styles = useThemedStyles(conversationsScreenStyles);
+  const isOnline = useOnline();
+  const [typed, setTyped] = useState('');
+  const [chosen, setChosen] = useState<InboxFilter>({});
+  const filter = { ...chosen, q: useSearch(typed) };
+  const conversations = useConversations({ role, ...filter });
+  const { rows, isLoaded, query } = conversations;
 
   const isHolder = role === 'holder';
-  const isFiltered = Boolean(filter.status ?? filter.category);
+  const isNarrowed = typed !== '' || Object.values(filter).some(Boolean);
   const warning = isHolder && <PlanWarning style={styles.notice} />;
+  const isFromDevice = !isLoaded && (!isOnline || query.error !== null);
+  const deviceNote = isFromDevice && (
+    <Notice
+      tone='warning'
+      message='Showing only what is saved on this device. There may be more.'
+      style={styles.notice}
+    >
+      {isOnline && (
+        <Button
+          compact
+          label='Try again'
+          onPress={() => void query.refetch()}
+        />
+      )}
+    </Notice>
+  );
+
   return (
     <ScreenFrame title={isHolder ? 'Inbox' : 'Conversations'}>
-      {isHolder && (rows.length > 0 || isFiltered) && (
+      {(rows.length > 0 || isNarrowed) && (
         <InboxFilters
-          filter={filter}
-          categories={categories}
-          onChange={setFilter}
+          search={typed}
+          onSearch={setTyped}
+          isHolder={isHolder}
+          filter={chosen}
+          onChange={setChosen}
         />
       )}
       {rows.length > 0 ? (
-        <FlashList
+        <ConversationList
+          // Each filter and search starts at the top.
           key={JSON.stringify(filter)}
-          ref={list}
-          testID='conversations'
-          data={rows}
-          renderItem={renderRow}
-          keyExtractor={row => row.threadId}
-          maintainVisibleContentPosition={SHOW_NEW_ROWS}
-          onEndReached={loadMore}
-          refreshing={isRefreshing && query.isFetching}
-          onRefresh={refresh}
-          ListHeaderComponent={<>{warning}</>}
-          ListFooterComponent={
-            query.error && !query.isFetching ? (
-              <Notice
-                tone='warning'
-                message={describeFailure(query.error)}
-                style={styles.notice}
-              >
-                <Button
-                  compact
-                  label='Try again'
-                  onPress={hasMore ? loadMore : refresh}
-                />
-              </Notice>
-            ) : (
-              <View style={styles.more}>
-                {hasMore && query.isFetching && (
-                  <Spinner label='Loading more conversations' />
-                )}
-              </View>
-            )
-          }
+          conversations={conversations}
+          header={deviceNote || warning}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.empty}>
+        <ScrollView
+          keyboardShouldPersistTaps='handled'
+          contentContainerStyle={styles.empty}
+        >
           {warning}
           {isLoaded ? (
             <NoConversations
               role={role}
               filter={filter}
-              onClearFilter={() => setFilter({})}
+              onClearFilter={() => {
+                setChosen({});
+                setTyped('');
+              }}
             />
+          ) : isFromDevice && isNarrowed ? (
+            deviceNote
           ) : (
             <PendingView query={query} />
           )}
         </ScrollView>
-      )}
-      {chosen?.thread && (
-        <ThreadOptionsSheet
-          canMarkRead
-          title={chosen.name}
-          thread={chosen.thread}
-          onChange={body => void changeThread(body)}
-          onClose={() => setOptionsId('')}
-        />
       )}
     </ScreenFrame>
   );

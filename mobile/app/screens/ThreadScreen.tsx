@@ -1,20 +1,35 @@
 import type { UpdateThreadBody } from '@voicemail/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import type { StackScreenProps } from '../../constants/routes';
-import { useReadMarker } from '../../hooks/threads/useReadMarker';
 import { useThread } from '../../hooks/threads/useThread';
-import { useChangeThread } from '../../hooks/threads/useUpdateThread';
+import { useThreadActions } from '../../hooks/threads/useThreadActions';
 import { Avatar } from '../components/common/Avatar';
 import { Button } from '../components/common/Button';
 import { RoundButton } from '../components/common/RoundButton';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { EmptyView, PendingView } from '../components/common/StateViews';
-import { ContactBar } from '../components/threads/ContactBar';
+import {
+  BusinessContactBar,
+  CustomerContactBar,
+} from '../components/threads/ContactBar';
 import { MessageList } from '../components/threads/MessageList';
 import { ReplyArea } from '../components/threads/ReplyArea';
+import { ThreadNote } from '../components/threads/ThreadNote';
 import { ThreadOptionsSheet } from '../components/threads/ThreadOptionsSheet';
 
 type ThreadScreenProps = StackScreenProps<'Thread'>;
+
+const NOT_FOUND = {
+  icon: 'question',
+  title: 'Conversation not found',
+  hint: 'It was deleted, or it belongs to another account. If you have another, sign in with that one.',
+} as const;
+
+const ERASED = {
+  icon: 'user-times',
+  title: 'This account was deleted',
+  hint: 'The other person deleted their account, and their messages went with it.',
+} as const;
 
 /** A notification can swap the thread under an open screen, which starts afresh. */
 export default function ThreadScreen({
@@ -31,33 +46,26 @@ function OneThread({
   threadId,
   navigation,
 }: { threadId: string } & Pick<ThreadScreenProps, 'navigation'>): ReactElement {
-  const { conversation, rows, history, repliesLeft, absence, loading } =
-    useThread(threadId);
+  const view = useThread(threadId);
+  const { conversation, rows, history, repliesLeft, absence, loading } = view;
   const [isShowingOptions, setShowingOptions] = useState(false);
-  const [isLeavingUnread, setLeavingUnread] = useState(false);
-  const noteSeen = useReadMarker(conversation?.thread, isLeavingUnread);
-  const changeThread = useChangeThread(threadId);
+  const actions = useThreadActions(threadId);
 
   useEffect(() => {
     if (absence === 'withdrawn' && navigation.isFocused()) navigation.goBack();
   }, [absence, navigation]);
 
   async function change(body: UpdateThreadBody): Promise<void> {
-    const isMarkingUnread = body.read === false;
-    setLeavingUnread(isMarkingUnread);
-    if (!(await changeThread(body))) setLeavingUnread(false);
-    else if (isMarkingUnread && navigation.isFocused()) navigation.goBack();
+    const isDone = await actions.change(body);
+    if (isDone && body.read === false && navigation.isFocused())
+      navigation.goBack();
   }
 
   if (!conversation) {
     return (
       <ScreenFrame title='Conversation' onBack={navigation.goBack}>
         {absence ? (
-          <EmptyView
-            icon='question'
-            title='Conversation not found'
-            hint='It may belong to another account. Sign in with the one that you used before.'
-          >
+          <EmptyView {...(absence === 'erased' ? ERASED : NOT_FOUND)}>
             <Button label='Go back' onPress={navigation.goBack} />
           </EmptyView>
         ) : (
@@ -95,14 +103,20 @@ function OneThread({
         </>
       }
     >
-      {thread?.side === 'holder' && <ContactBar thread={thread} />}
+      {thread?.side === 'holder' && <CustomerContactBar thread={thread} />}
+      {companySlug !== null && <BusinessContactBar slug={companySlug} />}
       {rows ? (
         <MessageList
           rows={rows}
           history={history}
+          ownName={
+            (thread?.side === 'holder'
+              ? thread.company.name
+              : thread?.caller.displayName) ?? ''
+          }
           otherName={name}
           hasUnread={thread?.unread ?? false}
-          onSee={noteSeen}
+          note={<ThreadNote view={view} />}
         />
       ) : (
         <PendingView query={loading} />
@@ -110,13 +124,14 @@ function OneThread({
       <ReplyArea
         conversation={conversation}
         repliesLeft={repliesLeft}
-        onReopen={() => void change({ status: 'open' })}
+        onChange={body => void change(body)}
       />
       {thread && isShowingOptions && (
         <ThreadOptionsSheet
-          title={name}
+          name={name}
           thread={thread}
           onChange={body => void change(body)}
+          onReport={actions.report}
           onClose={() => setShowingOptions(false)}
         />
       )}

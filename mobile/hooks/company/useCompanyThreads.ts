@@ -1,11 +1,11 @@
 import {
   useConversations,
-  type ConversationList,
+  type Conversations,
 } from '../threads/useConversations';
 
 /** The user's threads and unsent videos as a customer of one company. */
 export function useCompanyThreads(
   companyId: string | undefined
-): ConversationList {
+): Conversations {
   return useConversations({ companyId }, companyId !== undefined);
 }

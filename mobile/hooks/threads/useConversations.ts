@@ -5,14 +5,17 @@ import {
   listConversations,
   type Conversation,
 } from '../../services/threads/conversations';
+import { listCachedThreads } from '../../services/threads/threadLists';
 import { useSends } from '../outbox/useOutbox';
 import { useSession } from '../account/useSession';
 
 export type { Conversation };
 
-export interface ConversationList {
+const SEARCH_KEEP_MS = 60_000;
+
+export interface Conversations {
   rows: Conversation[];
-  /** False until the server or the saved cache has given a list. */
+  /** Until then, `rows` are those that other lists left on this device. */
   isLoaded: boolean;
   hasMore: boolean;
   loadMore(): void;
@@ -27,8 +30,8 @@ export interface ConversationList {
 export function useConversations(
   filter: ThreadListFilter,
   enabled = true
-): ConversationList {
-  const { api } = useSession();
+): Conversations {
+  const { api, queryClient } = useSession();
   const { role, ...params } = filter;
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } =
     useInfiniteQuery({
@@ -38,6 +41,7 @@ export function useConversations(
       initialPageParam: null as string | null,
       getNextPageParam: page => page.nextCursor,
       enabled,
+      ...(filter.q && { gcTime: SEARCH_KEEP_MS }),
     });
 
   // Asking at once would cancel a refetch, and lose the news that it brings.
@@ -48,18 +52,32 @@ export function useConversations(
     if (hasNextPage) void fetchNextPage();
   }, [wantsMore, isFetching, hasNextPage, fetchNextPage]);
 
-  const items = useSends();
-  const { companyId } = filter;
+  const sends = useSends();
+  const { companyId, status, category, needsReply, q } = filter;
   const rows = useMemo(() => {
-    const threads = data?.pages.flatMap(page => page.items) ?? [];
-    const listed = items.filter(
+    const narrowing = { status, category, needsReply, q };
+    const threads =
+      data?.pages.flatMap(page => page.items) ??
+      listCachedThreads(queryClient, { role, companyId, ...narrowing });
+    const isNarrowed = Object.values(narrowing).some(Boolean);
+    const listed = sends.filter(
       ({ target }) =>
         target.kind !== 'thread' ||
-        role === 'caller' ||
+        (role === 'caller' && !isNarrowed) ||
         target.company.id === companyId
     );
     return listConversations(threads, listed);
-  }, [data, items, role, companyId]);
+  }, [
+    data,
+    sends,
+    queryClient,
+    role,
+    companyId,
+    status,
+    category,
+    needsReply,
+    q,
+  ]);
 
   return {
     rows,

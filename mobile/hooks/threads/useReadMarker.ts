@@ -1,36 +1,35 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Thread } from '@voicemail/contract';
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { isForeground, onForegroundChange } from '../../services/network';
-import { useOnline } from '../common/useOnline';
-import { useUpdateThread } from './useUpdateThread';
+import type { History } from '../../services/threads/history';
+import { markRead } from '../../services/threads/threadChanges';
+import { useSession } from '../account/useSession';
 
 /**
- * Tells the server how far the user has read. Returns the function that the
- * list calls with the newest message on screen.
+ * Marks a thread read when it is opened, and again for each message that comes
+ * on screen. Never otherwise, so that "Mark as unread" holds, on any device.
  */
 export function useReadMarker(
-  thread: Thread | null | undefined,
-  isSuspended: boolean
-): (seq: number) => void {
-  const [visibleSeq, setVisibleSeq] = useState(0);
-  const reportedSeq = useRef(0);
+  history: History | undefined,
+  isNewestShown: boolean
+): void {
+  const { api, push, queryClient, user } = useSession();
   const isFocused = useIsFocused();
   const isInFront = useSyncExternalStore(onForegroundChange, isForeground);
-  const isOnline = useOnline();
-  const { mutate } = useUpdateThread();
-  const canReport = isFocused && isInFront && isOnline && !isSuspended;
+  const markedSeq = useRef(0);
+  const isLooking = isFocused && isInFront && isNewestShown;
 
-  // Once for each message, so that "unread" set on another device stays set.
   useEffect(() => {
-    if (!canReport || !thread?.unread) return;
-    if (visibleSeq <= reportedSeq.current) return;
-    reportedSeq.current = visibleSeq;
-    mutate(
-      { threadId: thread.id, read: true, upToSeq: visibleSeq },
-      { onError: () => (reportedSeq.current = 0) }
+    const newest = history?.messages.at(-1);
+    if (!isLooking || !history || !newest) return;
+    const hasNews = history.messages.some(
+      ({ seq, senderUserId }) =>
+        seq > markedSeq.current && senderUserId !== user.id
     );
-  }, [canReport, thread, visibleSeq, mutate]);
-
-  return setVisibleSeq;
+    if (markedSeq.current > 0 && !hasNews) return;
+    // A send of the user's own can lie beyond messages that aren't here yet.
+    markedSeq.current = history.completeThrough;
+    push.dismiss(newest.threadId);
+    void markRead(queryClient, api, newest.threadId, history.completeThrough);
+  }, [api, history, isLooking, push, queryClient, user.id]);
 }

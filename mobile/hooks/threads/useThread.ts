@@ -5,9 +5,8 @@ import {
   describeConversation,
   type Conversation,
 } from '../../services/threads/conversations';
-import { withOnlySender } from '../../services/threads/history';
-import { changeHistory } from '../../services/threads/threadCache';
-import { threadQuery } from '../../services/threads/threadLists';
+import { threadQuery } from '../../services/threads/threadCache';
+import { findCachedThread } from '../../services/threads/threadLists';
 import {
   buildTimeline,
   repliesLeftAfterQueue,
@@ -30,27 +29,40 @@ export interface ThreadView {
   /** Null means no limit. */
   repliesLeft: number | null;
   /**
-   * `missing`: unknown, erased or someone else's. `withdrawn`: its first video
-   * was canceled, or moved to another thread, while it was on screen.
+   * `missing`: unknown, or someone else's. `erased`: it went with the other
+   * party's account. `withdrawn`: its first video was canceled, or moved to
+   * another thread, while it was on screen.
    */
-  absence: 'missing' | 'withdrawn' | null;
+  absence: 'missing' | 'erased' | 'withdrawn' | null;
+  /** The thread has newer messages than `rows`, and they can't be fetched now. */
+  isBehind: boolean;
   loading: { error: Error | null; isFetching: boolean; refetch(): void };
 }
 
 export function useThread(threadId: string): ThreadView {
   const { api, queryClient, user } = useSession();
   const isOutboxReady = useOutboxReady();
-  const items = useSends(item => threadIdOf(item) === threadId);
-  const isUnborn = items.some(({ target }) => target.kind === 'thread');
+  const sends = useSends(send => threadIdOf(send) === threadId);
+  const isUnborn = sends.some(({ target }) => target.kind === 'thread');
   const enabled = isOutboxReady && !isUnborn;
 
-  const query = useQuery({ ...threadQuery(api, threadId), enabled });
+  const query = useQuery({
+    ...threadQuery(queryClient, api, threadId),
+    enabled,
+  });
   const history = useThreadHistory(threadId, enabled);
-  const thread = query.data;
+  // Until the server answers, a list may hold a newer copy, or the only one.
+  const { data, isFetchedAfterMount, isSuccess } = query;
+  const isCurrent = isFetchedAfterMount && isSuccess;
+  const thread = useMemo(
+    () =>
+      isCurrent ? (data ?? undefined) : findCachedThread(queryClient, threadId),
+    [data, isCurrent, queryClient, threadId]
+  );
   const { held, refetch: refetchHistory } = history;
 
   // A refusal shows that the thread has changed, perhaps with no event to say so.
-  const refusals = items.filter(
+  const refusals = sends.filter(
     ({ state }) => state.status === 'refused'
   ).length;
   const { refetch } = query;
@@ -66,31 +78,34 @@ export function useThread(threadId: string): ThreadView {
   const isMissing =
     !isUnborn &&
     (isRefusal(query.error, 'not_found') || isRefusal(query.error, 'invalid'));
-  const conversation = useMemo(
-    () => describeConversation(thread, items),
-    [thread, items]
-  );
-  // A refetch reaches only the newest page, and their messages are in all of them.
-  const isOtherPartyDeleted = conversation?.isOtherPartyDeleted;
-  useEffect(() => {
-    if (!isOtherPartyDeleted) return;
-    changeHistory(queryClient, threadId, now => withOnlySender(now, user.id));
-    void refetchHistory();
-  }, [isOtherPartyDeleted, queryClient, refetchHistory, threadId, user.id]);
+  const whyMissing = hadOpener.current ? 'withdrawn' : 'missing';
+  const absence = data === null ? 'erased' : isMissing ? whyMissing : null;
 
+  const conversation = useMemo(
+    () => describeConversation(thread, sends),
+    [thread, sends]
+  );
+  const seenUpToSeq = thread?.seenUpToSeq;
   const rows = useMemo(
-    () => (held || isUnborn ? buildTimeline(held, items, user.id) : null),
-    [held, isUnborn, items, user.id]
+    () =>
+      held || isUnborn
+        ? buildTimeline(held, sends, user.id, seenUpToSeq)
+        : null,
+    [held, isUnborn, sends, user.id, seenUpToSeq]
   );
 
   return {
-    conversation: isMissing ? null : conversation,
+    conversation: absence ? null : conversation,
     rows,
     history,
     repliesLeft: thread
-      ? repliesLeftAfterQueue(thread, held, items, user.id)
+      ? repliesLeftAfterQueue(thread, held, sends, user.id)
       : null,
-    absence: isMissing ? (hadOpener.current ? 'withdrawn' : 'missing') : null,
+    absence,
+    isBehind:
+      history.isOutOfReach &&
+      !conversation?.isOtherPartyDeleted &&
+      (thread?.lastSeq ?? 0) > (held?.completeThrough ?? 0),
     loading: {
       error: query.error ?? history.error,
       isFetching: !thread && query.isFetching,

@@ -17,6 +17,8 @@ import { useSession } from '../account/useSession';
 export interface ThreadHistory {
   held: History | undefined;
   error: Error | null;
+  /** The device is offline, or the last fetch failed. */
+  isOutOfReach: boolean;
   refetch(): Promise<unknown>;
   older: 'none' | 'waiting' | 'failed';
   loadOlder(): void;
@@ -32,6 +34,7 @@ export function useThreadHistory(
   const {
     data: held,
     error,
+    isPaused,
     refetch,
   } = useQuery({ ...historyQuery(queryClient, api, threadId), enabled });
 
@@ -61,6 +64,7 @@ export function useThreadHistory(
   return {
     held,
     error,
+    isOutOfReach: isPaused || error !== null,
     refetch,
     older: !oldestSeq ? 'none' : olderPage.isError ? 'failed' : 'waiting',
     loadOlder() {

@@ -5,7 +5,7 @@ import type {
 } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { isRefusal } from '../../utils/failures';
-import { queryKeys } from '../api/queryKeys';
+import { queryKeys, type ThreadListFilter } from '../api/queryKeys';
 
 // Android can't read back an entry over about 2 MB, and the outbox shares its
 // 6 MB. A character takes at most three bytes there.
@@ -16,8 +16,10 @@ type SavedQuery = DehydratedState['queries'][number];
 
 /** A list whose last refetch got no answer is still the best that we have. */
 export function isWorthSaving({ queryKey, state }: Query): boolean {
-  const [name, search] = queryKey;
-  const isSearch = name === queryKeys.directories[0] && search !== '';
+  const [name, subject] = queryKey;
+  const isSearch =
+    (name === queryKeys.directories[0] && subject !== '') ||
+    (name === queryKeys.threadLists[0] && !!(subject as ThreadListFilter).q);
   const isSavedWithSignIn = name === queryKeys.me[0];
   return (
     state.data !== undefined &&

@@ -16,6 +16,8 @@ const LONGEST_RETRY_MS = 15_000;
 export interface LiveConnection {
   /** `ready` arrives on every connect: events before it may have been missed. */
   subscribe: (listener: (event: LiveEvent) => void) => Unsubscribe;
+  /** A socket that worked has stopped, or the first one never opened. */
+  onDrop: (listener: () => void) => Unsubscribe;
   /** Stays connected until the returned function is called. */
   open: () => () => void;
 }
@@ -25,6 +27,7 @@ export function createLiveConnection({
   onRefused,
 }: Credentials): LiveConnection {
   const events = createSignal<LiveEvent>();
+  const drops = createSignal();
   let socket: WebSocket | undefined;
   // Waits for a word from the server while there is a socket, or else to retry.
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -45,6 +48,7 @@ export function createLiveConnection({
 
   function retryLater(): void {
     disconnect();
+    if (failures === 0) drops.emit();
     const delayMs = Math.min(
       FIRST_RETRY_MS * 2 ** failures++,
       LONGEST_RETRY_MS
@@ -73,6 +77,7 @@ export function createLiveConnection({
 
   return {
     subscribe: events.subscribe,
+    onDrop: drops.subscribe,
     open: () => {
       const stops = [
         onOnlineChange(connect),

@@ -1,2 +1,2 @@
 export { createLiveConnection, type LiveConnection } from './connection';
-export { refreshQueries } from './refreshQueries';
+export { followLiveEvents } from './liveEvents';

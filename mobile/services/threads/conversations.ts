@@ -1,8 +1,4 @@
-import {
-  DELETED_ACCOUNT_NAME,
-  type Message,
-  type Thread,
-} from '@voicemail/contract';
+import type { Message, Thread } from '@voicemail/contract';
 import { isUnderWay, needsAttention, threadIdOf } from '../outbox/queue';
 import type { Send } from '../outbox/types';
 
@@ -35,8 +31,13 @@ function previewOf(
   return [lead, line].filter(Boolean).join(': ');
 }
 
-function isUnsent(item: Send): boolean {
-  return isUnderWay(item) || needsAttention(item);
+function isUnsent(send: Send): boolean {
+  return isUnderWay(send) || needsAttention(send);
+}
+
+/** The server can have a send before the outbox hears of it. */
+function hasArrived({ id }: Send, thread: Thread | undefined): boolean {
+  return id === thread?.id || id === thread?.lastMessage?.id;
 }
 
 function sentPart(thread: Thread): Omit<Conversation, 'unsent'> {
@@ -48,35 +49,35 @@ function sentPart(thread: Thread): Omit<Conversation, 'unsent'> {
     name: isWithCompany ? company.name : caller.displayName,
     logoUrl: isWithCompany ? company.logoUrl : null,
     companySlug: isWithCompany ? company.slug : null,
-    isOtherPartyDeleted: isWithCompany
-      ? company.slug === null
-      : !thread.accepting && caller.displayName === DELETED_ACCOUNT_NAME,
+    isOtherPartyDeleted: thread.otherPartyDeleted,
     categoryName: thread.categoryName,
     preview: last ? previewOf(last.kind, last.text, last.isOwn) : '',
     at: thread.lastMessageAt,
   };
 }
 
-function latestPart(item: Send): Pick<Conversation, 'preview' | 'at'> {
+function latestPart(send: Send): Pick<Conversation, 'preview' | 'at'> {
   return {
-    preview: previewOf(item.clip ? 'video' : 'text', item.text, true),
-    at: new Date(item.createdAt).toISOString(),
+    preview: previewOf(send.clip ? 'video' : 'text', send.text, true),
+    at: new Date(send.createdAt).toISOString(),
   };
 }
 
-/** `items` are this thread's, oldest first. Null when nothing is known of it. */
+/** `sends` are this thread's, oldest first. Null when nothing is known of it. */
 export function describeConversation(
   thread: Thread | undefined,
-  items: readonly Send[]
+  sends: readonly Send[]
 ): Conversation | null {
-  const unsent = items.filter(isUnsent);
+  const unsent = sends.filter(
+    send => isUnsent(send) && !hasArrived(send, thread)
+  );
   const newest = unsent.at(-1);
   if (thread) {
     const sent = sentPart(thread);
     const latest = newest && latestPart(newest);
     return { ...sent, ...(latest && latest.at > sent.at && latest), unsent };
   }
-  const opener = items.find(({ target }) => target.kind === 'thread');
+  const opener = sends.find(({ target }) => target.kind === 'thread');
   if (opener?.target.kind !== 'thread') return null;
   const { company, categoryName } = opener.target;
   return {
@@ -95,20 +96,20 @@ export function describeConversation(
 /** Newest first, with each thread once, though it may have moved between pages. */
 export function listConversations(
   threads: readonly Thread[],
-  items: readonly Send[]
+  sends: readonly Send[]
 ): Conversation[] {
   const threadsById = new Map<string, Thread>();
   for (const thread of threads) {
     if (!threadsById.has(thread.id)) threadsById.set(thread.id, thread);
   }
-  const itemsByThread = new Map<string, Send[]>();
-  for (const item of items) {
-    const id = threadIdOf(item);
-    if (id) itemsByThread.set(id, [...(itemsByThread.get(id) ?? []), item]);
+  const sendsByThread = new Map<string, Send[]>();
+  for (const send of sends) {
+    const id = threadIdOf(send);
+    if (id) sendsByThread.set(id, [...(sendsByThread.get(id) ?? []), send]);
   }
-  return [...new Set([...itemsByThread.keys(), ...threadsById.keys()])]
+  return [...new Set([...sendsByThread.keys(), ...threadsById.keys()])]
     .map(id =>
-      describeConversation(threadsById.get(id), itemsByThread.get(id) ?? [])
+      describeConversation(threadsById.get(id), sendsByThread.get(id) ?? [])
     )
     .filter(row => row !== null)
     .filter(row => row.thread !== null || row.unsent.length > 0)

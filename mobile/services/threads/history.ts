@@ -88,7 +88,10 @@ export function withFreshCopies(held: History, fresh: Message[]): History {
   return { ...held, messages: held.messages.map(m => byId.get(m.id) ?? m) };
 }
 
-export function withOnlySender(held: History, userId: string): History {
+export function withOnlySender(
+  held: History,
+  userId: string | undefined
+): History {
   const messages = held.messages.filter(m => m.senderUserId === userId);
   return { ...held, messages };
 }

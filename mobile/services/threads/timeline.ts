@@ -4,10 +4,13 @@ import { isUnderWay } from '../outbox/queue';
 import type { Send } from '../outbox/types';
 import type { History } from './history';
 
+/** How far the user's last message has come. */
+type Receipt = 'Delivered' | 'Seen';
+
 /** A send keeps its key when it is delivered, so that its cell is kept too. */
 export type BubbleRow = { type: 'bubble'; key: string; isOwn: boolean } & (
-  | { message: Message; item?: undefined; isLatestSent: boolean }
-  | { message?: undefined; item: Send; isLatestSent?: undefined }
+  | { message: Message; send?: undefined; receipt?: Receipt }
+  | { message?: undefined; send: Send; receipt?: undefined }
 );
 
 export type TimelineRow = BubbleRow | { type: 'day'; key: string; at: string };
@@ -15,16 +18,17 @@ export type TimelineRow = BubbleRow | { type: 'day'; key: string; at: string };
 /** Leaves out sends whose message is here before the outbox has heard of it. */
 export function stillPending(
   history: History | undefined,
-  items: readonly Send[]
+  sends: readonly Send[]
 ): Send[] {
   const delivered = new Set(history?.messages.map(({ id }) => id));
-  return items.filter(({ id }) => !delivered.has(id));
+  return sends.filter(({ id }) => !delivered.has(id));
 }
 
 export function buildTimeline(
   history: History | undefined,
-  items: readonly Send[],
-  userId: string
+  sends: readonly Send[],
+  userId: string,
+  seenUpToSeq = 0
 ): TimelineRow[] {
   const messages = history?.messages ?? [];
   const rows: TimelineRow[] = [];
@@ -41,18 +45,20 @@ export function buildTimeline(
     rows.push(row);
   }
 
+  const lastOwn = messages.filter(m => m.senderUserId === userId).at(-1);
   for (const message of messages) {
     const isOwn = message.senderUserId === userId;
-    const isLatestSent = isOwn && message === messages.at(-1);
+    const reached = message.seq <= seenUpToSeq ? 'Seen' : 'Delivered';
+    const receipt = message === lastOwn ? reached : undefined;
     add(
-      { type: 'bubble', key: message.id, isOwn, message, isLatestSent },
+      { type: 'bubble', key: message.id, isOwn, message, receipt },
       message.createdAt
     );
   }
-  for (const item of stillPending(history, items)) {
+  for (const send of stillPending(history, sends)) {
     add(
-      { type: 'bubble', key: item.id, isOwn: true, item },
-      new Date(item.createdAt).toISOString()
+      { type: 'bubble', key: send.id, isOwn: true, send },
+      new Date(send.createdAt).toISOString()
     );
   }
   return rows;
@@ -66,7 +72,7 @@ export function buildTimeline(
 export function repliesLeftAfterQueue(
   thread: Thread,
   history: History | undefined,
-  items: readonly Send[],
+  sends: readonly Send[],
   userId: string
 ): number | null {
   if (thread.side !== 'holder' || thread.repliesLeft === null) return null;
@@ -76,7 +82,7 @@ export function repliesLeftAfterQueue(
   ).length;
   const countedAlready =
     thread.lastMessage?.isOwn && thread.lastSeq > (messages.at(-1)?.seq ?? 0);
-  const queued = stillPending(history, items).filter(isUnderWay).length;
+  const queued = stillPending(history, sends).filter(isUnderWay).length;
   const owed = uncounted + Math.max(0, queued - (countedAlready ? 1 : 0));
   return Math.max(0, thread.repliesLeft - owed);
 }

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-interface KeyboardFrameProps {
+export interface KeyboardFrameProps {
   /** Padding that the content keeps for the home bar, which a keyboard covers. */
   bottomInset?: number;
   style?: StyleProp<ViewStyle>;

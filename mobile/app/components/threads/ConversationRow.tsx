@@ -1,3 +1,4 @@
+import { formatClock } from '@voicemail/contract';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Conversation } from '../../../hooks/threads/useConversations';
@@ -6,6 +7,8 @@ import {
   clipThumbnailUri,
   needsAttention,
 } from '../../../hooks/outbox/useOutbox';
+import { useSendHeadline } from '../../../hooks/outbox/useOutboxStatus';
+import { useToday } from '../../../hooks/threads/useToday';
 import type { Tone } from '../../../styles/look';
 import { themed } from '../../../styles/themed';
 import { formatMoment } from '../../../utils/threadTimes';
@@ -15,6 +18,8 @@ import { ClipPoster } from '../player/ClipPoster';
 
 interface ConversationRowProps {
   row: Conversation;
+  /** Its thread is open beside the list. */
+  isSelected?: boolean;
   onOpen(threadId: string): void;
   /** A long press, or the screen reader's action of the same name. */
   onShowOptions?(threadId: string): void;
@@ -22,16 +27,16 @@ interface ConversationRowProps {
 
 const OPTIONS_ACTION = [{ name: 'longpress', label: 'Conversation options' }];
 
-function badgesOf({
+function useBadges({
   thread,
   unsent,
 }: Conversation): { label: string; tone: Tone }[] {
+  const stuck = unsent.find(needsAttention);
+  const sending = useSendHeadline(stuck ?? unsent[0]);
   const badges: { label: string; tone: Tone }[] = [];
-  if (unsent.some(needsAttention)) {
-    badges.push({ label: 'Not sent', tone: 'danger' });
-  } else if (unsent.length > 0) {
-    badges.push({ label: 'Sending', tone: 'warning' });
-  }
+  if (sending)
+    badges.push({ label: sending, tone: stuck ? 'danger' : 'warning' });
+  if (thread?.blocked) badges.push({ label: 'Blocked', tone: 'danger' });
   if (thread?.status === 'open') {
     badges.push({ label: 'Open', tone: 'success' });
   } else if (thread) {
@@ -42,14 +47,17 @@ function badgesOf({
 
 export const ConversationRow = memo(function ConversationRow({
   row,
+  isSelected,
   onOpen,
   onShowOptions,
 }: ConversationRowProps): ReactElement {
   const styles = useThemedStyles(rowStyles);
   const { threadId, thread, name, categoryName, preview, unsent } = row;
   const isUnread = thread?.unread ?? false;
-  const time = formatMoment(row.at, new Date());
-  const badges = badgesOf(row);
+  const time = formatMoment(row.at, useToday());
+  const badges = useBadges(row);
+  const unsentClip = unsent[0]?.clip ?? null;
+  const seconds = thread ? thread.videoDurationSec : unsentClip?.durationSec;
   const showOptions =
     thread && onShowOptions ? () => onShowOptions(threadId) : undefined;
   const spoken = [
@@ -58,6 +66,7 @@ export const ConversationRow = memo(function ConversationRow({
     categoryName,
     ...badges.map(({ label }) => label),
     preview,
+    seconds && `length ${formatClock(seconds)}`,
     time,
   ];
 
@@ -66,6 +75,7 @@ export const ConversationRow = memo(function ConversationRow({
       role='button'
       testID='conversation-row'
       aria-label={spoken.filter(Boolean).join(', ')}
+      aria-current={isSelected}
       onPress={() => onOpen(threadId)}
       onLongPress={showOptions}
       accessibilityActions={showOptions && OPTIONS_ACTION}
@@ -73,11 +83,13 @@ export const ConversationRow = memo(function ConversationRow({
       style={({ pressed }) => [
         styles.row,
         isUnread && styles.unread,
+        isSelected && styles.selected,
         pressed && styles.pressed,
       ]}
     >
       <ClipPoster
-        url={thread?.posterUrl ?? clipThumbnailUri(unsent[0]?.clip ?? null)}
+        url={thread?.posterUrl ?? clipThumbnailUri(unsentClip)}
+        durationSec={seconds}
         style={styles.poster}
       />
       <View style={styles.words}>
@@ -100,7 +112,7 @@ export const ConversationRow = memo(function ConversationRow({
           </AppText>
           {isUnread && <View testID='unread-dot' style={styles.dot} />}
         </View>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.tags]}>
           <AppText
             variant='caption'
             color='secondary'
@@ -132,11 +144,16 @@ const rowStyles = themed(({ colors, radius, space }) => ({
     outlineOffset: -2,
   },
   unread: { backgroundColor: colors.accentTint },
+  selected: {
+    backgroundColor: colors.fill,
+    boxShadow: `inset 3px 0 0 ${colors.accent}`,
+  },
   pressed: { backgroundColor: colors.pressed },
   poster: { width: 56, height: 64 },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1 },
+  tags: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2 },
   category: { fontWeight: '600' },
   dot: {
     width: 10,

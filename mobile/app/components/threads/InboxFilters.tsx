@@ -1,38 +1,48 @@
-import type { ThreadStatus } from '@voicemail/contract';
+import { SEARCH_CHARACTERS, type ThreadStatus } from '@voicemail/contract';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useInboxSummary } from '../../../hooks/threads/useUnreadCounts';
 import { themed } from '../../../styles/themed';
 import { FilterPill } from '../common/FilterPill';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RoundButton } from '../common/RoundButton';
 import { Sheet } from '../common/Sheet';
+import { TextField } from '../common/TextField';
 
 export interface InboxFilter {
   status?: ThreadStatus;
+  needsReply?: 'true';
   category?: string;
 }
 
 interface InboxFiltersProps {
+  search: string;
+  onSearch(typed: string): void;
+  /** A customer has only the search. */
+  isHolder: boolean;
   filter: InboxFilter;
-  categories: readonly string[];
   onChange(filter: InboxFilter): void;
 }
 
-const STATUSES = [
-  { status: undefined, label: 'All' },
-  { status: 'open', label: 'Open' },
-  { status: 'closed', label: 'Closed' },
-] as const;
+const VIEWS: { label: string; shows: InboxFilter }[] = [
+  { label: 'All', shows: {} },
+  { label: 'Needs reply', shows: { needsReply: 'true' } },
+  { label: 'Open', shows: { status: 'open' } },
+  { label: 'Closed', shows: { status: 'closed' } },
+];
 
 export function InboxFilters({
+  search,
+  onSearch,
+  isHolder,
   filter,
-  categories,
   onChange,
 }: InboxFiltersProps): ReactElement {
   const styles = useThemedStyles(filterStyles);
   const [isChoosing, setChoosing] = useState(false);
+  const { categories = [], needsReply = 0 } = useInboxSummary().data ?? {};
 
   function chooseCategory(category: string | undefined): void {
     setChoosing(false);
@@ -41,18 +51,34 @@ export function InboxFilters({
 
   return (
     <View style={styles.bar}>
-      <View style={styles.line}>
-        <View role='radiogroup' aria-label='Status' style={styles.statuses}>
-          {STATUSES.map(({ status, label }) => (
-            <FilterPill
-              key={label}
-              label={label}
-              selected={status === filter.status}
-              onPress={() => onChange({ ...filter, status })}
-            />
-          ))}
+      <View style={[styles.line, styles.searchLine]}>
+        <View style={styles.grow}>
+          <TextField
+            rounded
+            hideLabel
+            label='Search conversations'
+            placeholder={
+              isHolder ? 'Name, number or words' : 'Business or words'
+            }
+            icon='search'
+            autoCapitalize='none'
+            autoCorrect={false}
+            returnKeyType='search'
+            maxLength={SEARCH_CHARACTERS}
+            value={search}
+            onChangeText={onSearch}
+            trailing={
+              search !== '' && (
+                <RoundButton
+                  icon='times'
+                  label='Clear search'
+                  onPress={() => onSearch('')}
+                />
+              )
+            }
+          />
         </View>
-        {categories.length > 0 && (
+        {isHolder && categories.length > 0 && (
           <RoundButton
             icon='filter'
             label='Filter by category'
@@ -61,6 +87,34 @@ export function InboxFilters({
           />
         )}
       </View>
+      {isHolder && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps='handled'
+          contentContainerStyle={styles.line}
+        >
+          <View role='radiogroup' aria-label='Status' style={styles.views}>
+            {VIEWS.map(({ label, shows }) => (
+              <FilterPill
+                key={label}
+                label={
+                  shows.needsReply && needsReply > 0
+                    ? `${label} (${needsReply})`
+                    : label
+                }
+                selected={
+                  shows.status === filter.status &&
+                  shows.needsReply === filter.needsReply
+                }
+                onPress={() =>
+                  onChange({ category: filter.category, ...shows })
+                }
+              />
+            ))}
+          </View>
+        </ScrollView>
+      )}
       {filter.category !== undefined && (
         <View style={styles.line}>
           <FilterPill
@@ -99,17 +153,16 @@ export function InboxFilters({
 
 const filterStyles = themed(({ colors, space }) => ({
   bar: {
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
     paddingVertical: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  statuses: {
-    flex: 1,
+  line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
+    alignItems: 'center',
+    paddingHorizontal: space.md,
   },
+  searchLine: { gap: space.xs, paddingVertical: space.xs },
+  grow: { flex: 1 },
+  views: { flexDirection: 'row', gap: space.xs },
 }));

@@ -9,82 +9,95 @@ import {
 import type { BubbleRow } from '../../../hooks/threads/useThread';
 import { themed } from '../../../styles/themed';
 import { formatTimeOfDay } from '../../../utils/threadTimes';
+import { useIsWide } from '../common/AppColumn';
 import { AppText } from '../common/AppText';
 import { SendStatus } from '../outbox/SendStatus';
 import { ClipPlayer } from '../player/ClipPlayer';
-import type { PlayableClip } from '../player/playableClip';
+import { frameShape, type PlayableClip } from '../player/playableClip';
+import { MessageText } from './MessageText';
+
+const VIDEO_WIDTH = { phone: 260, portrait: 320, landscape: 640 };
 
 type MessageBubbleProps = Pick<
   BubbleRow,
-  'message' | 'item' | 'isOwn' | 'isLatestSent'
+  'message' | 'send' | 'isOwn' | 'receipt'
 > & {
-  otherName: string;
+  /** The send's, which its message keeps. */
+  id: string;
+  senderName: string;
+  onPlayingChange(id: string, isPlaying: boolean): void;
   renewVideo(message: Message): Promise<PlayableClip | null | undefined>;
 };
 
 /** Draws a send and then its message, so that delivery interrupts nothing. */
 export const MessageBubble = memo(function MessageBubble({
+  id,
   message,
-  item,
+  send,
   isOwn,
-  isLatestSent,
-  otherName,
+  receipt,
+  senderName,
   renewVideo,
+  onPlayingChange,
 }: MessageBubbleProps): ReactElement {
   const styles = useThemedStyles(bubbleStyles);
-  const localUri = useLocalClipUri(item?.clip ?? null);
-  const text = (message ?? item)?.text;
+  const localUri = useLocalClipUri(send?.clip ?? null);
+  const text = (message ?? send)?.text;
   const clip: PlayableClip | null | undefined = message
-    ? message.video && { ...message.video, id: message.id }
-    : item?.clip && {
-        id: item.id,
+    ? message.video && { ...message.video, id }
+    : send?.clip && {
+        id,
         playbackUrl: localUri ?? null,
-        posterUrl: clipThumbnailUri(item.clip),
-        durationSec: item.clip.durationSec,
+        posterUrl: clipThumbnailUri(send.clip),
+        durationSec: send.clip.durationSec,
       };
-  const sender = isOwn ? 'You' : otherName;
+  const sender = isOwn ? 'You' : senderName;
+  const isLandscape = !!message?.video && frameShape(message.video) > 1;
+  const wideWidth = isLandscape ? VIDEO_WIDTH.landscape : VIDEO_WIDTH.portrait;
+  const width = useIsWide() ? wideWidth : VIDEO_WIDTH.phone;
 
   return (
-    <View testID='message' style={[styles.row, isOwn && styles.ownRow]}>
-      <View
-        style={[styles.bubble, isOwn && styles.own, clip && styles.withVideo]}
-      >
+    <View
+      testID='message'
+      role='article'
+      aria-label={sender}
+      style={[styles.row, isOwn && styles.ownRow]}
+    >
+      <View style={[styles.bubble, isOwn && styles.own, clip && { width }]}>
         {clip && (
           <ClipPlayer
             cropPoster
             clip={clip}
-            label={isOwn ? 'your video' : `video from ${otherName}`}
+            label={isOwn ? 'your video' : `video from ${senderName}`}
             renew={message && (() => renewVideo(message))}
+            saveAs={message && { who: senderName, when: message.createdAt }}
+            onPlayingChange={isPlaying => onPlayingChange(id, isPlaying)}
             style={styles.player}
           />
         )}
         {!!text && (
-          <AppText
-            selectable
+          <MessageText
+            text={text}
+            sender={sender}
             color={isOwn ? 'onAccent' : 'text'}
-            accessibilityLabel={`${sender}: ${text}`}
             style={styles.text}
-          >
-            {text}
-          </AppText>
+          />
         )}
       </View>
       {message && (
         <AppText variant='caption' color='secondary' style={styles.time}>
           {formatTimeOfDay(message.createdAt)}
-          {isLatestSent && ' · Sent'}
+          {receipt && ` · ${receipt}`}
         </AppText>
       )}
-      {item && (
+      {send && (
         <View style={styles.status}>
-          <SendStatus key={item.id} item={item} />
+          <SendStatus key={send.id} send={send} />
         </View>
       )}
     </View>
   );
 });
-
-const VIDEO_WIDTH = 260;
 
 const bubbleStyles = themed(({ colors, radius, space }) => ({
   row: {
@@ -106,9 +119,12 @@ const bubbleStyles = themed(({ colors, radius, space }) => ({
     borderBottomRightRadius: space.xs,
     backgroundColor: colors.accent,
   },
-  withVideo: { width: VIDEO_WIDTH },
   player: { borderRadius: 0 },
-  text: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  text: {
+    maxWidth: VIDEO_WIDTH.landscape,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   time: { paddingHorizontal: space.xs },
-  status: { width: VIDEO_WIDTH, maxWidth: '100%' },
+  status: { width: VIDEO_WIDTH.phone, maxWidth: '100%' },
 }));

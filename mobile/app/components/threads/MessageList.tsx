@@ -1,9 +1,16 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useLook';
+import { useReadMarker } from '../../../hooks/threads/useReadMarker';
 import type { TimelineRow } from '../../../hooks/threads/useThread';
 import type { ThreadHistory } from '../../../hooks/threads/useThreadHistory';
+import { useToday } from '../../../hooks/threads/useToday';
 import { themed } from '../../../styles/themed';
 import { formatDay } from '../../../utils/threadTimes';
 import { AppText } from '../common/AppText';
@@ -11,97 +18,89 @@ import { Button } from '../common/Button';
 import { RoundButton } from '../common/RoundButton';
 import { Spinner } from '../common/Spinner';
 import { MessageBubble } from './MessageBubble';
-import { NEAR_BOTTOM, useFollowNewest } from './useFollowNewest';
+import { MessageScroller } from './MessageScroller';
+import { useFollowNewest } from './useFollowNewest';
 
 interface MessageListProps {
   rows: TimelineRow[];
   history: ThreadHistory;
+  ownName: string;
   otherName: string;
   hasUnread: boolean;
-  /** Told of the newest message, while the list is down at it. */
-  onSee(seq: number): void;
+  /** Follows the last message. */
+  note: ReactNode;
 }
 
-const STAY_IN_PLACE = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_BOTTOM,
-  animateAutoScrollToBottom: false,
-};
-
-const keyOf = (row: TimelineRow): string => row.key;
-
-function cellTypeOf(row: TimelineRow): string {
-  if (row.type === 'day') return 'day';
-  return (row.message?.video ?? row.item?.clip) ? 'video' : 'text';
+function DayHeading({ at }: { at: string }): ReactElement {
+  const styles = useThemedStyles(listStyles);
+  const today = useToday();
+  return (
+    <AppText
+      variant='caption'
+      color='secondary'
+      centered
+      level={2}
+      style={styles.day}
+    >
+      {formatDay(at, today)}
+    </AppText>
+  );
 }
 
 export function MessageList({
   rows,
   history: { held, older, loadOlder, renewVideo },
+  ownName,
   otherName,
   hasUnread,
-  onSee,
+  note,
 }: MessageListProps): ReactElement {
   const styles = useThemedStyles(listStyles);
-  const { list, isAway, showNewest, keepUp, noteScroll } =
-    useFollowNewest<TimelineRow>();
-
-  // FlashList's own idea of what is visible is wrong until its first scroll,
-  // and a thread that fits the screen never scrolls.
-  const newestSeq = held?.messages.at(-1)?.seq ?? 0;
-  useEffect(() => {
-    if (!isAway) onSee(newestSeq);
-  }, [isAway, newestSeq, onSee]);
+  const [playingId, setPlayingId] = useState<string | null>(null);
+  const notePlaying = useCallback(
+    (id: string, isPlaying: boolean) =>
+      setPlayingId(now => (isPlaying ? id : now === id ? null : now)),
+    []
+  );
+  const last = rows.at(-1);
+  const { scroller, isAway, isLastShown, showNewest, ...events } =
+    useFollowNewest(last?.key, playingId !== null);
+  useReadMarker(held, isLastShown);
 
   // Sending brings the user to what they sent, from wherever they were reading.
-  const last = rows.at(-1);
-  const newestSendId = last?.type === 'bubble' ? last.item?.id : undefined;
+  const newestSendId = last?.type === 'bubble' ? last.send?.id : undefined;
   useEffect(() => {
     if (newestSendId) showNewest();
   }, [newestSendId, showNewest]);
 
-  const renderRow: ListRenderItem<TimelineRow> = useCallback(
-    ({ item: row }) =>
+  const renderRow = useCallback(
+    (row: TimelineRow) =>
       row.type === 'day' ? (
-        <AppText
-          variant='caption'
-          color='secondary'
-          centered
-          level={2}
-          style={styles.day}
-        >
-          {formatDay(row.at, new Date())}
-        </AppText>
+        <DayHeading at={row.at} />
       ) : (
         <MessageBubble
+          id={row.key}
           message={row.message}
-          item={row.item}
+          send={row.send}
           isOwn={row.isOwn}
-          isLatestSent={row.isLatestSent}
-          otherName={otherName}
+          receipt={row.receipt}
+          senderName={row.isOwn ? ownName : otherName}
           renewVideo={renewVideo}
+          onPlayingChange={notePlaying}
         />
       ),
-    [otherName, renewVideo, styles]
+    [notePlaying, otherName, ownName, renewVideo]
   );
 
   return (
-    <View style={styles.fill} onLayout={keepUp}>
-      <FlashList
-        ref={list}
-        testID='messages'
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={cellTypeOf}
-        maintainVisibleContentPosition={STAY_IN_PLACE}
-        onStartReached={loadOlder}
-        onStartReachedThreshold={1}
-        onScroll={noteScroll}
-        onContentSizeChange={keepUp}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps='handled'
-        ListHeaderComponent={
+    <View style={styles.fill}>
+      <MessageScroller
+        ref={scroller}
+        rows={rows}
+        renderRow={renderRow}
+        {...events}
+        onNearStart={() => older === 'waiting' && loadOlder()}
+        header={
           <View style={styles.top}>
             {older === 'waiting' && (
               <Spinner label='Loading earlier messages' />
@@ -117,6 +116,7 @@ export function MessageList({
             )}
           </View>
         }
+        footer={<View style={styles.bottom}>{note}</View>}
       />
       {isAway && (
         <View style={styles.jump}>
@@ -143,9 +143,9 @@ export function MessageList({
 
 const listStyles = themed(({ size, space }) => ({
   fill: { flex: 1 },
-  content: { paddingBottom: space.xs },
   // Always the same height, or the messages under it would shift.
   top: { height: size.target, alignItems: 'center', justifyContent: 'center' },
+  bottom: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   day: { paddingVertical: space.sm, fontWeight: '600' },
   jump: { position: 'absolute', right: space.md, bottom: space.md },
 }));

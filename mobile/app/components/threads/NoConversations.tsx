@@ -8,22 +8,28 @@ import type { InboxFilter } from './InboxFilters';
 
 interface NoConversationsProps {
   role: Role;
-  filter: InboxFilter;
+  filter: InboxFilter & { q?: string };
   onClearFilter(): void;
 }
 
 export function NoConversations({
   role,
-  filter: { status, category },
+  filter: { status, needsReply, category, q },
   onClearFilter,
 }: NoConversationsProps): ReactElement {
   const navigation = useStack();
-  if (status || category) {
+  if (status || needsReply || category || q) {
+    const which = [status, 'conversations'].filter(Boolean).join(' ');
+    const none = needsReply ? 'Nobody is waiting for a reply' : `No ${which}`;
     return (
       <EmptyView
-        icon='filter'
-        title={status ? `No ${status} conversations` : 'No conversations'}
-        hint={category && `There are none in ${category}.`}
+        icon={q ? 'search' : 'filter'}
+        title={q ? 'No matches' : none}
+        hint={
+          q
+            ? `Nothing here matches “${q}”. Check the spelling, or try fewer words.`
+            : category && `There are none in ${category}.`
+        }
       >
         <Button
           compact

@@ -1,9 +1,10 @@
-import { LIMITS, REFUSALS } from '@voicemail/contract';
+import { LIMITS, REFUSALS, type UpdateThreadBody } from '@voicemail/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Conversation } from '../../../hooks/threads/useConversations';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import { useStack } from '../../../hooks/common/useStack';
+import { usePlan } from '../../../hooks/plan/usePlan';
 import { themed } from '../../../styles/themed';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -13,18 +14,42 @@ import { Composer } from './Composer';
 interface ReplyAreaProps {
   conversation: Conversation;
   repliesLeft: number | null;
-  onReopen(): void;
+  onChange(change: UpdateThreadBody): void;
 }
 
 function formatRepliesLeft(count: number): string {
   return `${count} ${count === 1 ? 'reply' : 'replies'} left`;
 }
 
+/** The thread doesn't say why it takes no reply, but the plan tells part of it. */
+function WhyHolderCannotReply({
+  seePlans,
+}: {
+  seePlans: ReactNode;
+}): ReactElement {
+  const status = usePlan().data?.status;
+  return status === 'lapsed' || status === 'canceled' ? (
+    <Notice
+      tone='warning'
+      title='Your plan has ended'
+      message='Subscribe again to reply here.'
+    >
+      {seePlans}
+    </Notice>
+  ) : (
+    <Notice
+      tone='neutral'
+      title='This conversation is not accepting messages'
+      message='You can still read it and play its videos.'
+    />
+  );
+}
+
 /** The composer, or in its place the reason that there is none. */
 export function ReplyArea({
-  conversation: { threadId, thread, isOtherPartyDeleted },
+  conversation: { threadId, thread, name, isOtherPartyDeleted },
   repliesLeft,
-  onReopen,
+  onChange,
 }: ReplyAreaProps): ReactElement {
   const styles = useThemedStyles(areaStyles);
   const navigation = useStack();
@@ -47,21 +72,51 @@ export function ReplyArea({
         />
       );
     }
+    if (thread?.blocked) {
+      return (
+        <Notice
+          tone='neutral'
+          icon='ban'
+          title={`You blocked ${name}`}
+          message="They can't write to you."
+        >
+          <Button
+            compact
+            variant='secondary'
+            label='Unblock'
+            onPress={() => onChange({ blocked: false })}
+          />
+        </Notice>
+      );
+    }
     if (thread?.accepting === false) {
       return isHolder ? (
-        <Notice
-          tone='warning'
-          title='Your plan has ended'
-          message='Subscribe again to reply here.'
-        >
-          {seePlans}
-        </Notice>
+        <WhyHolderCannotReply seePlans={seePlans} />
       ) : (
         <Notice
           tone='neutral'
           title={REFUSALS.not_accepting.message}
           message='You can still read this conversation and play its videos.'
         />
+      );
+    }
+    if (thread?.atOpenLimit && !isHolder) {
+      return (
+        <Notice
+          tone='neutral'
+          title='This conversation is closed'
+          message={`It can't be reopened while you have ${LIMITS.openThreadsPerCompany} others open with ${name}. Write in one of those instead.`}
+        >
+          <Button
+            compact
+            label='See open conversations'
+            onPress={() =>
+              navigation.navigate('CompanyPage', {
+                slug: thread.company.slug ?? '',
+              })
+            }
+          />
+        </Notice>
       );
     }
     return (
@@ -89,7 +144,12 @@ export function ReplyArea({
               : 'This conversation is closed. A new message reopens it.'}
           </AppText>
           {isHolder && (
-            <Button compact variant='plain' label='Reopen' onPress={onReopen} />
+            <Button
+              compact
+              variant='plain'
+              label='Reopen'
+              onPress={() => onChange({ status: 'open' })}
+            />
           )}
         </View>
       )}

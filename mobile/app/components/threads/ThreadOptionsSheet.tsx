@@ -1,24 +1,31 @@
 import type { Thread, UpdateThreadBody } from '@voicemail/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { ThreadActions } from '../../../hooks/threads/useThreadActions';
+import { confirm } from '../../../utils/confirm';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
+import { ReportSheet } from './ReportSheet';
 
 interface ThreadOptionsSheetProps {
-  title: string;
+  /** The other party. */
+  name: string;
   thread: Thread;
   onChange(change: UpdateThreadBody): void;
+  onReport: ThreadActions['report'];
   onClose(): void;
   /** Offers "Mark as read" when it is unread. An open thread has no need to. */
   canMarkRead?: boolean;
 }
 
 export function ThreadOptionsSheet({
-  title,
+  name,
   thread,
   onChange,
+  onReport,
   onClose,
   canMarkRead = false,
 }: ThreadOptionsSheetProps): ReactElement {
+  const [isReporting, setReporting] = useState(false);
   const read = canMarkRead && thread.unread;
   const isOpen = thread.status === 'open';
 
@@ -27,8 +34,22 @@ export function ThreadOptionsSheet({
     onChange(change);
   }
 
+  async function block(): Promise<void> {
+    const isSure = await confirm({
+      title: `Block ${name}?`,
+      message:
+        "They won't be able to write to you, here or in any other conversation, and won't be told why. You both keep your messages.",
+      confirmLabel: 'Block',
+      destructive: true,
+    });
+    if (isSure) choose({ blocked: true });
+  }
+
+  if (isReporting) {
+    return <ReportSheet name={name} onReport={onReport} onClose={onClose} />;
+  }
   return (
-    <Sheet visible flush title={title} onClose={onClose}>
+    <Sheet visible flush title={name} onClose={onClose}>
       <ListRow
         icon={read ? 'envelope-open-o' : 'envelope-o'}
         title={read ? 'Mark as read' : 'Mark as unread'}
@@ -42,6 +63,24 @@ export function ThreadOptionsSheet({
           title={isOpen ? 'Close conversation' : 'Reopen conversation'}
           onPress={() => choose({ status: isOpen ? 'closed' : 'open' })}
         />
+      )}
+      {!thread.otherPartyDeleted && (
+        <>
+          <ListRow
+            icon='ban'
+            danger={!thread.blocked}
+            title={thread.blocked ? 'Unblock' : 'Block'}
+            onPress={() =>
+              thread.blocked ? choose({ blocked: false }) : void block()
+            }
+          />
+          <ListRow
+            danger
+            icon='flag-o'
+            title='Report'
+            onPress={() => setReporting(true)}
+          />
+        </>
       )}
     </Sheet>
   );

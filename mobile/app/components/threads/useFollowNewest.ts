@@ -1,47 +1,53 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { ScrollerEvents, ScrollerHandle } from './scrollerTypes';
 
-/** The share of the window within which the list follows new messages. */
-export const NEAR_BOTTOM = 0.25;
+/** Within this many points of its end, the list counts as being there. */
+const NEAR_END = 40;
 
-interface Following<Row> {
-  list: RefObject<FlashListRef<Row> | null>;
-  /** The user has scrolled up to read. */
+interface Following extends ScrollerEvents {
+  scroller: RefObject<ScrollerHandle | null>;
+  /** The end of the list is out of sight. */
   isAway: boolean;
+  isLastShown: boolean;
   showNewest(): void;
-  /** For any change of size: a keyboard, a taller composer, a longer status. */
-  keepUp(): void;
-  noteScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
 
-/** FlashList follows new rows by itself, but not these changes of size. */
-export function useFollowNewest<Row>(): Following<Row> {
-  const list = useRef<FlashListRef<Row>>(null);
-  const scrolled = useRef({ y: 0, isAway: false });
+/** Keeps to the end of a thread, unless the user scrolls up or `isHeld`. */
+export function useFollowNewest(
+  lastKey: string | undefined,
+  isHeld: boolean
+): Following {
+  const scroller = useRef<ScrollerHandle>(null);
+  const place = useRef({ y: 0, isAway: false });
   const [isAway, setAway] = useState(false);
+  const [measuredKey, setMeasuredKey] = useState(lastKey);
 
-  const showNewest = useCallback(() => {
-    scrolled.current.isAway = false;
-    setAway(false);
-    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  const note = useCallback((away: boolean) => {
+    place.current.isAway = away;
+    setAway(away);
   }, []);
 
+  const showNewest = useCallback(() => {
+    note(false);
+    scroller.current?.scrollToEnd();
+  }, [note]);
+
   return {
-    list,
+    scroller,
     isAway,
+    // While the list is held, only layout tells whether a new row is in sight.
+    isLastShown: !isAway && (!isHeld || measuredKey === lastKey),
     showNewest,
-    keepUp() {
-      if (!scrolled.current.isAway) showNewest();
+    onResize(below) {
+      setMeasuredKey(lastKey);
+      if (place.current.isAway || isHeld) note(below > NEAR_END);
+      else showNewest();
     },
-    noteScroll({ nativeEvent }) {
-      const { y } = nativeEvent.contentOffset;
-      const { height } = nativeEvent.layoutMeasurement;
-      const below = nativeEvent.contentSize.height - y - height;
+    onMove(y, below) {
       // Content that grows also leaves room below, but only the user moves up.
-      const hasLeft = scrolled.current.isAway || y < scrolled.current.y;
-      scrolled.current = { y, isAway: hasLeft && below > height * NEAR_BOTTOM };
-      setAway(scrolled.current.isAway);
+      const hasLeft = place.current.isAway || y < place.current.y;
+      place.current.y = y;
+      note(hasLeft && below > NEAR_END);
     },
   };
 }

@@ -56,10 +56,28 @@ test('a holder opens a thread from the Inbox, plays it, calls, texts and replies
 
   await typeInto('Message', 'Tuesday at 9?');
   await press('Send message');
-  await screen.findByText(/· Sent$/);
+  await screen.findByText(/· Delivered$/);
   expect(screen.getByText('2 replies left')).toBeTruthy();
   const { items } = await caller.ok('GET', `/threads/${thread.id}/messages`);
   expect(items.at(-1).text).toBe('Tuesday at 9?');
+});
+
+test('a customer dials the business’s extension, and opens a message’s links', async () => {
+  const { holder, caller, thread } = await singleBoxThread();
+  await holder.ok('PUT', '/me/company', {
+    contactPhone: '512-555-0147 ext 204',
+    channels: { call: true },
+  });
+  await sendText(holder, thread.id, 'Book at example.com/book');
+  await launchApp(caller, threadPath(thread.id));
+  await press('Call (512) 555-0147 ext. 204');
+  await press('example.com/book', 'link');
+  await waitFor(() =>
+    expect(phoneLinks.opened).toEqual([
+      'tel:+15125550147,204',
+      'https://example.com/book',
+    ])
+  );
 });
 
 test('what arrives in the background is read only once the app is in front', async () => {

@@ -46,6 +46,20 @@ test('it has one row while both the server and the outbox have it', () => {
   expect(rows).toMatchObject([{ threadId: 'new', thread: { id: 'new' } }]);
 });
 
+test('a send that the server has is not unsent, though its reply was lost', () => {
+  const lastMessage = {
+    id: 'send',
+    kind: 'text',
+    text: 'Hi',
+    isOwn: true,
+  } as const;
+  const rows = listConversations(
+    [threadWith({ lastMessage }), threadWith({ id: 'new' })],
+    [opener, queuedText('send')]
+  );
+  expect(rows.map(row => row.unsent)).toEqual([[], []]);
+});
+
 test('a queued reply brings its thread to the top', () => {
   const newer = threadWith({ id: 'newer', lastMessageAt: march(2, 12, 30) });
   const rows = listConversations([newer, threadWith()], [queuedText('send')]);
@@ -64,10 +78,10 @@ test('a thread that moved between two pages is listed once, as it now is', () =>
 });
 
 test('a canceled first send, a greeting and a reply to an unlisted thread have no row', () => {
-  const items = [
+  const sends = [
     { ...opener, state: { status: 'canceling', retryAt: null } } as const,
     queuedText('a', { target: { kind: 'replacement', greetingId: 'g' } }),
     queuedText('b'),
   ];
-  expect(listConversations([], items)).toEqual([]);
+  expect(listConversations([], sends)).toEqual([]);
 });

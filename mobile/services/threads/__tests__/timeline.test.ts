@@ -49,14 +49,25 @@ describe('the timeline', () => {
     const before = historyOf([messageAt(1)]);
     const delivered = messageAt(2, { id: 'send', senderUserId: ME });
     const after = historyOf([messageAt(1), delivered]);
-    for (const [history, items] of [
+    for (const [history, sends] of [
       [before, [send]],
       [after, [send]],
       [after, []],
     ] as const) {
-      const rows = buildTimeline(history, items, ME);
+      const rows = buildTimeline(history, sends, ME);
       expect(outline(rows)).toEqual([2, 'message-1', 'send']);
     }
+  });
+
+  test.each([
+    [1, 'Delivered'],
+    [2, 'Seen'],
+  ])('seen up to %i, only the last own message says %s', (seen, receipt) => {
+    const own = [1, 2].map(seq => messageAt(seq, { senderUserId: ME }));
+    const rows = buildTimeline(historyOf([...own, messageAt(3)]), [], ME, seen);
+    expect(
+      rows.flatMap(row => (row.type === 'bubble' ? [row.receipt] : []))
+    ).toEqual([undefined, receipt, undefined]);
   });
 });
 
@@ -69,7 +80,7 @@ describe('replies left', () => {
       side: 'holder',
       repliesLeft: 2,
       lastSeq: 2,
-      lastMessage: { kind: 'text', text: 'On my way', isOwn: true },
+      lastMessage: { id: 'send', kind: 'text', text: 'On my way', isOwn: true },
     });
     const reply = messageAt(2, { id: 'send', senderUserId: ME });
     const withReply = historyOf([messageAt(1), reply]);
