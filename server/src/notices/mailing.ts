@@ -5,12 +5,13 @@ import { users } from '../accounts/tables';
 import { companies } from '../companies/tables';
 import type { Database, Platform, Transaction } from '../platform';
 import {
+  fileTagOf,
   isMailOn,
   MAIL_QUEUE,
   removeMailFiles,
   sendMail,
 } from '../platform/mail';
-import { COLUMNS } from '../threads/parties';
+import { COLUMNS } from '../threads';
 import { messages, threads } from '../threads/tables';
 import { videos } from '../videos/tables';
 import { writeMail } from './letters';
@@ -18,7 +19,7 @@ import { threadMails } from './tables';
 import { isNewsTo, PARTIES } from './unread';
 import { unsubscribePath } from './unsubscribe';
 
-type MailJob = { messageId: string } | { erasedUserId: string };
+type MailJob = { messageId: string } | { erasedTag: string };
 
 /** A message whose reader has not seen it, and takes mail. */
 interface Unread {
@@ -123,16 +124,17 @@ export function workOnMail(platform: Platform, getOrigin: () => string): void {
   }
   // One at a time, so that an erasure comes after any file that is being written.
   jobs.work<MailJob>(MAIL_QUEUE, { concurrency: 1 }, async job => {
-    if ('erasedUserId' in job) await removeMailFiles(config, job.erasedUserId);
+    if ('erasedTag' in job) await removeMailFiles(config, job.erasedTag);
     else if (isMailOn(config))
       await mailIfUnread(platform, getOrigin(), job.messageId);
   });
 }
 
 export function eraseMailOf(
-  { jobs }: Platform,
+  platform: Platform,
   tx: Transaction,
-  erasedUserId: string
+  userId: string
 ): Promise<void> {
-  return jobs.enqueue(tx, MAIL_QUEUE, { erasedUserId }, { priority: 1 });
+  const erasedTag = fileTagOf(platform, userId);
+  return platform.jobs.enqueue(tx, MAIL_QUEUE, { erasedTag }, { priority: 1 });
 }

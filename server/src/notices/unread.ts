@@ -3,8 +3,7 @@ import { and, desc, eq, gt, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { companies } from '../companies/tables';
 import type { Database } from '../platform';
-import { COLUMNS } from '../threads/parties';
-import { kindOf } from '../threads/present';
+import { COLUMNS, kindOf } from '../threads';
 import { messages, threads } from '../threads/tables';
 
 /** More notifications than this at once would tell nobody anything. */

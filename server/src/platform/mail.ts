@@ -52,6 +52,12 @@ export async function queueMail(
 
 const mailFolder = (config: Config): string => join(config.dataDir, 'mail');
 
+/** Marks a user's mail files, so that the job which erases them needn't name the user. */
+export function fileTagOf({ signer }: Platform, userId: string): string {
+  // Any longer, and the log would hide it as a secret.
+  return signer.sign(`mail:${userId}`).slice(0, 16);
+}
+
 function compose(config: Config, mail: Mail): object {
   const { id, to, subject, text, html, unsubscribeUrl } = mail;
   const host = new URL(config.publicUrl ?? 'http://localhost').hostname;
@@ -70,13 +76,12 @@ function compose(config: Config, mail: Mail): object {
   };
 }
 
-async function writeToFile(
-  { config, clock, log }: Platform,
-  mail: Mail
-): Promise<void> {
+async function writeToFile(platform: Platform, mail: Mail): Promise<void> {
+  const { config, clock, log } = platform;
   const transport = createTransport({ streamTransport: true, buffer: true });
   const { message } = await transport.sendMail(compose(config, mail));
-  const name = [clock.now().getTime(), mail.id, ...mail.userIds].join('.');
+  const tags = mail.userIds.map(userId => fileTagOf(platform, userId));
+  const name = [clock.now().getTime(), mail.id, ...tags].join('.');
   const path = join(mailFolder(config), `${name}.eml`);
   await mkdir(mailFolder(config), { recursive: true, mode: 0o700 });
   await writeFile(`${path}.part`, message);
@@ -102,17 +107,17 @@ export async function sendMail(platform: Platform, mail: Mail): Promise<void> {
   }
 }
 
-/** Removes the files of local mode that are to or about the user. */
+/** Removes the files of local mode that have a user's tag. */
 export async function removeMailFiles(
   config: Config,
-  userId: string
+  tag: string
 ): Promise<void> {
   const folder = mailFolder(config);
   const names = await readdir(folder).catch(error => {
     if (errorCode(error) === 'ENOENT') return [];
     throw error;
   });
-  for (const name of names.filter(name => name.includes(userId))) {
+  for (const name of names.filter(name => name.includes(tag))) {
     await rm(join(folder, name), { force: true });
   }
 }
