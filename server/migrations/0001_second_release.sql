@@ -83,6 +83,9 @@ CREATE INDEX "threads_open" ON "threads" USING btree ("caller_user_id","company_
 CREATE INDEX "threads_needing_reply" ON "threads" USING btree ("company_id","last_message_at","id") WHERE "threads"."status" = 'open' and "threads"."last_sender" = 'caller';--> statement-breakpoint
 CREATE INDEX "threads_blocked_by_caller" ON "threads" USING btree ("block_by_caller") WHERE "threads"."block_by_caller" is not null;--> statement-breakpoint
 CREATE INDEX "threads_blocked_by_holder" ON "threads" USING btree ("block_by_holder") WHERE "threads"."block_by_holder" is not null;--> statement-breakpoint
+CREATE INDEX "videos_unchecked" ON "videos" USING btree ("declared_seq") WHERE "videos"."status" = 'ready' and "videos"."checked_at" is null;--> statement-breakpoint
+CREATE INDEX "videos_replaced_until_index" ON "videos" USING btree ("replaced_until") WHERE "videos"."replaced_until" is not null;--> statement-breakpoint
+ALTER TABLE "videos" DROP COLUMN "breakdowns";--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_id" UNIQUE("id");--> statement-breakpoint
 -- A waiting send used to carry its own copy of the category's name.
 INSERT INTO "deleted_categories" ("greeting_id", "owner_user_id", "category_name")

@@ -36,9 +36,15 @@ export type JobHandler<Data> = (
   context: JobContext
 ) => Promise<void>;
 
-interface Worker {
-  queue: string;
+/** Both are counted on each node. */
+export interface WorkerLimits {
   concurrency: number;
+  /** For the jobs that were queued with one `group`. */
+  groupConcurrency?: number;
+}
+
+interface Worker extends WorkerLimits {
+  queue: string;
   handle: JobHandler<never>;
 }
 
@@ -71,13 +77,13 @@ export class Jobs {
     private readonly log: Logger
   ) {}
 
-  /** Call while wiring the server. Concurrency is per node. */
+  /** Call while wiring the server. */
   work<Data extends object>(
     queue: string,
-    options: { concurrency: number },
+    limits: WorkerLimits,
     handle: JobHandler<Data>
   ): void {
-    this.workers.push({ queue, ...options, handle });
+    this.workers.push({ queue, ...limits, handle });
   }
 
   /** The job exists if and only if `tx` commits. */
@@ -124,7 +130,7 @@ export class Jobs {
   private async startSlot(worker: Worker): Promise<void> {
     const slotId: string = await this.boss.work<never>(
       worker.queue,
-      WORKER_OPTIONS,
+      { ...WORKER_OPTIONS, localGroupConcurrency: worker.groupConcurrency },
       async jobs => {
         try {
           for (const job of jobs) await this.run(worker, job);

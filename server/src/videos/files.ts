@@ -1,10 +1,22 @@
-import { basename } from 'node:path';
-import { gt, inArray } from 'drizzle-orm';
+import { createHash, randomUUID } from 'node:crypto';
+import { stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { eq, gt, inArray } from 'drizzle-orm';
 import type { Database, Platform } from '../platform';
-import { findByStorageKey, isSettled } from './records';
+import { openForWriting } from '../platform/files';
+import {
+  fileSource,
+  type FilmstripFile,
+  type PlayableFiles,
+  type Source,
+  type Workspace,
+} from './processing/ffmpeg';
+import { findByStorageKey } from './records';
 import {
   uploadParts,
   videos,
+  type Filmstrip,
   type PlayableCopy,
   type VideoRow,
 } from './tables';
@@ -94,8 +106,79 @@ export async function* listVideoFiles(db: Database): AsyncIterable<VideoFile> {
   }
 }
 
+async function storeFile(
+  { storage }: Platform,
+  key: string,
+  path: string
+): Promise<number> {
+  const { size } = await stat(path);
+  await storage.putFile(key, path);
+  return size;
+}
+
+export async function storeCopy(
+  platform: Platform,
+  { storageKey }: VideoRow,
+  { videoPath, posterPath, width, height, trackSeconds }: PlayableFiles
+): Promise<PlayableCopy> {
+  // Each attempt has files of its own, so a stale worker can't overwrite the winner's.
+  const id = randomUUID();
+  const [videoBytes, posterBytes] = await Promise.all([
+    storeFile(platform, mediaKey(storageKey, id, 'mp4'), videoPath),
+    storeFile(platform, mediaKey(storageKey, id, 'jpg'), posterPath),
+  ]);
+  return { id, width, height, videoBytes, posterBytes, trackSeconds };
+}
+
+export async function storeFilmstrip(
+  platform: Platform,
+  { storageKey }: VideoRow,
+  { path, frames, columns }: FilmstripFile
+): Promise<Filmstrip> {
+  const id = randomUUID();
+  const bytes = await storeFile(
+    platform,
+    mediaKey(storageKey, id, 'jpg'),
+    path
+  );
+  return { id, frames, columns, bytes };
+}
+
+/** Opens a stored copy for ffmpeg: in place on a disk, or else downloaded. */
+export async function openCopy(
+  { storage }: Platform,
+  { storageKey }: VideoRow,
+  { id }: PlayableCopy,
+  { folder, signal }: Workspace
+): Promise<Source> {
+  const key = mediaKey(storageKey, id, 'mp4');
+  const localPath = storage.localPath(key);
+  if (localPath) return fileSource(localPath);
+  const path = join(folder, 'stored.mp4');
+  await pipeline(await storage.read(key), await openForWriting(path), {
+    signal,
+  });
+  return fileSource(path);
+}
+
+/** They let a backup tell that a file has changed since it was checked. */
+export async function addChecksums(
+  { storage }: Platform,
+  video: VideoRow,
+  copy: PlayableCopy
+): Promise<PlayableCopy> {
+  const checksums: Record<string, string> = {};
+  for (const { key } of filesOf(video, copy)) {
+    const hash = createHash('sha256');
+    for await (const chunk of await storage.read(key))
+      hash.update(chunk as Buffer);
+    checksums[basename(key)] = hash.digest('hex');
+  }
+  return { ...copy, checksums };
+}
+
 /**
- * Once a video is settled or erased, removes every file that its row doesn't
+ * Once a video is checked, failed or erased, removes every file that its rows don't
  * name. Harmless at any time, so whoever may have left a file calls it last.
  */
 export async function tidyFiles(
@@ -103,13 +186,16 @@ export async function tidyFiles(
   storageKey: string
 ): Promise<void> {
   const video = await findByStorageKey(db, storageKey);
-  if (video && !isSettled(video)) return;
-  await storage.removePrefix(partsPrefix(storageKey));
+  // Until then, a job may be about to name a file that it has just stored.
+  if (video && video.status !== 'failed' && !video.checkedAt) return;
+  const keepsOriginal =
+    video && (await db.$count(uploadParts, eq(uploadParts.videoId, video.id)));
+  if (!keepsOriginal) await storage.removePrefix(partsPrefix(storageKey));
 
-  const copyId = video?.playable?.id;
-  if (!copyId) return storage.removePrefix(mediaPrefix(storageKey));
+  if (!video?.playable) return storage.removePrefix(mediaPrefix(storageKey));
+  const named = new Set(mediaFilesOf(video).map(file => file.key));
   for await (const { key } of storage.list(mediaPrefix(storageKey))) {
-    if (!key.includes(copyId)) await storage.remove(key);
+    if (!named.has(key)) await storage.remove(key);
   }
 }
 

@@ -21,10 +21,18 @@ export interface PlayableCopy {
   height: number;
   videoBytes: number;
   posterBytes: number;
+  /** How long the original's tracks are. The first release didn't record it. */
+  trackSeconds?: TrackSeconds;
   /** Made by the check, unless the clip is short. */
   filmstrip?: Filmstrip;
   /** Each file's SHA-256 by its name, recorded by the check. */
   checksums?: Record<string, string>;
+}
+
+/** A track that isn't there lasts 0 s. */
+export interface TrackSeconds {
+  picture: number;
+  sound: number;
 }
 
 export interface Filmstrip {
@@ -58,8 +66,6 @@ export const videos = pgTable(
     isKeyless: boolean().notNull().default(false),
     /** Opens a sealed upload. It is erased with the original. */
     seal: jsonb().$type<{ key: string; checksum: string }>(),
-    /** Tries at processing that broke down through no fault of the file. */
-    breakdowns: integer().notNull().default(0),
     playable: jsonb().$type<PlayableCopy>(),
     /** The copy that a repair replaced, for as long as it is kept. */
     replaced: jsonb().$type<PlayableCopy>(),
@@ -79,6 +85,12 @@ export const videos = pgTable(
     index()
       .on(table.lastActiveAt)
       .where(sql`${table.claimId} is null`),
+    index('videos_unchecked')
+      .on(table.declaredSeq)
+      .where(sql`${table.status} = 'ready' and ${table.checkedAt} is null`),
+    index()
+      .on(table.replacedUntil)
+      .where(sql`${table.replacedUntil} is not null`),
   ]
 );
 

@@ -1,23 +1,26 @@
 import { execFile } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-async function examine(program: string, file: Buffer, options: string[]) {
+async function runOn(file: Buffer, command: (path: string) => string[]) {
   const path = join(tmpdir(), `inspected-${randomUUID()}`);
   await writeFile(path, file);
   try {
-    const { stdout } = await promisify(execFile)(
-      program,
-      ['-v', 'error', '-i', path, ...options],
-      { encoding: 'buffer', maxBuffer: 2 ** 28 }
-    );
-    return stdout;
+    const [program, ...options] = command(path);
+    return await promisify(execFile)(program!, ['-v', 'error', ...options], {
+      encoding: 'buffer',
+      maxBuffer: 2 ** 28,
+    });
   } finally {
     await rm(path);
   }
+}
+
+async function examine(program: string, file: Buffer, options: string[]) {
+  return (await runOn(file, path => [program, '-i', path, ...options])).stdout;
 }
 
 export async function probe(file: Buffer) {
@@ -35,10 +38,16 @@ export async function probe(file: Buffer) {
   };
 }
 
-/** Equal for two files when one's track was copied from the other's. */
+/** Equal for two files when one's track was copied from the other's, SEI messages aside. */
 export async function trackHash(file: Buffer, type: 'v' | 'a') {
-  const options = ['-map', `0:${type}:0`, '-c', 'copy', '-f', 'md5', '-'];
-  return String(await examine('ffmpeg', file, options));
+  const isH264 = type === 'v' && /avcC|ISO\/AVC/.test(file.toString('latin1'));
+  return String(
+    await examine('ffmpeg', file, [
+      ...['-map', `0:${type}:0`, '-c', 'copy'],
+      ...(isH264 ? ['-bsf:v', 'filter_units=remove_types=6'] : []),
+      ...['-f', 'md5', '-'],
+    ])
+  );
 }
 
 export type Rgb = [number, number, number];
@@ -100,4 +109,66 @@ const PERSONAL_TAG =
 
 export function personalTags(file: Buffer): string[] {
   return file.toString('latin1').match(PERSONAL_TAG) ?? [];
+}
+
+/** What a strict decoder says of a file. Empty means that it plays in a browser. */
+export async function decodingErrors(file: Buffer): Promise<string> {
+  const strict = ['-xerror', '-err_detect', 'explode'];
+  const output = ['-fps_mode', 'vfr', '-f', 'null', '-'];
+  return runOn(file, path => ['ffmpeg', ...strict, '-i', path, ...output]).then(
+    ({ stderr }) => String(stderr),
+    error => String(error.stderr) || error.message
+  );
+}
+
+/** Each distinct size, such as "640x360". */
+export async function frameSizes(file: Buffer): Promise<string[]> {
+  const { frames } = JSON.parse(
+    String(
+      await examine('ffprobe', file, [
+        ...['-select_streams', 'v', '-show_entries', 'frame=width,height'],
+        ...['-of', 'json'],
+      ])
+    )
+  );
+  const sizes = frames.map((frame: any) => `${frame.width}x${frame.height}`);
+  return [...new Set<string>(sizes)];
+}
+
+/** The gray levels of one frame, as a player shows it after a seek. */
+export async function frameAfterSeek(file: Buffer, seconds: number) {
+  const { stdout } = await runOn(file, path => [
+    ...['ffmpeg', '-ss', String(seconds), '-i', path, '-frames:v', '1'],
+    ...['-pix_fmt', 'gray', '-f', 'rawvideo', '-'],
+  ]);
+  return stdout;
+}
+
+export async function packetsOf(file: Buffer, type: 'v' | 'a') {
+  const { packets } = JSON.parse(
+    String(
+      await examine('ffprobe', file, [
+        ...['-select_streams', type, '-show_entries', 'packet=pos,size'],
+        ...['-of', 'json'],
+      ])
+    )
+  );
+  return (packets as any[]).map(({ pos, size }) => ({
+    position: Number(pos),
+    size: Number(size),
+  }));
+}
+
+/** Overwrites all but the first bytes of the packet at this share of a track. */
+export async function withDamagedPacket(
+  file: Buffer,
+  type: 'v' | 'a',
+  share = 0.5,
+  keptBytes = 8
+): Promise<Buffer> {
+  const packets = await packetsOf(file, type);
+  const { position, size } = packets[Math.floor(share * packets.length)]!;
+  const start = position + Math.min(keptBytes, size - 1);
+  const noise = createHash('shake128', { outputLength: size }).digest();
+  return Buffer.from(file).fill(noise, start, position + size);
 }

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from '../checkout';
 
@@ -24,4 +24,17 @@ export const RECORDINGS: Recording[] = hasRecordings
 export function recordingPath(nameStart: string): string {
   const { file } = RECORDINGS.find(({ file }) => file.startsWith(nameStart))!;
   return join(FOLDER, file);
+}
+
+/** Generated files that each stand for a kind of trouble. They lie beside the checkout too. */
+const HARD_CLIPS = join(ROOT, '../shared/hard-clips');
+
+export const hasHardClips = existsSync(HARD_CLIPS);
+
+export const HARD_CLIP_NAMES = hasHardClips
+  ? readdirSync(HARD_CLIPS).filter(name => name !== 'README.md')
+  : [];
+
+export function hardClipPath(name: string): string {
+  return join(HARD_CLIPS, name);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { request, type ClientRequest } from 'node:http';
 import type { DeclaredVideo, Video } from '@voicemail/contract';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 import { ApiClient, type Reply } from '../../../testing/apiClient';
 import { generateClip } from '../../../testing/clips';
 import { signIn, type Account } from '../../../testing/scenarios';
@@ -105,6 +105,21 @@ export class Upload {
       const video = await this.owner.ok<Video>('POST', `${this.path}/complete`);
       if (video.status !== 'uploading') return video;
     }
+  }
+
+  /** Once its check, and any repair, is over. */
+  async checked(): Promise<Video> {
+    expect((await this.outcome()).failure).toBeNull();
+    await expect
+      .poll(async () => (await this.read()).checked, { timeout: 100_000 })
+      .toBe(true);
+    return this.read();
+  }
+
+  async download(url: string | null): Promise<Buffer> {
+    const { status, bytes } = await this.owner.call('GET', url!);
+    expect(status).toBe(200);
+    return bytes;
   }
 
   /** The bytes that a viewer gets. */

@@ -48,13 +48,21 @@ export function unreliableFfmpeg() {
       order,
       `case "$*" in *${word}*) echo $$ >>'${pids}'; ${command};; esac\n`
     );
+  /** Until `behave` is called. */
+  const hold = (word: string) =>
+    misbehave(word, `while [ -s '${order}' ]; do sleep 0.05; done`);
   return {
     path,
     behave,
     misbehave,
-    /** Until `behave` is called. */
-    holdConversions: () =>
-      misbehave('libx264', `while [ -s '${order}' ]; do sleep 0.05; done`),
+    holdConversions: () => hold('libx264'),
+    holdChecks: () => hold('-xerror*framecrc'),
+    /** Adds output options to the playable copy, in each run that has this word in its options. */
+    rewrite: (word: string, options: string) =>
+      misbehave(
+        word,
+        `for each; do shift; [ "$each" = video.mp4 ] && set -- "$@" ${options}; set -- "$@" "$each"; done`
+      ),
     /** The process ids of the runs that have misbehaved. */
     victims: () => readOrEmpty(pids).split('\n').filter(Boolean).map(Number),
   };

@@ -6,6 +6,8 @@ import { noSuchVideo } from '../records';
 import type { VideoRow } from '../tables';
 
 const HOUR_SECONDS = 3600;
+const URL_HOURS = 2;
+export const MEDIA_URL_LIFE_MS = URL_HOURS * HOUR_SECONDS * 1000;
 
 export interface Signed {
   /** In seconds since 1970. */
@@ -51,7 +53,7 @@ export function mediaUrl(
   const hoursOld = Math.floor(
     (toSeconds(clock.now()) - readyAt) / HOUR_SECONDS
   );
-  const expires = readyAt + (hoursOld + 2) * HOUR_SECONDS;
+  const expires = readyAt + (hoursOld + URL_HOURS) * HOUR_SECONDS;
   const { id } = video;
   const signature = signer.sign(
     mediaText({ use, id, fileId, signInId, expires, extension })

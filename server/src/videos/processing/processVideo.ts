@@ -1,105 +1,104 @@
-import { availableParallelism } from 'node:os';
 import { Refusal } from '@voicemail/contract';
-import { MissingObject, type Platform, type Transaction } from '../../platform';
+import { publish } from '../../live';
+import type { Platform, Transaction } from '../../platform';
+import { announceStatus, type VideoHooks } from '../hooks';
+import { storeCopy } from '../files';
+import { changeVideo, findByStorageKey, hasEveryByte } from '../records';
+import type { VideoRow } from '../tables';
+import { forgetOriginal, openOriginal } from '../upload/original';
+import { convertClip, copyClip, prepareForNextClip } from './ffmpeg';
 import {
-  convertClip,
-  copyClip,
-  FfmpegFault,
-  prepareForNextClip,
-  type ClipToConvert,
-  type PlayableFiles,
-} from './ffmpeg';
-import { watchingForEnd } from '../endings';
-import { tidyFiles } from '../files';
-import type { VideoHooks } from '../hooks';
-import { openOriginal } from '../upload/original';
-import { findByStorageKey, isSettled } from '../records';
-import {
-  countBreakdown,
-  settleAsFailed,
-  settleAsReady,
-  type Settling,
-} from './outcome';
+  commitStep,
+  queueCheck,
+  queueInTurn,
+  QUEUES,
+  workOnQueue,
+  type Task,
+} from './queues';
 
-// Two queues, so that a copy never waits behind a conversion.
-const COPY_QUEUE = 'copy-video';
-const CONVERT_QUEUE = 'convert-video';
-const COPIES_AT_ONCE = 4;
-/** x264 keeps about four cores busy. A second slot lets a short clip pass a long one. */
-const CONVERSIONS_AT_ONCE = Math.max(2, Math.floor(availableParallelism() / 4));
+/**
+ * The server's path from an upload's last byte to its delivered message. It runs
+ * on the copy queue, and once more on the other if the picture must be converted.
+ */
+async function processVideo(task: Task, isConversion: boolean): Promise<void> {
+  const { platform, hooks, video, workspace, clip } = task;
 
-interface VideoJob {
-  storageKey: string;
-  toConvert?: ClipToConvert;
-}
-
-export function queueProcessing(
-  { jobs }: Platform,
-  tx: Transaction,
-  storageKey: string
-): Promise<void> {
-  return jobs.enqueue(tx, COPY_QUEUE, { storageKey } satisfies VideoJob);
-}
-
-async function makePlayable(
-  settling: Settling,
-  { storageKey, toConvert }: VideoJob,
-  folder: string,
-  signal: AbortSignal
-): Promise<void> {
-  const { platform, video } = settling;
-  const workspace = { ...platform.config, folder, signal };
-  let result: PlayableFiles | ClipToConvert;
-  try {
-    const source = await openOriginal(platform, video, workspace);
-    result = await (toConvert
-      ? convertClip(workspace, source, toConvert)
-      : copyClip(workspace, source));
-  } catch (error) {
-    if (error instanceof Refusal) return settleAsFailed(settling, error);
-    if (error instanceof FfmpegFault || error instanceof MissingObject) {
-      return countBreakdown(settling, error);
-    }
-    // An outage is waited out, however long it lasts.
-    throw error;
+  const original = await openOriginal(platform, video, workspace);
+  const made = isConversion
+    ? await convertClip(workspace, original, clip)
+    : await copyClip(workspace, original);
+  if (made.kind === 'measured') {
+    return queueInTurn(platform, platform.db, QUEUES.convert, video, made);
   }
-  if (result.kind === 'playable') return settleAsReady(settling, result);
-  const next: VideoJob = { storageKey, toConvert: result };
-  await platform.jobs.enqueue(platform.db, CONVERT_QUEUE, next);
+
+  const playable = await storeCopy(platform, video, made);
+  const { picture, sound } = made.trackSeconds;
+  await commitStep(task, isUnprocessed, async (tx, latest) => {
+    const ready = await changeVideo(tx, latest, {
+      status: 'ready',
+      playable,
+      durationMs: Math.round(Math.max(picture, sound) * 1000),
+      lastActiveAt: platform.clock.now(),
+    });
+    // The waiting send becomes a message or a greeting.
+    await hooks.onSettled(tx, ready);
+    await tellOwner(platform, tx, ready);
+    // The original stays until `checkVideo` has passed the copy.
+    await queueCheck(platform, tx, ready);
+  });
 }
 
-async function runVideoJob(
-  platform: Platform,
-  hooks: VideoHooks,
-  job: VideoJob,
-  jobSignal: AbortSignal
-): Promise<void> {
-  await watchingForEnd(platform, job.storageKey, async ended => {
-    const video = await findByStorageKey(platform.db, job.storageKey);
-    if (!video || isSettled(video)) return;
-    const signal = AbortSignal.any([jobSignal, ended]);
-    try {
-      await platform.scratch.withFolder(folder =>
-        makePlayable({ platform, hooks, video }, job, folder, signal)
-      );
-    } catch (error) {
-      if (!ended.aborted) throw error;
-    }
+async function failVideo(task: Task, error: Error): Promise<void> {
+  const { platform, hooks } = task;
+  const isRefusal = error instanceof Refusal;
+  if (!isRefusal) platform.log.error({ err: error }, 'Gave up on a video');
+  const { code, message } = isRefusal
+    ? error
+    : new Refusal('processing_failed');
+  await commitStep(task, isUnprocessed, async (tx, latest) => {
+    const failed = await changeVideo(tx, latest, {
+      status: 'failed',
+      failure: { code, message },
+      lastActiveAt: platform.clock.now(),
+    });
+    await forgetOriginal(tx, failed);
+    await hooks.onSettled(tx, failed);
+    await tellOwner(platform, tx, failed);
   });
-  // Part of the job, so that it is done again after a crash.
-  await tidyFiles(platform, job.storageKey);
-  prepareForNextClip(platform.config);
+}
+
+/** A restore may have lost parts since the job was queued. */
+function isUnprocessed(video: VideoRow): boolean {
+  return video.status === 'uploading' && hasEveryByte(video);
+}
+
+async function tellOwner(
+  platform: Platform,
+  tx: Transaction,
+  { id, ownerUserId, storageKey }: VideoRow
+): Promise<void> {
+  await announceStatus(platform, tx, storageKey);
+  await publish(platform, tx, ownerUserId, { type: 'video', videoId: id });
+}
+
+/** Call in the transaction that records a video's last missing byte. */
+export async function queueProcessing(
+  platform: Platform,
+  tx: Transaction,
+  video: VideoRow | string
+): Promise<void> {
+  const row =
+    typeof video === 'string' ? await findByStorageKey(tx, video) : video;
+  if (row) await queueInTurn(platform, tx, QUEUES.copy, row);
 }
 
 export function startProcessing(platform: Platform, hooks: VideoHooks): void {
   prepareForNextClip(platform.config);
-  const queues = [
-    [COPY_QUEUE, COPIES_AT_ONCE],
-    [CONVERT_QUEUE, CONVERSIONS_AT_ONCE],
-  ] as const;
-  for (const [queue, concurrency] of queues) {
-    platform.jobs.work<VideoJob>(queue, { concurrency }, (job, { signal }) =>
-      runVideoJob(platform, hooks, job, signal)
-    );
+  for (const queue of [QUEUES.copy, QUEUES.convert]) {
+    workOnQueue(platform, hooks, queue, {
+      isNeeded: isUnprocessed,
+      run: task => processVideo(task, queue === QUEUES.convert),
+      giveUp: failVideo,
+    });
   }
 }

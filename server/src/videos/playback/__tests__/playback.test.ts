@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
   openBusiness,
@@ -40,6 +41,17 @@ describe('a media URL', () => {
         (await fetchMedia(url, { 'if-none-match': whole.headers.etag })).status
       ).toBe(304);
     }
+  });
+
+  it('gives the same file as an attachment, for a download', async () => {
+    const { playbackUrl, downloadUrl } = await uploadVideo(stage.sender);
+    const [played, saved] = [
+      await fetchMedia(playbackUrl),
+      await fetchMedia(downloadUrl),
+    ];
+    expect(played.headers['content-disposition']).toBeUndefined();
+    expect(saved.headers['content-disposition']).toBe('attachment');
+    expect(saved.bytes.equals(played.bytes)).toBe(true);
   });
 
   it('answers Range as HTTP says', async () => {
@@ -117,11 +129,14 @@ describe('a media URL', () => {
       await uploadVideo(sender),
       await uploadVideo(sender),
     ];
-    const neighbor = await signIn(server.url);
+    const theirs = await uploadVideo(await signIn(server.url));
     const url = video.playbackUrl!;
+    const signInOf = (of: string) => of.split('/').at(-3)!;
     for (const changed of [
       url.replace(video.id, other.id),
-      url.replace(sender.user.id, neighbor.user.id),
+      url.replace(video.copyId!, other.copyId!),
+      url.replace(signInOf(url), signInOf(theirs.playbackUrl!)),
+      url.replace('/watch/', '/download/'),
       url.replace(/\/(\d+)\//, '/9$1/'),
       url.replace('.mp4', 'A.mp4'),
       video.posterUrl!.replace('.jpg', '.mp4'),
@@ -153,6 +168,21 @@ describe('a media URL that was already handed out', () => {
     ]).toEqual([200, 200]);
     return { ...business, urls };
   }
+
+  it("stops with the sign-in that asked for it, while another device's goes on", async () => {
+    const name = randomUUID();
+    const [phone, laptop] = [
+      await signIn(stage.server.url, name),
+      await signIn(stage.server.url, name),
+    ];
+    const onPhone = await uploadVideo(phone);
+    const onLaptop = await laptop.ok('GET', `/videos/${onPhone.id}`);
+    await phone.ok('DELETE', '/auth/session');
+    for (const url of ['playbackUrl', 'posterUrl', 'downloadUrl'] as const) {
+      expect(await statusOf(onPhone[url])).toBe(404);
+      expect(await statusOf(onLaptop[url])).toBe(200);
+    }
+  });
 
   it("stops when the video's owner or its viewer is deleted", async () => {
     const { urls } = await sendToBusiness();

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { generateClip } from '../../../../../testing/clips';
+import { generateClip, generateFile } from '../../../../../testing/clips';
 import { cook, H264, picture, TONE } from '../../../../testing/videos/recipes';
 import {
   setStage,
@@ -41,7 +41,7 @@ it.each<[string, RegExp, () => Promise<Buffer>]>([
   [
     'a video in another container',
     DAMAGED,
-    () => cook('ts', `${picture()} -t 1 ${H264}`),
+    () => cook('flv', `${picture()} -t 1 ${H264}`),
   ],
   [
     'a playlist that names a file on the server',
@@ -50,6 +50,12 @@ it.each<[string, RegExp, () => Promise<Buffer>]>([
       Buffer.from(
         `#EXTM3U\n#EXT-X-TARGETDURATION:2\n#EXTINF:2,\n${await generateClip()}\n#EXT-X-ENDLIST\n`
       ),
+  ],
+  [
+    'a script that names a file on the server',
+    DAMAGED,
+    async () =>
+      Buffer.from(`ffconcat version 1.0\nfile '${await generateClip()}'\n`),
   ],
   [
     'a HEIC photo',
@@ -82,5 +88,36 @@ it('fails a picture over 8192 pixels a side', async () => {
   expect(failure).toEqual({
     code: 'video_too_large',
     message: 'That video is 8200×16. The limit is 8192 pixels a side.',
+  });
+});
+
+it('fails a picture that is larger than 8K', async () => {
+  const file = await cook(
+    'mp4',
+    '-f lavfi -i color=s=8192x4400 -frames:v 1 -c:v libx264 -preset ultrafast'
+  );
+  const { failure } = await (await Upload.send(stage.sender, file)).outcome();
+  expect(failure).toEqual({
+    code: 'video_too_large',
+    message: 'That video is 8192×4400. The limit is 8K.',
+  });
+});
+
+it.each([
+  ['counts them', ''],
+  ['does not', '-movflags frag_keyframe+empty_moov'],
+])('fails an absurd number of frames in a file that %s', async (_, options) => {
+  const second = await generateFile(
+    'mp4',
+    `-f lavfi -i color=s=16x16:r=2000 -t 1 ${H264} -bf 0`.split(' ')
+  );
+  const file = await cook(
+    'mp4',
+    `-stream_loop 39 -i ${second} -c copy ${options}`.trim()
+  );
+  const { failure } = await (await Upload.send(stage.sender, file)).outcome();
+  expect(failure).toEqual({
+    code: 'video_too_large',
+    message: expect.stringMatching(/more than 75,000 frames/),
   });
 });

@@ -48,18 +48,21 @@ describe('the length limit', () => {
       'a browser',
       '-f lavfi -i sine=d=2 -bf 0 -c:a libopus -strict -2 -movflags empty_moov',
     ],
-  ])('measures and cuts a full take of %s in one pass', async (_, options) => {
-    const file = await cook(
-      'mp4',
-      `${picture('32x32')} ${options} -t 300.2 ${H264}`
-    );
-    ffmpeg.misbehave('-c*copy', 'true');
-    const upload = await Upload.send(stage.sender, file);
-    const { seconds } = await probe(await upload.played());
-    expect(seconds).toBeLessThanOrEqual(300);
-    expect(seconds).toBeGreaterThan(299.75);
-    expect(ffmpeg.victims()).toHaveLength(1);
-  });
+  ])(
+    'measures and cuts a full recording of %s in one pass',
+    async (_, options) => {
+      const file = await cook(
+        'mp4',
+        `${picture('32x32')} ${options} -t 300.2 ${H264}`
+      );
+      ffmpeg.misbehave('-itsoffset*-c*copy', 'true');
+      const upload = await Upload.send(stage.sender, file);
+      const { seconds } = await probe(await upload.played());
+      expect(seconds).toBeLessThanOrEqual(300);
+      expect(seconds).toBeGreaterThan(299.75);
+      expect(ffmpeg.victims()).toHaveLength(1);
+    }
+  );
 
   it('keeps every frame of a clip that just fits, and states no length', async () => {
     const file = await cook(

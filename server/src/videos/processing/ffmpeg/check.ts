@@ -1,38 +1,120 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-import { OperatorError } from '../../../platform/errors';
-import type { FfmpegSettings } from './run';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { LIMITS } from '@voicemail/contract';
+import type { TrackSeconds } from '../../tables';
+import { findInterruption } from './errors';
+import type { Size } from './header';
+import { jpegFilters, jpegOutput } from './outputs';
+import { PACKET_LISTING, PacketTally } from './packets';
+import { tryFfmpeg, type Command, type Source, type Workspace } from './run';
 
-const OLDEST = { major: 5, minor: 1 };
+const LENGTH_TOLERANCE_SECONDS = 0.3;
+/** The other half is left to the work that somebody is waiting for. */
+const THREADS = Math.min(Math.ceil(availableParallelism() / 2), 4);
 
-function needsFfmpeg(problem: string): OperatorError {
-  return new OperatorError(
-    `${problem} Videos need ffmpeg ${OLDEST.major}.${OLDEST.minor} or later, with libx264. ` +
-      'Install it with "sudo apt install ffmpeg" or "brew install ffmpeg", ' +
-      'or set FFMPEG_PATH and FFPROBE_PATH.'
+const FILMSTRIP = { frames: 12, columns: 4, longSide: 240 };
+const FILMSTRIP_FILE = 'filmstrip.jpg';
+
+// Numbered afresh, or uneven timestamps would draw a complaint from the output.
+const DECODE_SOUND = ['-map', '0:a:0?', '-af', 'asetpts=N/SR/TB'];
+const DISCARD = ['-f', 'null', '-'];
+
+export interface FilmstripFile {
+  path: string;
+  frames: number;
+  columns: number;
+}
+
+export interface CheckResult {
+  /** Why the copy failed, for the log. Null if it passed. */
+  problem: string | null;
+  decodes: boolean;
+  filmstrip: FilmstripFile | null;
+}
+
+/** Without these options, ffmpeg conceals damage that a browser stops at. */
+async function findDecodingError(
+  workspace: Workspace,
+  copy: Source,
+  command: Command
+): Promise<string | null> {
+  const exit = await tryFfmpeg(workspace, copy, {
+    ...command,
+    input: ['-xerror', '-err_detect', 'explode', '-threads', String(THREADS)],
+  });
+  const interruption = findInterruption(exit);
+  if (interruption) throw interruption;
+  return exit.stderr || (exit.status === 0 ? null : `status ${exit.status}`);
+}
+
+/** Quick enough to do before delivery. */
+export async function soundDecodes(
+  workspace: Workspace,
+  copy: Source
+): Promise<boolean> {
+  const output = ['-vn', ...DECODE_SOUND, ...DISCARD];
+  return (await findDecodingError(workspace, copy, { output })) === null;
+}
+
+function filmstripFilters({ width, height }: Size, seconds: number): string {
+  const { frames, columns, longSide } = FILMSTRIP;
+  const scale = longSide / Math.max(width, height);
+  const even = (side: number): number => 2 * Math.ceil((side * scale) / 2);
+  return [
+    // Of each stretch, this keeps the frame that is on show at its middle.
+    `fps=${(frames / seconds).toFixed(6)}:start_time=0:eof_action=pass`,
+    `tpad=stop_mode=clone:stop=${frames}`,
+    jpegFilters({ width: even(width), height: even(height) }),
+    `tile=${columns}x${frames / columns}`,
+  ].join();
+}
+
+function findWrongLength(
+  tally: PacketTally,
+  expected: TrackSeconds
+): string | null {
+  const longest = Math.max(expected.picture, expected.sound);
+  const wrong = (['picture', 'sound'] as const).find(
+    track =>
+      tally[track].end < expected[track] - LENGTH_TOLERANCE_SECONDS ||
+      tally[track].end > longest + LENGTH_TOLERANCE_SECONDS
   );
+  return wrong
+    ? `The ${wrong} lasts ${tally[wrong].end} s instead of ${expected[wrong]} s.`
+    : null;
 }
 
-async function askVersion(program: string): Promise<string> {
-  try {
-    return (await promisify(execFile)(program, ['-version'])).stdout;
-  } catch {
-    throw needsFfmpeg(`"${program}" could not be run.`);
-  }
-}
+/**
+ * Decodes a copy strictly from end to end, compares its length with the original's,
+ * and makes the filmstrip on the way. `eraseUserData` has seen that it has one size.
+ */
+export async function checkCopy(
+  workspace: Workspace,
+  copy: Source,
+  { trackSeconds, ...size }: Size & { trackSeconds: TrackSeconds }
+): Promise<CheckResult> {
+  const seconds = Math.max(trackSeconds.picture, trackSeconds.sound);
+  const hasFilmstrip = Math.round(seconds) >= LIMITS.filmstripSeconds;
+  const graph = hasFilmstrip
+    ? `[0:v:0]split[picture][frames];[frames]${filmstripFilters(size, seconds)}[filmstrip]`
+    : '[0:v:0]null[picture]';
+  const tally = new PacketTally();
+  const error = await findDecodingError(workspace, copy, {
+    output: [
+      ...['-filter_complex', graph, '-filter_complex_threads', '1'],
+      ...['-map', '[picture]', '-fps_mode', 'vfr', ...DECODE_SOUND, ...DISCARD],
+      ...['-map', '0:v:0', '-map', '0:a:0?', ...PACKET_LISTING],
+      ...(hasFilmstrip ? jpegOutput('[filmstrip]', FILMSTRIP_FILE) : []),
+    ],
+    onLine: tally.read,
+  });
+  if (error) return { problem: error, decodes: false, filmstrip: null };
 
-/** Throws an OperatorError that says how to get a suitable ffmpeg. */
-export async function checkFfmpeg(settings: FfmpegSettings): Promise<void> {
-  const [about] = await Promise.all([
-    askVersion(settings.ffmpegPath),
-    askVersion(settings.ffprobePath),
-  ]);
-  // A build from a commit has no release number, and passes.
-  const [, major, minor] = /^\S+ version n?(\d+)\.(\d+)/.exec(about) ?? [];
-  if ((Number(major) - OLDEST.major || Number(minor) - OLDEST.minor) < 0) {
-    throw needsFfmpeg(`This ffmpeg is version ${major}.${minor}.`);
-  }
-  if (!about.includes('--enable-libx264')) {
-    throw needsFfmpeg('This ffmpeg was built without libx264.');
-  }
+  const { frames, columns } = FILMSTRIP;
+  const path = join(workspace.folder, FILMSTRIP_FILE);
+  return {
+    problem: findWrongLength(tally, trackSeconds),
+    decodes: true,
+    filmstrip: hasFilmstrip ? { path, frames, columns } : null,
+  };
 }

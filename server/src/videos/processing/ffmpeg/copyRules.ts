@@ -1,6 +1,6 @@
-import { LIMITS, tooLongRefusal } from '@voicemail/contract';
-import { unreadableVideo } from './faults';
-import type { ClipHeader, Track } from './header';
+import { LIMITS, Refusal, tooLongRefusal } from '@voicemail/contract';
+import { unreadableVideo } from './errors';
+import { isInterlaced, type ClipHeader, type Track } from './header';
 import {
   LAST_INSTANT,
   measuredSeconds,
@@ -9,7 +9,9 @@ import {
 } from './packets';
 import { isHdr } from './toneMap';
 
-export type SoundPlan = 'copy' | 'convert' | 'none';
+/** How to convert. A repair takes none of the shortcuts that make it fast. */
+export type Care = 'fast' | 'careful';
+export type SoundPlan = Care | 'copy' | 'none';
 
 /** How to write a playable copy that leaves the picture as it is. */
 export interface CopyPlan {
@@ -35,18 +37,33 @@ const EARLIEST_CUT = LIMITS.clipSeconds - 0.25;
 const REFUSED_SECONDS = LIMITS.clipSeconds + 1;
 const USUAL_FPS = 30;
 
-export function checkLength(measure: ClipMeasure): void {
-  if (measure.picture.packets === 0) throw unreadableVideo();
-  const seconds = measuredSeconds(measure);
+export function requireWithinLimits(
+  header: ClipHeader,
+  measure: ClipMeasure
+): void {
+  const { packets, hiddenPackets } = measure.picture;
+  if (packets === 0) throw unreadableVideo();
+  const hasTooManyFrames = packets + hiddenPackets > LIMITS.clipFrames;
+  // Such a clip was not measured to its end.
+  const statedSeconds = hasTooManyFrames ? header.picture.duration : 0;
+  const seconds = Math.max(measuredSeconds(measure), statedSeconds);
   if (seconds >= REFUSED_SECONDS) throw tooLongRefusal(seconds);
+  if (hasTooManyFrames) {
+    throw new Refusal(
+      'video_too_large',
+      `That video has more than ${LIMITS.clipFrames.toLocaleString('en-US')} frames. Send it at a lower frame rate.`
+    );
+  }
 }
 
 export function keptSeconds(measure: ClipMeasure): number {
   return Math.min(measuredSeconds(measure), LIMITS.clipSeconds);
 }
 
-export function pictureFormatFits(picture: Track): boolean {
+function pictureFormatFits({ picture, hasExactTimes }: ClipHeader): boolean {
   return (
+    hasExactTimes &&
+    !isInterlaced(picture) &&
     picture.codec_name === 'h264' &&
     H264_PROFILE.test(picture.profile) &&
     PIXEL_FORMATS.has(picture.pix_fmt) &&
@@ -59,9 +76,14 @@ function cutsCleanly(track?: TrackMeasure): boolean {
   return (track?.overrunsAt ?? Infinity) >= EARLIEST_CUT;
 }
 
-export function picturePacketsFit(picture: TrackMeasure): boolean {
+export function canCopyPicture(
+  header: ClipHeader,
+  picture: TrackMeasure
+): boolean {
   const { packets, bytes, end, hiddenPackets } = picture;
   return (
+    pictureFormatFits(header) &&
+    !picture.changesFormat &&
     hiddenPackets === 0 &&
     packets <= end * COPY_LIMITS.fps * FPS_TOLERANCE &&
     bytes * 8 <= end * COPY_LIMITS.bitsPerSecond &&
@@ -70,16 +92,19 @@ export function picturePacketsFit(picture: TrackMeasure): boolean {
 }
 
 export function planSound(
-  sound: Track | null,
-  measure?: TrackMeasure
+  { sound, hasExactTimes }: ClipHeader,
+  measure?: TrackMeasure,
+  care: Care = 'fast'
 ): SoundPlan {
   if (!sound) return 'none';
   const fits =
+    care === 'fast' &&
+    hasExactTimes &&
     sound.codec_name === 'aac' &&
     AAC_PROFILE.test(sound.profile) &&
     (measure?.hiddenPackets ?? 0) <= PRIMING_PACKETS &&
     cutsCleanly(measure);
-  return fits ? 'copy' : 'convert';
+  return fits ? 'copy' : care;
 }
 
 /** Close to the real size, since every viewer downloads what is left over. */
@@ -108,17 +133,18 @@ export function guessCopyPlan(header: ClipHeader): CopyPlan | null {
   const { picture } = header;
   const statedSeconds = Math.max(picture.duration, header.sound?.duration ?? 0);
   const isLikely =
-    pictureFormatFits(picture) &&
+    pictureFormatFits(header) &&
+    picture.nb_frames <= LIMITS.clipFrames &&
     picture.bit_rate <= COPY_LIMITS.bitsPerSecond &&
     statedSeconds < REFUSED_SECONDS;
   if (!isLikely) return null;
 
-  const sound = planSound(header.sound);
+  const sound = planSound(header);
   const isKnownToFit = statedSeconds > 0 && statedSeconds <= LAST_INSTANT;
   return {
     sound,
     cutAt: isKnownToFit ? null : guessCut(picture),
-    indexBytes: sound === 'convert' ? null : estimateIndexBytes(header),
+    indexBytes: sound === 'fast' ? null : estimateIndexBytes(header),
   };
 }
 
@@ -136,7 +162,7 @@ export function measuredCopyPlan(
   header: ClipHeader,
   measure: ClipMeasure
 ): CopyPlan {
-  const sound = planSound(header.sound, measure.sound);
+  const sound = planSound(header, measure.sound);
   const copied =
     sound === 'copy' ? [measure.picture, measure.sound] : [measure.picture];
   return { sound, cutAt: planCut(measure, copied), indexBytes: null };

@@ -1,9 +1,8 @@
 import { LIMITS, Refusal } from '@voicemail/contract';
 import { z } from 'zod';
-import { FfmpegFault, unreadableVideo } from './faults';
-import { Prober } from './prober';
-import type { Workspace } from './run';
-import type { Source } from './source';
+import { FfmpegFault, unreadableVideo } from './errors';
+import { readMovie, readTrackHeaders } from './mp4';
+import { Prober, type Source, type Workspace } from './run';
 
 /** Reads "30000/1001" or "4:3". What ffprobe doesn't know becomes 0. */
 const ratio = z
@@ -18,11 +17,13 @@ const label = z.string().default('');
 
 const trackShape = z.object({
   index: z.number(),
+  id: amount,
   codec_type: label,
   codec_name: label,
   profile: label,
   pix_fmt: label,
   color_transfer: label,
+  field_order: label,
   width: amount,
   height: amount,
   channels: amount,
@@ -39,7 +40,11 @@ const trackShape = z.object({
 
 const reportShape = z.object({
   streams: z.array(trackShape).default([]),
-  format: z.object({ tags: z.object({ major_brand: label }).optional() }),
+  format: z.object({
+    format_name: label,
+    start_time: amount,
+    tags: z.object({ major_brand: label }).optional(),
+  }),
 });
 
 export type Track = z.output<typeof trackShape>;
@@ -47,7 +52,12 @@ export type Track = z.output<typeof trackShape>;
 /** The two tracks that are kept, as the file describes them. Lengths may lie. */
 export interface ClipHeader {
   picture: Track;
+  /** Null also when it is muted. */
   sound: Track | null;
+  /** How long before the start a fragmented file's trimmed footage begins. */
+  hiddenSeconds: number;
+  /** False for the containers of old cameras, whose streams can't be copied. */
+  hasExactTimes: boolean;
 }
 
 export interface Size {
@@ -59,6 +69,7 @@ const ENTRIES = [
   `stream=${Object.keys(trackShape.omit({ disposition: true, side_data_list: true }).shape).join()}`,
   'stream_disposition=attached_pic,default',
   'stream_side_data=rotation',
+  'format=format_name,start_time',
   'format_tags=major_brand',
 ].join(':');
 
@@ -68,6 +79,9 @@ export const prepareForNextClip = prober.standBy;
 
 // HEIC and AVIF photos are MP4 files that hold a one-frame video track.
 const PHOTO_BRANDS = new Set(['heic', 'heix', 'mif1', 'avif']);
+
+/** The most that H.264 and HEVC allow, which is a little over 8K. */
+const MOST_PIXELS = 8192 * 4352;
 
 function parseReport(printed: string): z.output<typeof reportShape> {
   try {
@@ -81,6 +95,50 @@ function enabledFirst(one: Track, other: Track): number {
   return (other.disposition?.default ?? 0) - (one.disposition?.default ?? 0);
 }
 
+/** The ids of the tracks that an MP4's header turns off or down to nothing. */
+async function findMutedTracks(
+  source: Source,
+  picture: Track
+): Promise<number[]> {
+  const tracks = readTrackHeaders(await readMovie(source));
+  // Some programs mark no track as enabled, and mean nothing by it.
+  const usesFlags = tracks.some(
+    ({ id, isEnabled }) => id === picture.id && isEnabled
+  );
+  return tracks
+    .filter(
+      ({ volume, isEnabled }) => volume === 0 || (usesFlags && !isEnabled)
+    )
+    .map(({ id }) => id);
+}
+
+function chooseSound(sounds: Track[], mutedIds: number[]): Track | null {
+  const audible = sounds.filter(track => !mutedIds.includes(track.id));
+  if (audible.length === 0) return null;
+  // Spatial audio has no decoder, and comes with a plain track that may be off.
+  const decodable = (track: Track): boolean =>
+    Boolean(track.codec_name && track.channels);
+  const choices = (audible.some(decodable) ? audible : sounds).filter(
+    decodable
+  );
+  return (
+    choices.find(track => track.codec_name === 'aac') ?? choices[0] ?? null
+  );
+}
+
+function requireSizeWithinLimits(picture: Track): void {
+  const { width, height } = shownSize(picture);
+  const refusal = (limit: string): Refusal =>
+    new Refusal(
+      'video_too_large',
+      `That video is ${width}×${height}. The limit is ${limit}.`
+    );
+  if (Math.max(width, height, picture.width) > LIMITS.clipSidePixels) {
+    throw refusal(`${LIMITS.clipSidePixels} pixels a side`);
+  }
+  if (picture.width * picture.height > MOST_PIXELS) throw refusal('8K');
+}
+
 export async function readHeader(
   workspace: Workspace,
   source: Source
@@ -91,29 +149,31 @@ export async function readHeader(
     throw new Refusal('not_a_video', 'That file is a photo, not a video.');
   }
   const tracks = streams.toSorted(enabledFirst);
-  // A motion photo's later track is a still, and spatial audio has no decoder.
+  // A motion photo's later track is a still.
   const picture = tracks.find(
     track => track.codec_type === 'video' && !track.disposition?.attached_pic
   );
-  const sounds = tracks.filter(
-    track => track.codec_type === 'audio' && track.codec_name && track.channels
-  );
-  const sound = sounds.find(track => track.codec_name === 'aac') ?? sounds[0];
-
-  if (!picture && sound) {
+  const sounds = tracks.filter(track => track.codec_type === 'audio');
+  if (!picture && sounds.length > 0) {
     throw new Refusal('not_a_video', 'That file has sound but no picture.');
   }
   if (!picture?.codec_name || !picture.width || !picture.height) {
     throw unreadableVideo();
   }
-  const { width, height } = shownSize(picture);
-  if (Math.max(width, height, picture.width) > LIMITS.clipSidePixels) {
-    throw new Refusal(
-      'video_too_large',
-      `That video is ${width}×${height}. The limit is ${LIMITS.clipSidePixels} pixels a side.`
-    );
-  }
-  return { picture, sound: sound ?? null };
+  requireSizeWithinLimits(picture);
+
+  const isMp4 = format.format_name.startsWith('mov');
+  const mutedIds = isMp4 ? await findMutedTracks(source, picture) : [];
+  return {
+    picture,
+    sound: chooseSound(sounds, mutedIds),
+    hiddenSeconds: isMp4 ? Math.max(0, -format.start_time) : 0,
+    hasExactTimes: isMp4 || format.format_name.startsWith('matroska'),
+  };
+}
+
+export function isInterlaced({ field_order }: Track): boolean {
+  return /^[tb]{2}$/.test(field_order);
 }
 
 /** After rotation, in square pixels. */

@@ -1,16 +1,17 @@
-export { checkFfmpeg } from './check';
-export { FfmpegFault } from './faults';
+export { checkCopy, type CheckResult, type FilmstripFile } from './check';
+export { FfmpegFault } from './errors';
 export { prepareForNextClip } from './header';
 export {
   convertClip,
   copyClip,
-  type ClipToConvert,
+  type MeasuredClip,
   type PlayableFiles,
 } from './playableCopy';
-export type { Workspace } from './run';
 export {
+  checkFfmpeg,
   fileSource,
   slicedSource,
   type FileSlice,
   type Source,
-} from './source';
+  type Workspace,
+} from './run';

@@ -1,35 +1,62 @@
+import { availableParallelism } from 'node:os';
 import { LIMITS } from '@voicemail/contract';
 import {
   keptSeconds,
   planCut,
   planSound,
+  type Care,
   type CopyPlan,
   type SoundPlan,
 } from './copyRules';
-import { shownSize, type ClipHeader, type Size, type Track } from './header';
+import {
+  isInterlaced,
+  shownSize,
+  type ClipHeader,
+  type Size,
+  type Track,
+} from './header';
 import { mapTrack, type ClipMeasure } from './packets';
 
 export const VIDEO_FILE = 'video.mp4';
 export const POSTER_FILE = 'poster.jpg';
+/** The poster as a few gray bytes, which tell whether it shows anything. */
+export const POSTER_PIXELS_FILE = 'poster.gray';
 
 const CONVERTED = { shortSide: 720, longSide: 1920, fps: 30 };
 
-const X264_SHORTCUTS =
-  'partitions=none:weightp=0:weightb=0:scenecut=0:b-adapt=0:bframes=5:b-pyramid=0:sync-lookahead=10';
+const X264: Record<Care, string[]> = {
+  fast: [
+    ...['-preset', 'superfast', '-x264-params'],
+    'partitions=none:weightp=0:weightb=0:scenecut=0:b-adapt=0:bframes=5:b-pyramid=0:sync-lookahead=10',
+  ],
+  careful: ['-preset', 'veryfast', '-bf', '0'],
+};
+
+// The fast coder takes half as long, but now and then writes an undecodable packet.
+const AAC: Record<Care, string[]> = {
+  fast: ['-aac_coder', 'fast', '-q:a', '1'],
+  careful: ['-aac_coder', 'twoloop', '-b:a', '80k'],
+};
+
+// A decoder's threads often wait for each other's frames. ffmpeg advises 16 at most.
+const MOST_DECODER_THREADS = Math.min(4 * availableParallelism(), 16);
+/** Each thread holds frames of its own. This gives 4K eight threads, and 8K two. */
+const PIXELS_IN_DECODER_THREADS = 70_000_000;
+/** Nothing taller was ever filmed interlaced. */
+const TALLEST_INTERLACED = 1088;
 
 // Cameras are still setting their exposure in the first frames.
 const POSTER_SECONDS = 0.5;
 const POSTER_FRAMES = POSTER_SECONDS * 240;
+/** A picture is black when under 1% of it is lighter than this, of 255. */
+export const BLACK_LEVEL = 28;
+const FADE_IN_FRAMES = 15;
 
 const NO_TAGS = [
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
   ...['-fflags', '+bitexact'],
 ];
-
-const POSTER_ENCODING = [
-  ...['-frames:v', '1', '-q:v', '5', '-flags', '+bitexact', ...NO_TAGS],
-  ...['-f', 'mjpeg', POSTER_FILE],
-];
+const JPEG = ['-q:v', '5', '-flags', '+bitexact', ...NO_TAGS];
 
 /** Upright, never enlarged, and even on both sides, as 4:2:0 requires. */
 export function reducedSize({ width, height }: Size): Size {
@@ -43,32 +70,32 @@ export function reducedSize({ width, height }: Size): Size {
   return { width: even(width), height: even(height) };
 }
 
-function soundOptions({ sound }: ClipHeader, plan: SoundPlan): string[] {
+/** `minimumSeconds` makes up with silence for an end that doesn't decode. */
+function soundOptions(plan: SoundPlan, minimumSeconds = 0): string[] {
   if (plan === 'none') return [];
   if (plan === 'copy') return ['-c:a', 'copy'];
-  const isMono = sound?.channels === 1;
-  return [
+  const filters = [
     // Gaps are filled with silence, or the sound would run ahead.
-    ...['-af', 'aresample=48000:async=1:min_hard_comp=0.05:first_pts=0'],
-    ...['-ac', isMono ? '1' : '2', '-b:a', isMono ? '80k' : '128k'],
-    ...['-c:a', 'aac', '-aac_coder', 'fast'],
+    'aresample=48000:async=1:min_hard_comp=0.05:first_pts=0:rematrix_maxval=1',
+    ...(minimumSeconds > 0 ? [`apad=whole_dur=${minimumSeconds}`] : []),
   ];
+  // Speech needs one channel, which encodes in half the time of two.
+  return ['-af', filters.join(), '-ac', '1', '-c:a', 'aac', ...AAC[plan]];
 }
 
 function playableOutput(
   header: ClipHeader,
-  plan: CopyPlan,
-  pictureOptions: string[]
+  { cutAt, indexBytes }: Omit<CopyPlan, 'sound'>,
+  trackOptions: string[]
 ): string[] {
   return [
-    ...pictureOptions,
+    ...trackOptions,
     ...mapTrack(header.sound),
-    ...(plan.cutAt === null ? [] : ['-t', plan.cutAt.toFixed(6)]),
-    ...soundOptions(header, plan.sound),
+    ...(cutAt === null ? [] : ['-t', cutAt.toFixed(6)]),
     ...NO_TAGS,
-    ...(plan.indexBytes === null
+    ...(indexBytes === null
       ? ['-movflags', '+faststart']
-      : ['-moov_size', String(plan.indexBytes)]),
+      : ['-moov_size', String(indexBytes)]),
     VIDEO_FILE,
   ];
 }
@@ -77,11 +104,30 @@ export function copiedOutput(header: ClipHeader, plan: CopyPlan): string[] {
   return playableOutput(header, plan, [
     ...mapTrack(header.picture),
     ...['-c:v', 'copy', '-tag:v', 'avc1'],
+    ...soundOptions(plan.sound),
   ]);
 }
 
+/** The input options for a picture that is being converted. */
+export function decodingOptions(picture: Track, care: Care): string[] {
+  const shown = shownSize(picture);
+  const threads = Math.min(
+    Math.floor(PIXELS_IN_DECODER_THREADS / (picture.width * picture.height)),
+    MOST_DECODER_THREADS
+  );
+  // Shrinking and encoding again hide what HEVC's deblocking would smooth.
+  const skipsDeblocking =
+    care === 'fast' &&
+    picture.codec_name === 'hevc' &&
+    shown.width >= reducedSize(shown).width * 1.4;
+  return [
+    ...['-threads:v', String(threads)],
+    ...(skipsDeblocking ? ['-skip_loop_filter:v', 'all'] : []),
+  ];
+}
+
 /** A steady rate that is low enough is kept, so that no frame is repeated. */
-export function convertedFps(
+function convertedFps(
   picture: Track,
   { picture: { packets, end } }: ClipMeasure
 ): number {
@@ -92,15 +138,26 @@ export function convertedFps(
     : CONVERTED.fps;
 }
 
+function deinterlacing(picture: Track): string[] {
+  const { field_order: order, width, height } = picture;
+  if (order === 'progressive' || Math.min(width, height) < 16) return [];
+  if (isInterlaced(picture)) return ['yadif'];
+  // Where the header doesn't say, as in a DV file, each frame does.
+  return height <= TALLEST_INTERLACED ? ['yadif=deint=interlaced'] : [];
+}
+
 /** The playable copy and its poster, from one decoding. */
 export function convertedOutputs(
   header: ClipHeader,
   measure: ClipMeasure,
-  toneMap: string[]
+  toneMap: string[],
+  care: Care
 ): string[] {
-  const { width, height } = reducedSize(shownSize(header.picture));
-  const fps = convertedFps(header.picture, measure);
-  const sound = planSound(header.sound, measure.sound);
+  const { picture } = header;
+  const { width, height } = reducedSize(shownSize(picture));
+  const isFast = care === 'fast';
+  const fps = isFast ? convertedFps(picture, measure) : CONVERTED.fps;
+  const sound = planSound(header, measure.sound, care);
   const cutAt = Math.min(
     Math.max(keptSeconds(measure), 1 / fps),
     Math.floor(LIMITS.clipSeconds * fps) / fps,
@@ -108,6 +165,8 @@ export function convertedOutputs(
   );
   const range = toneMap.length > 0 ? '' : ':out_range=tv';
   const filters = [
+    ...(header.hiddenSeconds > 0 ? ['trim=start=0'] : []),
+    ...deinterlacing(picture),
     `fps=${fps}:eof_action=pass`,
     // A browser's recording changes shape when the phone is turned.
     `scale='min(${width},2*ceil(${height}*dar/2))':'min(${height},2*ceil(${width}/dar/2))':flags=bilinear${range}`,
@@ -120,30 +179,24 @@ export function convertedOutputs(
     `tpad=stop_mode=clone:stop_duration=${Math.ceil(cutAt)}`,
   ];
   const graph = [
-    `[0:${header.picture.index}]${filters.join()},split[picture][frames]`,
-    `[frames]${posterFilters({ width, height })}[poster]`,
+    `[0:${picture.index}]${filters.join()},split[picture][frames]`,
+    `[frames]${posterGraph({ width, height })}`,
   ];
   return [
     ...['-filter_complex', graph.join(';')],
     // Only tone-mapping is heavy enough to gain from more.
     ...(toneMap.length > 0 ? [] : ['-filter_complex_threads', '1']),
-    ...playableOutput(header, { sound, cutAt, indexBytes: null }, [
-      ...['-map', '[picture]'],
-      ...['-c:v', 'libx264', '-preset', 'superfast', '-crf', '23.5'],
-      ...['-maxrate', '6M', '-bufsize', '12M', '-g', '120'],
-      ...['-x264-params', X264_SHORTCUTS],
+    ...playableOutput(header, { cutAt, indexBytes: null }, [
+      ...['-map', '[picture]', '-c:v', 'libx264', '-crf', '23.5'],
+      ...['-maxrate', '6M', '-bufsize', '12M', '-g', '120', ...X264[care]],
+      ...soundOptions(sound, isFast ? 0 : measure.sound.end),
     ]),
-    ...['-map', '[poster]', ...POSTER_ENCODING],
+    ...POSTER_OUTPUTS,
   ];
 }
 
-/** Holds the last frame, so that a clip of any length has one to give. */
-function posterFilters({ width, height }: Size): string {
+export function jpegFilters({ width, height }: Size): string {
   return [
-    `tpad=stop_mode=clone:stop=${POSTER_FRAMES}`,
-    // The held frames of a browser's WebM can be just 1 ms apart.
-    `select='gte(t,${POSTER_SECONDS})+gte(n,${POSTER_FRAMES})'`,
-    'trim=end_frame=1',
     `scale=${width}:${height}:out_color_matrix=bt601:out_range=pc`,
     'format=yuvj420p',
     'setsar=1',
@@ -151,10 +204,49 @@ function posterFilters({ width, height }: Size): string {
   ].join();
 }
 
-export function posterOutput({ picture }: ClipHeader): string[] {
+export function jpegOutput(label: string, file: string): string[] {
+  return ['-map', label, '-frames:v', '1', ...JPEG, '-f', 'mjpeg', file];
+}
+
+const POSTER_OUTPUTS = [
+  ...jpegOutput('[poster]', POSTER_FILE),
+  ...['-map', '[pixels]', '-frames:v', '1', '-fps_mode', 'passthrough'],
+  ...['-f', 'rawvideo', POSTER_PIXELS_FILE],
+];
+
+/** Holds the last frame, so that a clip of any length has one to give. */
+function posterGraph(size: Size): string {
+  const filters = [
+    `tpad=stop_mode=clone:stop=${POSTER_FRAMES}`,
+    // The held frames of a browser's WebM can be just 1 ms apart.
+    `select='gte(t,${POSTER_SECONDS})+gte(n,${POSTER_FRAMES})'`,
+    'trim=end_frame=1',
+    jpegFilters(size),
+    'split[poster][small]',
+  ];
+  return `${filters.join()};[small]scale=32:32:flags=area,format=gray[pixels]`;
+}
+
+export function posterOutputs({ picture }: ClipHeader): string[] {
+  const graph = posterGraph(reducedSize(shownSize(picture)));
   return [
-    ...mapTrack(picture),
-    ...['-vf', posterFilters(reducedSize(shownSize(picture)))],
-    ...POSTER_ENCODING,
+    ...['-filter_complex', `[0:${picture.index}]${graph}`],
+    ...POSTER_OUTPUTS,
+  ];
+}
+
+/** Writes a copy's first frames that aren't black over the poster, if it has any. */
+export function laterPosterOutput(size: Size): string[] {
+  const filters = [
+    'format=yuv420p',
+    // In video's own range, black is 16.
+    `blackframe=amount=0:threshold=${BLACK_LEVEL + 16}`,
+    'metadata=select:key=lavfi.blackframe.pblack:value=99:function=less',
+    jpegFilters(reducedSize(size)),
+  ];
+  return [
+    ...['-map', '0:v:0', '-vf', filters.join(), '-fps_mode', 'vfr'],
+    ...['-frames:v', String(FADE_IN_FRAMES), ...JPEG],
+    ...['-update', '1', '-atomic_writing', '1', POSTER_FILE],
   ];
 }

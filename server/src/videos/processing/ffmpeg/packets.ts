@@ -1,5 +1,5 @@
 import { LIMITS } from '@voicemail/contract';
-import type { ClipHeader, Track } from './header';
+import type { Track } from './header';
 
 /** What one track's packets add up to. Times are in seconds. */
 export interface TrackMeasure {
@@ -11,6 +11,8 @@ export interface TrackMeasure {
   overrunsAt: number | null;
   /** Packets that a trim hides, but that are still in the file. */
   hiddenPackets: number;
+  /** The container gives the decoder new settings part-way, which a copy would lose. */
+  changesFormat: boolean;
 }
 
 export interface ClipMeasure {
@@ -24,23 +26,27 @@ export const LAST_INSTANT = LIMITS.clipSeconds + 0.0001;
 const DISCARD_FLAG = 4;
 const TIME_BASE_LINE = /^#tb (\d): (\d+)\/(\d+)/;
 const PACKET_LINE =
-  /^(\d), *(-?\d+), *(-?\d+), *(\d+), *(\d+), 0x\w+(?:, F=0x(\w+))?/;
+  /^(\d), *(-?\d+), *(-?\d+), *(\d+), *(\d+), 0x\w+(?:, F=0x(\w+))?(, S=)?/;
 
 export function mapTrack(track: Track | null): string[] {
   return track ? ['-map', `0:${track.index}`] : [];
 }
 
 /** An ffmpeg output that prints a line for each packet, and decodes nothing. */
-export function packetListing(header: ClipHeader): string[] {
-  return [
-    ...[header.picture, header.sound].flatMap(mapTrack),
-    ...['-c', 'copy', '-copyinkf', '-flush_packets', '0'],
-    ...['-f', 'framecrc', 'pipe:1'],
-  ];
-}
+export const PACKET_LISTING = [
+  ...['-c', 'copy', '-copyinkf', '-flush_packets', '0'],
+  ...['-f', 'framecrc', 'pipe:1'],
+];
 
 function emptyMeasure(): TrackMeasure {
-  return { packets: 0, bytes: 0, end: 0, overrunsAt: null, hiddenPackets: 0 };
+  return {
+    packets: 0,
+    bytes: 0,
+    end: 0,
+    overrunsAt: null,
+    hiddenPackets: 0,
+    changesFormat: false,
+  };
 }
 
 /** Adds up a packet listing line by line, in constant memory. */
@@ -50,19 +56,23 @@ export class PacketTally implements ClipMeasure {
   private readonly secondsPerTick: Record<string, number> = {};
 
   readonly read = (line: string): void => {
-    const [, stream, dts, pts, duration, bytes, flags = '0'] =
+    const [, stream, dts, pts, duration, bytes, flags = '0', sideData] =
       PACKET_LINE.exec(line) ?? [];
     if (stream === undefined) return this.readTimeBase(line);
 
     const track = stream === '0' ? this.picture : this.sound;
-    if (parseInt(flags, 16) & DISCARD_FLAG) {
+    const tick = this.secondsPerTick[stream] ?? 0;
+    // An AVI file knows only when a packet is decoded.
+    const start = Math.max(Number(pts), Number(dts)) * tick;
+    const end = start + Number(duration) * tick;
+    if (parseInt(flags, 16) & DISCARD_FLAG || (start < 0 && end <= 0)) {
       track.hiddenPackets += 1;
       return;
     }
-    const tick = this.secondsPerTick[stream] ?? 0;
+    track.changesFormat ||= Boolean(sideData) && track.packets > 0;
     track.packets += 1;
     track.bytes += Number(bytes);
-    track.end = Math.max(track.end, (Number(pts) + Number(duration)) * tick);
+    track.end = Math.max(track.end, end);
     if (track.end > LAST_INSTANT) track.overrunsAt ??= Number(dts) * tick;
   };
 

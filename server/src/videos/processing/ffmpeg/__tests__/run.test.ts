@@ -12,22 +12,22 @@ import { join } from 'node:path';
 import { Refusal } from '@voicemail/contract';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { generateClip } from '../../../../../../testing/clips';
-import { checkFfmpeg } from '../check';
-import { FfmpegFault, judgeEnding } from '../faults';
+import { classifyExit, FfmpegFault } from '../errors';
 import { prepareForNextClip, readHeader } from '../header';
-import { runFfmpeg, type Workspace } from '../run';
-import { fileSource, slicedSource } from '../source';
+import {
+  checkFfmpeg,
+  fileSource,
+  runFfmpeg,
+  slicedSource,
+  type Workspace,
+} from '../run';
 
 async function runForever(place: Workspace, onLine?: () => void) {
-  await runFfmpeg(
-    place,
-    fileSource(await generateClip()),
-    ['-f', 'framecrc', '-'],
-    {
-      inputOptions: ['-re', '-stream_loop', '-1'],
-      onLine,
-    }
-  );
+  await runFfmpeg(place, fileSource(await generateClip()), {
+    input: ['-re', '-stream_loop', '-1'],
+    output: ['-f', 'framecrc', '-'],
+    onLine,
+  });
 }
 
 async function workspace(changes: Partial<Workspace> = {}): Promise<Workspace> {
@@ -56,6 +56,25 @@ describe('a run of ffmpeg', () => {
     );
     await expect(running).rejects.toMatchObject({ name: 'AbortError' });
   });
+
+  it.runIf(process.platform === 'linux')(
+    'is refused more than 1.5 GB of memory',
+    async () => {
+      // Each of these frames would take 2 GB.
+      const output = [
+        '-vf',
+        'scale=16000:16000,format=rgba64le',
+        '-f',
+        'null',
+        '-',
+      ];
+      await expect(
+        runFfmpeg(await workspace(), fileSource(await generateClip()), {
+          output,
+        })
+      ).rejects.toMatchObject({ code: 'video_too_large' });
+    }
+  );
 
   it('reads parts under a folder with any name', async () => {
     const place = await workspace();
@@ -108,9 +127,10 @@ it.each([
   [1, 'part: Input/output error\nmoov atom not found', FfmpegFault],
   [0, 'Error writing trailer of video.mp4: Invalid argument', FfmpegFault],
   [0, 'Error writing trailer of video.mp4: No space left on device', Error],
+  [0, '[h264 @ 0x55d0] get_buffer() failed', Refusal],
   [127, 'ffmpeg: not found', Error],
-])('judges status %d with "%s"', (status, complaints, kind) => {
-  expect(judgeEnding({ status, complaints })?.constructor ?? null).toBe(kind);
+])('classifies status %d with "%s"', (status, stderr, kind) => {
+  expect(classifyExit({ status, stderr })?.constructor ?? null).toBe(kind);
 });
 
 it('accepts the installed ffmpeg, and says how to get one that is missing', async () => {

@@ -4,27 +4,47 @@ import type { Socket } from 'node:net';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 
+/** With the program's own code, this stays under 1.5 GB. Only Linux enforces it. */
+const MEMORY_KIB = 1_400_000;
+/** Each thread's stack counts as memory, used or not. */
+const STACK_KIB = 2048;
+
 // The shell kills its process group when descriptor 3 closes. That also happens
 // when this process is killed, which no handler of ours would live to see.
-const TETHER = `{ read -r _ <&3; kill -s KILL 0; } &
+const WRAPPER = `{ read -r _ <&3; kill -s KILL 0; } &
+{ ulimit -S -d ${MEMORY_KIB}; ulimit -S -s ${STACK_KIB}; } 2>/dev/null
 "$@"
 status=$?
 kill $!
 wait
 exit $status`;
 
-const COMPLAINT_CHARACTERS = 4000;
+const STDERR_CHARACTERS = 4000;
+
+export interface Placement {
+  folder?: string;
+  /** Gives way to requests and to other programs. */
+  isLowPriority?: boolean;
+}
 
 /** A running program that can't outlive the server, and doesn't hold it open. */
-export class TetheredProgram {
-  /** The end of what it has printed on stderr. */
-  complaints = '';
+export class Program {
+  /** The end of what it has printed there. */
+  stderr = '';
   private readonly child: ChildProcessWithoutNullStreams;
   private readonly closed: Promise<unknown>;
 
-  constructor(program: string, options: string[], folder = '/') {
-    const command = program.includes('/') ? resolve(program) : program;
-    this.child = spawn('/bin/sh', ['-c', TETHER, 'sh', command, ...options], {
+  constructor(
+    path: string,
+    options: string[],
+    { folder = '/', isLowPriority }: Placement = {}
+  ) {
+    const command = [
+      ...(isLowPriority ? ['nice', '-n', '10'] : []),
+      path.includes('/') ? resolve(path) : path,
+      ...options,
+    ];
+    this.child = spawn('/bin/sh', ['-c', WRAPPER, 'sh', ...command], {
       cwd: folder,
       detached: true,
       stdio: ['pipe', 'pipe', 'pipe', 'pipe'],
@@ -34,7 +54,7 @@ export class TetheredProgram {
     this.closed.catch(() => undefined);
     this.child.stdin.on('error', () => undefined);
     this.child.stderr.setEncoding('utf8').on('data', (text: string) => {
-      this.complaints = (this.complaints + text).slice(-COMPLAINT_CHARACTERS);
+      this.stderr = (this.stderr + text).slice(-STDERR_CHARACTERS);
     });
     this.child.unref();
     for (const pipe of this.child.stdio) (pipe as Socket).unref();
