@@ -50,6 +50,12 @@ const pillStyles = themed(({ radius, space }) => ({
     borderRadius: radius.full,
   },
   small: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: 2 },
-  large: { gap: space.sm, paddingHorizontal: space.lg, minHeight: 36 },
+  large: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    minHeight: 36,
+    minWidth: 44,
+    justifyContent: 'center',
+  },
   label: { flexShrink: 1, fontWeight: '600' },
 }));
