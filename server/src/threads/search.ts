@@ -4,8 +4,8 @@ import { ROWS_PER_PAGE_QUERY } from '../platform/pages';
 import { TEXT_SLOTS, gramsOfTerm } from './searchIndex';
 import { threadTexts } from './tables';
 
-/** A term in this many texts is met sooner by reading the inbox in order. */
-const COMMON_TEXTS = 500;
+/** With this many matches, reading the inbox in order fills a page sooner. */
+const MANY_MATCHES = 500;
 const MOST_TERMS_LOOKED_UP = 4;
 
 /**
@@ -17,11 +17,12 @@ export async function searchPageIds(
   listed: SQL | undefined,
   terms: string[],
   inboxId: string | undefined,
-  commonTexts = COMMON_TEXTS
+  many = MANY_MATCHES
 ): Promise<string[]> {
   const candidates =
-    inboxId && (await findByRarestTerm(db, inboxId, terms, commonTexts));
+    inboxId && (await findCandidates(db, inboxId, terms, many));
   if (candidates?.length === 0) return [];
+  // Each `offset 0` fixes the plan: text has no statistics to choose one by.
   const rows = candidates
     ? sql`unnest(${sql.param(candidates)}::uuid[]) as candidate, lateral (
         select * from threads where id = candidate offset 0
@@ -56,27 +57,34 @@ function callerFinds(term: string): SQL {
   ))`;
 }
 
-/** The threads that may hold the rarest term, unless every term is common. */
-async function findByRarestTerm(
+/** The threads that the index gives for the rarer terms, unless they are many. */
+async function findCandidates(
   db: Database,
   companyId: string,
   terms: string[],
-  commonTexts: number
+  many: number
 ): Promise<string[] | undefined> {
+  // Two fairly common words may well be rare together.
+  const mostTexts = terms.length > 1 ? 4 * many : many;
   const lookUps = terms
     .toSorted((a, b) => b.length - a.length)
     .slice(0, MOST_TERMS_LOOKED_UP)
     .map(
-      term => sql`(array(
+      (term, index) => sql`(${index}::int, array(
         select thread_id from thread_texts
         where ${arrayContains(threadTexts.grams, gramsOfTerm(companyId, term))}
-        limit ${commonTexts}
+        limit ${mostTexts}
       ))`
     );
   const { rows } = await db.execute<{ ids: string[] }>(sql`
-    select array(select distinct unnest(ids))::text[] as ids
-    from (values ${sql.join(lookUps, sql`, `)}) as found (ids)
-    where cardinality(ids) < ${commonTexts} order by cardinality(ids) limit 1
+    with found (term, ids) as materialized (values ${sql.join(lookUps, sql`, `)}),
+    rare as (select * from found where cardinality(ids) < ${mostTexts}),
+    in_all as (
+      select id from (select distinct term, unnest(ids) as id from rare) as hits
+      group by id having count(*) = (select count(*) from rare)
+    )
+    select array(select id from in_all)::text[] as ids
+    where exists (select from rare) and (select count(*) from in_all) < ${many}
   `);
   return rows[0]?.ids;
 }
