@@ -1,4 +1,4 @@
-import { forgetPendingLink } from '../links/pendingLink';
+import { forgetLastScreen } from '../links/pendingLink';
 import { clearAccountStorage } from '../storage/accountStorage';
 import type { Account } from './account';
 import { eraseUnsent } from './deviceOutbox';
@@ -20,7 +20,7 @@ const FORGET_SIGN_IN: Step[] = [
 const FORGET_USER: Step[] = [
   ({ signIn }) => signInStore.forget(signIn.user.id),
   ...FORGET_SIGN_IN,
-  forgetPendingLink,
+  forgetLastScreen,
   ({ accountKey }) => clearAccountStorage(accountKey),
 ];
 
@@ -40,7 +40,7 @@ const STEPS: Record<Departure, Step[]> = {
     ...FORGET_SIGN_IN,
   ],
   // Another tab may still be this user.
-  switching: [forgetPendingLink, ({ push }) => push.unregister()],
+  switching: [forgetLastScreen, ({ push }) => push.unregister()],
 };
 
 /** Call it once the account's screens are gone, so that none writes afterwards. */

@@ -65,7 +65,8 @@ function compose(config: Config, mail: Mail): object {
     from: config.mail.from ?? `Video Voicemail <no-reply@${host}>`,
     to: { name: '', address: to },
     messageId: `<${id}@${host}>`,
-    subject,
+    // nodemailer lets `=?` through, and a mail app would decode what follows.
+    subject: subject.replaceAll('=?', '=\u200B?'),
     text,
     html,
     list: { unsubscribe: unsubscribeUrl },

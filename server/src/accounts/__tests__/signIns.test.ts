@@ -5,7 +5,9 @@ import { ApiClient } from '../../../../testing/apiClient';
 import { sendText } from '../../../../testing/scenarios';
 import { connectLive } from '../../../testing/liveClient';
 import { outcome, startProduct } from '../../../testing/product';
-import { deviceTokens, signIns } from '../tables';
+import { eraseAccount } from '../../erasure/eraseAccount';
+import { liftSuspension, suspendSignIns } from '../suspensions';
+import { deviceTokens, signIns, suspensions } from '../tables';
 
 const product = await startProduct();
 const { db } = product.platform;
@@ -69,6 +71,22 @@ describe('sign-ins', () => {
     await second.ok('DELETE', '/auth/session');
     expect(await db.$count(deviceTokens)).toBe(0);
   });
+});
+
+test('a suspension ends and refuses sign-ins, outlives the account, and can be lifted', async () => {
+  const account = await product.signIn('suspended');
+  const userId = account.user.id;
+  await db.transaction(tx => suspendSignIns(product.platform, tx, userId));
+  expect(await outcome(account.call('GET', '/me'))).toBe('unauthorized');
+  expect(await outcome(signInAs('local:suspended'))).toBe('forbidden');
+
+  await eraseAccount(product.platform, userId);
+  expect(await outcome(signInAs('local:suspended'))).toBe('forbidden');
+  expect(JSON.stringify(await db.select().from(suspensions))).not.toContain(
+    'suspended'
+  );
+  expect(await liftSuspension(db, userId)).toBe(true);
+  expect(await outcome(signInAs('local:suspended'))).toBe(200);
 });
 
 describe('the profile', () => {
@@ -163,6 +181,8 @@ describe('live connections', () => {
       .toMatchObject([
         { ...video, side: 'caller', isOwn: true },
         { ...text, side: 'caller', isOwn: false },
+        // Seen, then closed.
+        changed,
         changed,
       ]);
     await expect.poll(() => atNeighbor.events).toEqual([{ type: 'account' }]);
