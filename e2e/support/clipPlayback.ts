@@ -30,3 +30,28 @@ export async function expectToPlay(page: Page, video: Video): Promise<void> {
   expect(Math.abs(seen.time - video.durationSec!)).toBeLessThan(1);
   expect(seen.posterShape).toBeCloseTo(video.width! / video.height!, 1);
 }
+
+/** A fresh player shows the frame at that time, rather than nothing or a later one. */
+export async function expectToSeek(
+  page: Page,
+  { playbackUrl }: Video,
+  seconds: number
+): Promise<void> {
+  const shownAt = await page.evaluate(
+    ([src, currentTime]) => {
+      const player = document.createElement('video');
+      document.body.replaceChildren(player);
+      Object.assign(player, { muted: true, src, currentTime });
+      return new Promise<number>((resolve, reject) => {
+        player.onerror = () => reject(new Error(player.error?.message));
+        const onFrame: VideoFrameRequestCallback = (_now, { mediaTime }) => {
+          if (mediaTime > currentTime / 2) resolve(mediaTime);
+          else player.requestVideoFrameCallback(onFrame);
+        };
+        player.requestVideoFrameCallback(onFrame);
+      });
+    },
+    [playbackUrl, seconds] as const
+  );
+  expect(Math.abs(shownAt - seconds)).toBeLessThan(0.2);
+}

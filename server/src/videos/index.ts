@@ -9,7 +9,7 @@ import { addUploadRoutes } from './upload/routes';
 export { eraseVideos, eraseVideosOf } from './erasing';
 export { filesOf, listVideoFiles, type VideoFile } from './files';
 export type { VideoHooks } from './hooks';
-export { posterUrlOf, presentVideo } from './present';
+export { durationSecOf, posterUrlOf, presentVideo } from './present';
 export { claimVideo, lockOwnVideo } from './records';
 export { forgetParts } from './upload/original';
 export { videos, type VideoRow } from './tables';

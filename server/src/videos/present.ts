@@ -3,9 +3,18 @@ import type { Platform, Viewer } from '../platform';
 import { mediaUrl, type MediaUse } from './playback/signedUrls';
 import type { VideoRow } from './tables';
 
+/** To the nearest second, and at least 1. */
+export function durationSecOf({
+  durationMs,
+}: Pick<VideoRow, 'durationMs'>): number | null {
+  return durationMs === null
+    ? null
+    : Math.max(1, Math.round(durationMs / 1000));
+}
+
 export function posterUrlOf(
   platform: Platform,
-  video: VideoRow,
+  video: Pick<VideoRow, 'id' | 'playable' | 'lastActiveAt'>,
   viewer: Viewer
 ): string | null {
   return mediaUrl(platform, video, viewer, video.playable?.id, 'jpg');
@@ -17,7 +26,7 @@ export function presentVideo(
   video: VideoRow,
   viewer: Viewer
 ): Video {
-  const { id, status, durationMs, sizeBytes, received, playable } = video;
+  const { id, status, sizeBytes, received, playable } = video;
   const filmstrip = playable?.filmstrip;
   const filmstripUrl = mediaUrl(platform, video, viewer, filmstrip?.id, 'jpg');
   const copyUrl = (use: MediaUse): string | null =>
@@ -25,8 +34,7 @@ export function presentVideo(
   return {
     id,
     status,
-    durationSec:
-      durationMs === null ? null : Math.max(1, Math.round(durationMs / 1000)),
+    durationSec: durationSecOf(video),
     sizeBytes,
     received,
     width: playable?.width ?? null,

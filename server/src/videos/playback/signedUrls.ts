@@ -42,7 +42,7 @@ function uploadText({ storageKey }: VideoRow, expires: number): string {
 /** The same for an hour, counted from when the video became ready, and good for one more. */
 export function mediaUrl(
   { clock, signer }: Platform,
-  video: VideoRow,
+  video: Pick<VideoRow, 'id' | 'lastActiveAt'>,
   { signInId }: Viewer,
   fileId: string | undefined,
   extension: MediaExtension,

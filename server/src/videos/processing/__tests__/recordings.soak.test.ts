@@ -60,8 +60,10 @@ describe.skipIf(!hasRecordings)('a recording from a real device', () => {
     expected: Recording['expect']
   ) {
     const upload = await Upload.send(stage.sender, original);
+    const { copyId } = await upload.outcome();
+    const video = await upload.checked();
+    expect(video.copyId, 'needs no repair').toBe(copyId);
     const played = await upload.played();
-    const video = await upload.read();
     const poster = (await stage.stranger.call('GET', video.posterUrl!)).bytes;
     const { codecs, picture, seconds } = await probe(played);
     const [width, height] = expected.shownAs;
