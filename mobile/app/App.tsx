@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
+import { Dimensions } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -14,6 +15,12 @@ import { CrashBoundary } from './components/common/CrashBoundary';
 import { DoubleTapGuard } from './components/common/DoubleTapGuard';
 import { SessionGate } from './navigation/SessionGate';
 
+// A browser has none yet, and without any the first frame would be blank.
+const FIRST_METRICS = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
 export function App(): ReactElement {
   // Serves Welcome only: each account brings a client of its own.
   const [signedOutClient] = useState(createQueryClient);
@@ -21,7 +28,7 @@ export function App(): ReactElement {
   useEffect(watchSpaceKey, []);
   useEffect(() => () => signedOutClient.clear(), [signedOutClient]);
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={FIRST_METRICS}>
       <StatusBar style='auto' />
 
       <DoubleTapGuard>

@@ -4,6 +4,7 @@ import type { StackScreenProps } from '../../constants/routes';
 import { useCompanyPage } from '../../hooks/company/useCompanyPage';
 import { useLinkPage } from '../../hooks/directory/useLinkPage';
 import { isRefusal } from '../../utils/failures';
+import { AppColumn } from '../components/common/AppColumn';
 import { Button } from '../components/common/Button';
 import { ScreenFrame } from '../components/common/ScreenFrame';
 import { EmptyView, PendingView } from '../components/common/StateViews';
@@ -37,7 +38,7 @@ export default function CompanyPageScreen({
     return <CompanyIntro company={preview} />;
   }
   return (
-    <ScreenFrame scroll title='Company' onBack={navigation.goBack}>
+    <AppColumn><ScreenFrame scroll title='Company' onBack={navigation.goBack}>
       {isMissing ? (
         <EmptyView
           icon='chain-broken'
@@ -49,6 +50,6 @@ export default function CompanyPageScreen({
       ) : (
         <PendingView query={query} />
       )}
-    </ScreenFrame>
+    </ScreenFrame></AppColumn>
   );
 }
