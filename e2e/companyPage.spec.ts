@@ -1,3 +1,4 @@
+import { reports } from '../server/src/moderation/tables';
 import { openBusiness, signIn, startThread } from '../testing/scenarios';
 import { tap, titled } from './support/account';
 import {
@@ -135,4 +136,31 @@ test('the page says what would refuse a send: five open threads, an ended plan, 
   await expect(titled(page, 'Company not found')).toBeVisible();
   await tap(page, 'Go to home');
   await expect(page).toHaveURL('/app/find');
+});
+
+test('a wide window has the greeting beside the company, and the page can be reported', async ({
+  product,
+  openAs,
+}) => {
+  const { holder, company, greetings } = await openBusiness(product.url, {
+    plan: 'single',
+  });
+  const prompt = 'The leak\nThe attic';
+  await holder.ok('PATCH', `/greetings/${greetings[0]!.id}`, { prompt });
+  const page = await openAs(await signIn(product.url), `/c/${company.slug}`, {
+    viewport: { width: 1440, height: 900 },
+  });
+  const lines = shown(page, 'The leak');
+  expect(await lines.innerText()).toBe(prompt);
+  const name = (await titled(page, company.name).boundingBox())!;
+  expect((await lines.boundingBox())!.x).toBeGreaterThan(name.x + name.width);
+  await expectAccessible(page);
+
+  await tap(page, 'Report this business');
+  await page.getByLabel('What is wrong?').fill('Not a real roofer');
+  await tap(page, 'Send report');
+  await expect(shown(page, 'Report sent')).toBeVisible();
+  expect(await product.platform.db.select().from(reports)).toMatchObject([
+    { companyId: company.id, reason: 'Not a real roofer' },
+  ]);
 });

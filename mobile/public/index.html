@@ -153,6 +153,7 @@
         text-align: center;
       }
       .intro h1 {
+        white-space: pre-wrap;
         font-size: 20px;
         line-height: 26px;
       }

@@ -38,18 +38,23 @@ export default function CompanyPageScreen({
     return <CompanyIntro company={preview} />;
   }
   return (
-    <AppColumn><ScreenFrame scroll title='Company' onBack={navigation.goBack}>
-      {isMissing ? (
-        <EmptyView
-          icon='chain-broken'
-          title={LINK_WORDS.notFound}
-          hint={LINK_WORDS.notFoundHint}
-        >
-          <Button label='Go to home' onPress={() => navigation.popTo('Home')} />
-        </EmptyView>
-      ) : (
-        <PendingView query={query} />
-      )}
-    </ScreenFrame></AppColumn>
+    <AppColumn>
+      <ScreenFrame scroll title='Company' onBack={navigation.goBack}>
+        {isMissing ? (
+          <EmptyView
+            icon='chain-broken'
+            title={LINK_WORDS.notFound}
+            hint={LINK_WORDS.notFoundHint}
+          >
+            <Button
+              label='Go to home'
+              onPress={() => navigation.popTo('Home')}
+            />
+          </EmptyView>
+        ) : (
+          <PendingView query={query} />
+        )}
+      </ScreenFrame>
+    </AppColumn>
   );
 }

@@ -3,8 +3,9 @@ import {
   dialString,
   formatUsPhone,
 } from '@voicemail/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useSession } from '../../../hooks/account/useSession';
 import { useHandoff } from '../../../hooks/common/useHandoff';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import { useStack } from '../../../hooks/common/useStack';
@@ -13,18 +14,26 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { RoundButton } from '../common/RoundButton';
 import { CompanyIdentity } from '../directory/CompanyIdentity';
+import { ReportSheet } from '../threads/ReportSheet';
 
 interface CompanyBarProps {
-  /** Given once the banner, which has it in full, has scrolled away. */
-  name: string | undefined;
+  page: CompanyPage;
+  /** Once the banner, which has the name in full, has scrolled away. */
+  showsName: boolean;
   onShare: () => void;
 }
 
-export function CompanyBar({ name, onShare }: CompanyBarProps): ReactElement {
+export function CompanyBar({
+  page,
+  showsName,
+  onShare,
+}: CompanyBarProps): ReactElement {
   const styles = useThemedStyles(companyPageStyles);
   const navigation = useStack();
+  const { api } = useSession();
+  const [isReporting, setReporting] = useState(false);
   return (
-    <View style={[styles.bar, !!name && styles.barWithName]}>
+    <View style={[styles.bar, showsName && styles.barWithName]}>
       <RoundButton icon='arrow-left' label='Back' onPress={navigation.goBack} />
       <AppText
         aria-hidden
@@ -33,9 +42,23 @@ export function CompanyBar({ name, onShare }: CompanyBarProps): ReactElement {
         maxFontSizeMultiplier={1.5}
         style={styles.grow}
       >
-        {name}
+        {showsName && page.name}
       </AppText>
+      {!page.isOwn && (
+        <RoundButton
+          icon='flag-o'
+          label='Report this business'
+          onPress={() => setReporting(true)}
+        />
+      )}
       <RoundButton icon='share-alt' label='Share this page' onPress={onShare} />
+      {isReporting && (
+        <ReportSheet
+          name={page.name}
+          onReport={reason => api.reportCompany(page.slug, reason)}
+          onClose={() => setReporting(false)}
+        />
+      )}
     </View>
   );
 }

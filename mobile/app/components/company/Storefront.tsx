@@ -89,7 +89,8 @@ export function Storefront({
         ref={scroller}
         bar={
           <CompanyBar
-            name={isNameHidden && !isWide ? page.name : undefined}
+            page={page}
+            showsName={isNameHidden && !isWide}
             onShare={() => void shareCompany(page, category)}
           />
         }
