@@ -37,6 +37,4 @@ export function peekPendingLink(): string | null {
 /** Only a browser's address would open the last user's screen for the next. */
 export function forgetLastScreen(): void {}
 
-export const forgetPendingLink = forgetLastScreen;
-
 export const onLinkArrival = arrivals.subscribe;

@@ -20,5 +20,3 @@ export function peekPendingLink(): string | null {
 export function forgetLastScreen(): void {
   window.history.replaceState(null, '', peekPendingLink() ?? '/');
 }
-
-export const forgetPendingLink = forgetLastScreen;
