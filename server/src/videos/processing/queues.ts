@@ -61,41 +61,44 @@ export interface Step {
   giveUp(task: Task, error: Error): Promise<void>;
 }
 
+/** Not the account's id, which would stay in finished jobs after its erasure. */
+function groupOf({ signer }: Platform, { ownerUserId }: VideoRow): string {
+  return signer.sign(`jobs ${ownerUserId}`);
+}
+
 /** Accounts take turns: everyone's first video goes before anyone's second. */
 export async function queueInTurn(
-  { jobs }: Platform,
+  platform: Platform,
   db: Database,
   queue: Queue,
-  { storageKey, ownerUserId }: VideoRow,
+  video: VideoRow,
   clip?: MeasuredClip
 ): Promise<void> {
+  const { storageKey, ownerUserId } = video;
+  const job: VideoJob = { storageKey, clip };
   const turn = await db.$count(
     videos,
     and(eq(videos.ownerUserId, ownerUserId), eq(videos.status, 'uploading'))
   );
-  await jobs.enqueue(db, queue.name, { storageKey, clip } satisfies VideoJob, {
-    group: { id: ownerUserId },
+  await platform.jobs.enqueue(db, queue.name, job, {
+    group: { id: groupOf(platform, video) },
     priority: -turn,
   });
 }
 
 /** Queues one check of a video, however often it is asked. */
 export function queueCheck(
-  { jobs }: Platform,
+  platform: Platform,
   db: Database,
-  { storageKey, ownerUserId }: VideoRow,
+  video: VideoRow,
   { isBacklog = false } = {}
 ): Promise<void> {
-  return jobs.enqueue(
-    db,
-    QUEUES.check.name,
-    { storageKey } satisfies VideoJob,
-    {
-      id: storageKey,
-      group: { id: isBacklog ? 'backlog' : ownerUserId },
-      priority: isBacklog ? -1 : 0,
-    }
-  );
+  const job: VideoJob = { storageKey: video.storageKey };
+  return platform.jobs.enqueue(db, QUEUES.check.name, job, {
+    id: video.storageKey,
+    group: { id: isBacklog ? 'backlog' : groupOf(platform, video) },
+    priority: isBacklog ? -1 : 0,
+  });
 }
 
 /** Does nothing if the video was erased, or the step was done, meanwhile. */

@@ -96,7 +96,9 @@ describe('the queues', () => {
     (
       await stage.server.platform.db.execute(
         sql`select state from pgboss.job where name = 'convert-video'
-          and group_id = ${user.id} order by state`
+          and data->>'storageKey' in
+            (select storage_key::text from videos where owner_user_id = ${user.id})
+          order by state`
       )
     ).rows.map(job => job.state);
 

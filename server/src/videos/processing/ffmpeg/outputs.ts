@@ -40,8 +40,8 @@ const AAC: Record<Care, string[]> = {
 
 // A decoder's threads often wait for each other's frames. ffmpeg advises 16 at most.
 const MOST_DECODER_THREADS = Math.min(4 * availableParallelism(), 16);
-/** Each thread holds frames of its own. This gives 4K eight threads, and 8K two. */
-const PIXELS_IN_DECODER_THREADS = 70_000_000;
+/** Each thread holds frames of its own. This leaves 8K in HDR with one thread. */
+const DECODER_THREAD_BYTES = 190_000_000;
 /** Nothing taller was ever filmed interlaced. */
 const TALLEST_INTERLACED = 1088;
 
@@ -111,8 +111,10 @@ export function copiedOutput(header: ClipHeader, plan: CopyPlan): string[] {
 /** The input options for a picture that is being converted. */
 export function decodingOptions(picture: Track, care: Care): string[] {
   const shown = shownSize(picture);
+  const pixelBytes = /^yuvj?420p$/.test(picture.pix_fmt) ? 1.5 : 3;
+  const frameBytes = picture.width * picture.height * pixelBytes;
   const threads = Math.min(
-    Math.floor(PIXELS_IN_DECODER_THREADS / (picture.width * picture.height)),
+    Math.floor(DECODER_THREAD_BYTES / frameBytes),
     MOST_DECODER_THREADS
   );
   // Shrinking and encoding again hide what HEVC's deblocking would smooth.
