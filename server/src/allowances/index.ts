@@ -9,7 +9,6 @@ import { dailyUse } from './tables';
 const DAILY_REPORTS = 20;
 
 type Kind = keyof Config['dailyLimits'] | 'reports';
-type Use = typeof dailyUse.$inferSelect;
 
 const IN_WORDS: Record<Kind, (limit: number) => string> = {
   messages: limit => `send ${limit} messages`,
@@ -19,12 +18,15 @@ const IN_WORDS: Record<Kind, (limit: number) => string> = {
   reports: limit => `make ${limit} reports`,
 };
 
-/** Refuses what the account has no room for today. Gives the day's use with it. */
+/**
+ * Refuses what the account has no room for today, or gives the step that
+ * counts it. The account's lock keeps the count true in between.
+ */
 export async function checkAllowance(
   { platform, tx, userId }: Acting,
   kind: Kind,
   amount = 1
-): Promise<Use> {
+): Promise<() => Promise<void>> {
   const [user] = await tx.select().from(users).where(eq(users.id, userId));
   if (!user) throw new Refusal('unauthorized');
   const identityKey = identityKeyOf(platform, user);
@@ -50,23 +52,25 @@ export async function checkAllowance(
       Math.ceil(waitMs / 1000)
     );
   }
-  return { ...today, amount: today.amount + amount };
+  const use = { ...today, amount: today.amount + amount };
+  return async () => {
+    await tx
+      .insert(dailyUse)
+      .values(use)
+      .onConflictDoUpdate({
+        target: [dailyUse.identityKey, dailyUse.kind],
+        set: use,
+      });
+  };
 }
 
-/** Counts it, or refuses it. The account's lock keeps the count true. */
 export async function spendAllowance(
   acting: Acting,
   kind: Kind,
   amount = 1
 ): Promise<void> {
-  const use = await checkAllowance(acting, kind, amount);
-  await acting.tx
-    .insert(dailyUse)
-    .values(use)
-    .onConflictDoUpdate({
-      target: [dailyUse.identityKey, dailyUse.kind],
-      set: use,
-    });
+  const spend = await checkAllowance(acting, kind, amount);
+  await spend();
 }
 
 export async function forgetPastUse({ db, clock }: Platform): Promise<void> {

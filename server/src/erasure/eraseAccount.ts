@@ -24,7 +24,7 @@ export function eraseAccount(
   userId: string
 ): Promise<void> {
   return platform.db.transaction(async tx => {
-    // Only erasures lock many threads, so two at once could deadlock.
+    // Each locks its company's threads and then its own, so two could deadlock.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('erasure'))`);
     await lockAccount(tx, userId);
     const acting = { platform, tx, userId };

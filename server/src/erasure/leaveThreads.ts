@@ -33,6 +33,8 @@ export async function leaveThreads(
     .from(threads)
     .innerJoin(companies, eq(companies.id, threads.companyId))
     .where(whichThreads)
+    // The same order as others that lock several threads, or they could deadlock.
+    .orderBy(threads.id)
     .for('update', { of: threads });
   await announceThreads(platform, tx, whichThreads);
 

@@ -6,7 +6,6 @@ export {
 export { isCallerBlocked } from './blocks';
 export { COLUMNS, isVideoSentTo, requireOwnThread } from './parties';
 export { kindOf } from './present';
-export { isReachable } from '../companies/reach';
 export { findSentMessage, checkReply, type NewMessage } from './replying';
 export { registerThreads } from './routes';
 export { unindexParty } from './searchIndex';

@@ -5,11 +5,11 @@ import {
 } from '@voicemail/contract';
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { isReachable, isSuspended } from '../companies/reach';
 import { companies } from '../companies/tables';
 import type { Config, Database, Platform, Transaction } from '../platform';
 import { standingAt, type Standing } from '../subscriptions';
 import { subscriptions } from '../subscriptions/tables';
-import { isReachable, isSuspended } from '../companies/reach';
 import { messages, threads, type ThreadRow } from './tables';
 
 /** Each side's own columns of a thread. */

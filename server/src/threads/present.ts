@@ -12,7 +12,7 @@ import { companies } from '../companies/tables';
 import type { Database, Platform, Viewer } from '../platform';
 import { standingAt } from '../subscriptions';
 import { subscriptions } from '../subscriptions/tables';
-import { presentVideo } from '../videos';
+import { durationSecOf, posterUrlOf, presentVideo } from '../videos';
 import { videos, type VideoRow } from '../videos/tables';
 import {
   COLUMNS,
@@ -83,7 +83,12 @@ export async function presentThreads(
         videoId: messages.videoId,
         text: messages.text,
       },
-      video: videos,
+      video: {
+        id: videos.id,
+        playable: videos.playable,
+        durationMs: videos.durationMs,
+        lastActiveAt: videos.lastActiveAt,
+      },
       bothReachable: areBothReachable(platform.config),
       openOfPair,
     })
@@ -98,8 +103,7 @@ export async function presentThreads(
 
   const now = platform.clock.now();
   return rows.map(row => {
-    const { thread, company, subscription, caller, last } = row;
-    const video = row.video && presentVideo(platform, row.video, viewer);
+    const { thread, company, subscription, caller, last, video } = row;
     const side = sideOf(thread, viewer.userId);
     const standing = subscription && standingAt(subscription, now);
     return {
@@ -126,8 +130,8 @@ export async function presentThreads(
         text: last.text,
         isOwn: last.senderUserId === viewer.userId,
       },
-      posterUrl: video && video.posterUrl,
-      videoDurationSec: video && video.durationSec,
+      posterUrl: video && posterUrlOf(platform, video, viewer),
+      videoDurationSec: video && durationSecOf(video),
       company: {
         id: company.id,
         slug: company.slug,

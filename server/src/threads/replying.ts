@@ -3,7 +3,7 @@ import type { sendMessageBody } from '@voicemail/contract/shapes';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Acting } from '../accounts';
-import { checkAllowance, spendAllowance } from '../allowances';
+import { checkAllowance } from '../allowances';
 import { publish } from '../live';
 import { queueMail } from '../platform/mail';
 import { claimVideo } from '../videos';
@@ -57,23 +57,24 @@ export async function checkReply(
   if (side === 'holder') {
     const left = repliesLeft(standing.plan, thread.holderReplyCount);
     if (left === 0) throw new Refusal('reply_cap');
-  } else {
-    if (thread.status === 'closed') {
-      await checkRoomForOpenThread(tx, userId, thread.companyId);
-    }
-    await checkAllowance(acting, 'messages');
+    return () => appendMessage(acting, conversation, message, video);
   }
-  return () => appendMessage(acting, conversation, message, video);
+  if (thread.status === 'closed') {
+    await checkRoomForOpenThread(tx, userId, thread.companyId);
+  }
+  const countMessage = await checkAllowance(acting, 'messages');
+  return async () => {
+    await countMessage();
+    return appendMessage(acting, conversation, message, video);
+  };
 }
 
 export async function appendMessage(
-  acting: Acting,
+  { platform, tx, userId, signInId }: Acting,
   { thread, side, parties }: Conversation,
   { id, text = null }: NewMessage,
   video: VideoRow | null
 ): Promise<Message> {
-  const { platform, tx, userId, signInId } = acting;
-  if (side === 'caller') await spendAllowance(acting, 'messages');
   const message = {
     id,
     threadId: thread.id,

@@ -69,6 +69,7 @@ export async function indexThreads(tx: Transaction, which: SQL): Promise<void> {
     .select({ id: threads.id })
     .from(threads)
     .where(which)
+    .orderBy(threads.id)
     .for('key share');
   const rows = await tx
     .select({ thread: threads, name: users.displayName, phone: users.phone })

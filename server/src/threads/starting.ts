@@ -3,8 +3,9 @@ import type { startThreadBody } from '@voicemail/contract/shapes';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Acting } from '../accounts';
-import { checkAllowance, spendAllowance } from '../allowances';
+import { checkAllowance } from '../allowances';
 import { unknownCompanyRefusal } from '../companies';
+import { isReachable, isSuspended } from '../companies/reach';
 import { companies } from '../companies/tables';
 import { findCategory } from '../greetings';
 import { findMailbox } from '../subscriptions';
@@ -12,7 +13,6 @@ import type { VideoRow } from '../videos/tables';
 import { findBlocks } from './blocks';
 import { checkRoomForOpenThread, lockConversation } from './parties';
 import { presentThread } from './present';
-import { isReachable, isSuspended } from '../companies/reach';
 import { appendMessage, findSentMessage } from './replying';
 import { indexThreads } from './searchIndex';
 import { threads } from './tables';
@@ -46,14 +46,15 @@ export async function checkNewThread(
   });
   if (blocks.blockByHolder) throw new Refusal('not_accepting');
   await checkRoomForOpenThread(tx, userId, companyId);
-  await checkAllowance(acting, 'threads');
-  await checkAllowance(acting, 'messages');
+  const countThread = await checkAllowance(acting, 'threads');
+  const countMessage = await checkAllowance(acting, 'messages');
   const category = await findCategory(platform, tx, newThread);
   // The thread is new, so any message with this id is refused as another's.
   await findSentMessage(acting, id, message);
 
   return async () => {
-    await spendAllowance(acting, 'threads');
+    await countThread();
+    await countMessage();
     await tx.insert(threads).values({
       id,
       companyId,

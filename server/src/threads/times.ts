@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Platform, Transaction } from '../platform';
-import type { ThreadRow } from './tables';
+import { announceThreads } from './announcing';
+import { threads, type ThreadRow } from './tables';
 
 /** Two nodes' clocks may differ by this much, and neither be wrong. */
 const CLOCK_SKEW_MS = 5 * 60_000;
@@ -28,10 +29,10 @@ export async function dateNextMessage(
  * More than a day's worth says that the clock is behind instead, and is left.
  */
 export async function redateFromWrongClock(
-  { clock }: Platform,
+  platform: Platform,
   tx: Transaction
 ): Promise<boolean> {
-  const now = clock.now().getTime();
+  const now = platform.clock.now().getTime();
   const farAhead = new Date(now + CLOCK_SKEW_MS).toISOString();
   const isMisdated = sql`last_message_at > ${farAhead}`;
   // Asked on every send, so it is kept to one look in an index.
@@ -40,7 +41,7 @@ export async function redateFromWrongClock(
   );
   if (latest.rows.length === 0) return false;
 
-  const { rows } = await tx.execute(sql`
+  const { rows } = await tx.execute<{ id: string }>(sql`
     with cluster as (
       select max(last_message_at) - ${new Date(now - 1).toISOString()}::timestamptz as lead
       from threads left join messages on thread_id = threads.id and created_at > ${farAhead}
@@ -56,7 +57,13 @@ export async function redateFromWrongClock(
       update messages set created_at = created_at - back from shift, moved
       where thread_id = moved.id and created_at > ${farAhead}
     )
-    select 1 from moved limit 1
+    select id from moved
   `);
-  return rows.length > 0;
+  const ids = rows.map(({ id }) => id);
+  await announceThreads(
+    platform,
+    tx,
+    sql`${threads.id} = any(${sql.param(ids)}::uuid[])`
+  );
+  return ids.length > 0;
 }

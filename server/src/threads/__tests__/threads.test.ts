@@ -353,8 +353,12 @@ describe('a wrong clock', () => {
 
   test('that was ahead leaves nothing in the future, even if nobody writes', async () => {
     const { holder, id, path, older, started } = await afterThirtyDaysAhead();
+    const live = await connectLive(holder);
     const { items } = await holder.ok('GET', '/threads');
     expect(items.map(thread => thread.id)).toEqual([started, id, older]);
+    await expect
+      .poll(() => live.events)
+      .toContainEqual({ type: 'thread', threadId: id });
     expect(Date.parse(items[0].lastMessageAt)).toBeLessThanOrEqual(now());
     expect(Math.max(...(await timesIn(holder, path)))).toBeLessThanOrEqual(
       now()
