@@ -3,16 +3,26 @@ import { rm, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { z } from 'zod';
 import type { S3Config } from '../config';
-import { OperatorError } from '../errors';
+import { OperatorError, StorageOutage } from '../errors';
 import { openForWriting, requireFreeSpace } from '../files';
 import { describeError } from '../log';
 import type { Scratch } from '../scratch';
 import { checkedKey, checkedPrefix, isKey } from './keys';
-import { callS3, type S3Call } from './s3Request';
+import { callS3, parseXml, type S3Call } from './s3Request';
 import type { Storage, StoredObject } from './types';
 
-const LISTED_OBJECT = /<Key>(.*?)<\/Key>.*?<Size>(\d+)<\/Size>/gs;
+const listingShape = z.object({
+  ListBucketResult: z.object({
+    Contents: z
+      .array(z.object({ Key: z.string(), Size: z.coerce.number() }))
+      .default([]),
+    NextContinuationToken: z.string().optional(),
+  }),
+});
+
+type Listing = z.infer<typeof listingShape>['ListBucketResult'];
 
 export async function openS3Storage(
   s3: S3Config,
@@ -20,8 +30,17 @@ export async function openS3Storage(
 ): Promise<Storage> {
   const call = async (request: S3Call): Promise<string> =>
     text(await callS3(s3, request));
-  const listPage = (query: Record<string, string>): Promise<string> =>
-    call({ method: 'GET', key: '', query: { 'list-type': '2', ...query } });
+
+  async function listPage(query: Record<string, string>): Promise<Listing> {
+    const body = await call({
+      method: 'GET',
+      key: '',
+      query: { 'list-type': '2', ...query },
+    });
+    const { data } = listingShape.safeParse(parseXml(body));
+    if (!data) throw new StorageOutage('S3 did not answer with a listing');
+    return data.ListBucketResult;
+  }
 
   async function upload(key: string, path: string): Promise<number> {
     const { size } = await stat(path);
@@ -37,12 +56,12 @@ export async function openS3Storage(
   async function* list(prefix: string): AsyncIterable<StoredObject> {
     const query: Record<string, string> = { prefix: checkedPrefix(prefix) };
     for (;;) {
-      const page = await listPage(query);
-      for (const [, key = '', size] of page.matchAll(LISTED_OBJECT)) {
-        if (isKey(key)) yield { key, size: Number(size) };
-        query['start-after'] = key;
+      const { Contents, NextContinuationToken } = await listPage(query);
+      for (const { Key, Size } of Contents) {
+        if (isKey(Key)) yield { key: Key, size: Size };
       }
-      if (!page.includes('<IsTruncated>true<')) return;
+      if (!NextContinuationToken) return;
+      query['continuation-token'] = NextContinuationToken;
     }
   }
 

@@ -1,16 +1,31 @@
 import { AwsV4Signer } from 'aws4fetch';
+import { XMLParser } from 'fast-xml-parser';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { pipeline, Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { z } from 'zod';
 import type { S3Config } from '../config';
 import { MissingObject, StorageOutage } from '../errors';
 
 const SILENCE_LIMIT_MS = 30_000;
 
-/** A healthy S3 answers 500 or 503 now and then, and expects to be asked again. */
 const RETRY_WAITS_MS = [100, 400, 1600];
+const PASSING_STATUSES = [408, 429];
+const PASSING_CODES = /^(RequestTimeout|SlowDown|Throttl|RequestThrottled)/;
+
+class PassingFault extends StorageOutage {}
+
+const errorShape = z.object({ Error: z.object({ Code: z.string() }) });
+const xmlParser = new XMLParser({
+  parseTagValue: false,
+  isArray: name => name === 'Contents',
+});
+
+export function parseXml(body: string): unknown {
+  return xmlParser.parse(body);
+}
 
 export interface S3Call {
   method: 'GET' | 'PUT' | 'DELETE';
@@ -47,28 +62,43 @@ async function send(
     });
     request.on('timeout', () => request.destroy(new Error('Timed out')));
     request.on('error', cause =>
-      reject(new StorageOutage('S3 did not answer', { cause }))
+      reject(new PassingFault('S3 did not answer', { cause }))
     );
     request.on('response', resolve);
     pipeline(body?.() ?? Readable.from([]), request, () => {});
   });
 }
 
+/** Sends it once. What S3's guide says to send again is a `PassingFault`. */
+async function attempt(s3: S3Config, call: S3Call): Promise<IncomingMessage> {
+  const response = await send(s3, call);
+  const { statusCode = 0 } = response;
+  if (statusCode < 300) return response;
+
+  const code = await text(response)
+    .then(body => errorShape.parse(parseXml(body)).Error.Code)
+    .catch(() => '');
+  if (code === 'NoSuchKey') throw new MissingObject(call.key);
+  const isPassing =
+    statusCode >= 500 ||
+    PASSING_STATUSES.includes(statusCode) ||
+    PASSING_CODES.test(code);
+  const Fault = isPassing ? PassingFault : StorageOutage;
+  throw new Fault(`S3 answered ${statusCode} ${code}`.trim());
+}
+
+/** Every call that we make can be repeated. A longer outage is for the job or the app to wait out. */
 export async function callS3(
   s3: S3Config,
   call: S3Call
 ): Promise<IncomingMessage> {
-  let response = await send(s3, call);
   for (const waitMs of RETRY_WAITS_MS) {
-    if ((response.statusCode ?? 0) < 500) break;
-    await text(response);
-    await sleep(waitMs);
-    response = await send(s3, call);
+    try {
+      return await attempt(s3, call);
+    } catch (error) {
+      if (!(error instanceof PassingFault)) throw error;
+    }
+    await sleep(waitMs * (0.5 + Math.random() / 2));
   }
-
-  const { statusCode = 0 } = response;
-  if (statusCode < 300) return response;
-  const code = /<Code>(\w+)</.exec(await text(response))?.[1];
-  if (code === 'NoSuchKey') throw new MissingObject(call.key);
-  throw new StorageOutage(`S3 answered ${statusCode} ${code ?? ''}`.trim());
+  return attempt(s3, call);
 }
