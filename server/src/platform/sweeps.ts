@@ -1,10 +1,8 @@
-import { setMaxListeners } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Clock } from './clock';
 import type { Logger } from './log';
 
-const FIRST_UPKEEP_MS = 30_000;
-const STEADY_FOR_MS = 5 * 60_000;
+const FIRST_UPKEEP_MS = 50_000;
+const STEADY_MS = 5 * 60_000;
 const MOST_DRIFT_MS = 60_000;
 
 type Run = () => Promise<unknown>;
@@ -13,7 +11,9 @@ interface Sweep {
   name: string;
   everyMs: number;
   run: Run;
-  waitUntilDue: () => Promise<unknown>;
+  mayEraseByAge: boolean;
+  timer?: NodeJS.Timeout;
+  latestRun?: Promise<unknown>;
 }
 
 /**
@@ -23,26 +23,21 @@ interface Sweep {
 export class Sweeps {
   private readonly sweeps: Sweep[] = [];
   private readonly catchUps: { name: string; run: Run }[] = [];
-  private readonly stopping = new AbortController();
-  private loops: Promise<void>[] = [];
+  private isRunning = false;
 
   constructor(
     private readonly clock: Clock,
     private readonly log: Logger
-  ) {
-    setMaxListeners(0, this.stopping.signal);
-  }
+  ) {}
 
-  /** It may erase by age: each run waits until the clock has been steady for five minutes. */
+  /** It may erase by age: it believes a start, or a jump of the clock, only after five minutes. */
   add(name: string, everyMs: number, run: Run): void {
-    const waitUntilDue = (): Promise<void> => this.waitForSteadyClock();
-    this.sweeps.push({ name, everyMs, run, waitUntilDue });
+    this.sweeps.push({ name, everyMs, run, mayEraseByAge: true });
   }
 
   /** For work that erases nothing by age. It first runs soon after the start. */
   addUpkeep(name: string, everyMs: number, run: Run): void {
-    const waitUntilDue = (): Promise<void> => this.wait(FIRST_UPKEEP_MS);
-    this.sweeps.push({ name, everyMs, run, waitUntilDue });
+    this.sweeps.push({ name, everyMs, run, mayEraseByAge: false });
   }
 
   /** Brings an older release's data up to date, at each start and after a restore. */
@@ -63,37 +58,32 @@ export class Sweeps {
   }
 
   start(): void {
-    // A loop ends only by its wait being aborted.
-    this.loops = this.sweeps.map(sweep => this.repeat(sweep).catch(() => {}));
+    this.isRunning = true;
+    for (const sweep of this.sweeps) {
+      this.schedule(sweep, sweep.mayEraseByAge ? STEADY_MS : FIRST_UPKEEP_MS);
+    }
   }
 
   async stop(): Promise<void> {
-    this.stopping.abort();
-    await Promise.all(this.loops);
+    this.isRunning = false;
+    for (const sweep of this.sweeps) clearTimeout(sweep.timer);
+    await Promise.all(this.sweeps.map(sweep => sweep.latestRun));
   }
 
-  private async repeat(sweep: Sweep): Promise<void> {
-    const { name, everyMs, run, waitUntilDue } = sweep;
-    for (;;) {
-      const waitBegan = performance.now();
-      await waitUntilDue();
-      await run().catch(err => this.log.error({ err, name }, 'Sweep failed'));
-      await this.wait(Math.max(everyMs - (performance.now() - waitBegan), 0));
-    }
-  }
-
-  /** Timers don't follow the clock, so they show when it has jumped. */
-  private async waitForSteadyClock(): Promise<void> {
-    for (;;) {
-      const expected = this.clock.now().getTime() + STEADY_FOR_MS;
-      await this.wait(STEADY_FOR_MS);
-      const driftMs = this.clock.now().getTime() - expected;
-      if (Math.abs(driftMs) < MOST_DRIFT_MS) return;
-      this.log.warn({ driftMs }, 'The clock jumped, so a sweep waits');
-    }
-  }
-
-  private wait(ms: number): Promise<void> {
-    return sleep(ms, undefined, { signal: this.stopping.signal });
+  private schedule(sweep: Sweep, delayMs: number): void {
+    if (!this.isRunning) return;
+    const { name, everyMs, run, mayEraseByAge } = sweep;
+    const dueAt = this.clock.now().getTime() + delayMs;
+    sweep.timer = setTimeout(() => {
+      // Timers don't follow the clock, so they show when it has jumped.
+      const jumpMs = this.clock.now().getTime() - dueAt;
+      if (mayEraseByAge && Math.abs(jumpMs) > MOST_DRIFT_MS) {
+        this.log.warn({ sweep: name }, 'The clock jumped, so a sweep waits');
+        return this.schedule(sweep, STEADY_MS);
+      }
+      sweep.latestRun = run()
+        .catch(err => this.log.error({ err, sweep: name }, 'Sweep failed'))
+        .then(() => this.schedule(sweep, everyMs));
+    }, delayMs);
   }
 }
