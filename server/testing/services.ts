@@ -87,11 +87,21 @@ function postgresProgram(name: string): string {
   return join(DEBIAN_POSTGRES, String(newest), 'bin', name);
 }
 
+export function runPostgresProgram(name: string, args: string[]): void {
+  execFileSync(postgresProgram(name), args);
+}
+
 /** PostgreSQL refuses to run as root. */
 function unprivilegedUser(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
   return { uid: id('-u'), gid: id('-g') };
+}
+
+async function connectOnce(url: string): Promise<void> {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.end();
 }
 
 export async function startPostgres(): Promise<Service> {
@@ -138,11 +148,42 @@ export async function startPostgres(): Promise<Service> {
         ],
         options
       ),
-    async probe() {
-      const client = new pg.Client(url);
-      await client.connect();
-      await client.end();
-    },
+    probe: () => connectOnce(url),
+  });
+}
+
+/** PgBouncer in session mode, with its default settings, in front of `databaseUrl`. */
+export async function startPgBouncer(databaseUrl: string): Promise<Service> {
+  const folder = makeTempFolder();
+  const user = unprivilegedUser();
+  if (user) chownSync(folder, user.uid, user.gid);
+  const [port] = await freePorts(1);
+  const url = new URL(databaseUrl);
+  const settings = `
+[databases]
+* = host=${url.hostname} port=${url.port}
+[pgbouncer]
+listen_addr = 127.0.0.1
+listen_port = ${port}
+unix_socket_dir =
+pool_mode = session
+auth_type = trust
+auth_file = users.txt`;
+  writeFileSync(join(folder, 'pgbouncer.ini'), settings);
+  writeFileSync(join(folder, 'users.txt'), `"${url.username}" ""\n`);
+  url.port = String(port);
+
+  return runService({
+    env: { DATABASE_URL: url.href },
+    folder,
+    crashSignal: 'SIGKILL',
+    launch: () =>
+      spawn('pgbouncer', ['pgbouncer.ini'], {
+        ...user,
+        cwd: folder,
+        env: { ...process.env, PATH: `${process.env.PATH}:/usr/sbin` },
+      }),
+    probe: () => connectOnce(url.href),
   });
 }
 
@@ -205,7 +246,7 @@ export async function startSeaweed(): Promise<Service> {
             PATH: process.env.PATH,
             HOME: folder,
             WEED_MASTER_VOLUME_GROWTH_COPY_1: '1',
-          },
+          } as Cluster as NodeJS.ProcessEnv,
         }
       ),
     // It answers well before it can store anything.

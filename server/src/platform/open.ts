@@ -10,6 +10,7 @@ import type { Database } from './database/types';
 import { errorCode, OperatorError } from './errors';
 import { makeDurableFolder } from './files';
 import { Jobs, startBoss } from './jobs';
+import { bringJobsBackToNow } from './jobTimes';
 import { createLog, type Logger } from './log';
 import { openScratch, type Scratch } from './scratch';
 import { openSigner, type Signer } from './signer';
@@ -18,7 +19,8 @@ import { openS3Storage } from './storage/s3';
 import type { Storage } from './storage/types';
 import { Sweeps } from './sweeps';
 
-const TIDY_EVERY_MS = 10 * 60_000;
+const UPKEEP_EVERY_MS = 10 * 60_000;
+const JOB_TIMES_EVERY_MS = 60_000;
 const JOB_DRAIN_MS = 5000;
 
 export interface Platform {
@@ -91,9 +93,12 @@ export async function openPlatform(
     closers.push(bus.close);
     const sweeps = new Sweeps(clock, log);
     closers.push(() => sweeps.stop());
-    if (connection.tidy) sweeps.addUpkeep('database', TIDY_EVERY_MS, connection.tidy);
-
     const { db } = connection;
+    sweeps.addUpkeep('database', UPKEEP_EVERY_MS, connection.upkeep);
+    sweeps.addUpkeep('job times', JOB_TIMES_EVERY_MS, () =>
+      bringJobsBackToNow(db)
+    );
+
     const signer = await openSigner({ db, bus, log });
     return {
       config,

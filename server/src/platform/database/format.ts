@@ -3,15 +3,23 @@ import { randomBytes } from 'node:crypto';
 import { MIGRATIONS_DIR } from '../../paths';
 import { errorCode, OperatorError } from '../errors';
 import { installation } from '../tables';
+import { keepTextOutOfStatistics } from './statistics';
 import type { Connection, Database } from './types';
 
 const UNDEFINED_TABLE = '42P01';
 
 type Installation = typeof installation.$inferSelect;
 
+/** Each one's statements. */
+export function readMigrations(): string[][] {
+  return readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }).map(
+    migration => migration.sql
+  );
+}
+
 /** Each migration makes a new format, so nobody has a number to forget. */
 export function currentFormatVersion(): number {
-  return readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }).length;
+  return readMigrations().length;
 }
 
 export function refuseNewerFormat(what: string, formatVersion: number): void {
@@ -37,6 +45,9 @@ export function prepareDatabase(connection: Connection): Promise<void> {
     const found = await readInstallation(connection.db);
     if (found) refuseNewerFormat('The database', found.formatVersion);
     await migrate();
+    await keepTextOutOfStatistics(connection.db);
+    // Format 1 left deleted rows' bytes in the free space of its pages.
+    if (found?.formatVersion === 1) await connection.rewriteFiles?.();
     const row = {
       id: 1,
       formatVersion: currentFormatVersion(),

@@ -5,6 +5,7 @@ import { MIGRATIONS_DIR } from '../../paths';
 import { OperatorError } from '../errors';
 import type { Logger } from '../log';
 import type { Connection, Database } from './types';
+import { postgresUpkeep } from './upkeep';
 
 /** Drizzle's own version never returns a connection whose BEGIN failed, so outages would drain the pool. */
 function poolDatabase(pool: pg.Pool): Database {
@@ -32,7 +33,9 @@ export async function openPostgres(
     max: 10,
     keepAlive: true,
     // Frees the locks of a node that vanished in the middle of a transaction.
-    idle_in_transaction_session_timeout: 60_000,
+    // As a startup parameter, PgBouncer would refuse it.
+    onConnect: client =>
+      client.query(`SET idle_in_transaction_session_timeout = '60s'`),
   });
   pool.on('error', err => log.warn({ err }, 'Lost a database connection'));
   // A lent connection's query reports its loss. Unheard, the event would end the process.
@@ -43,8 +46,10 @@ export async function openPostgres(
     throw new OperatorError(`DATABASE_URL did not connect: ${error.message}`);
   });
 
+  const db = poolDatabase(pool);
   return {
-    db: poolDatabase(pool),
+    db,
+    upkeep: postgresUpkeep(db),
     bossOptions: { ...options, max: 4 },
     async upgrade(work) {
       const client = await pool.connect();

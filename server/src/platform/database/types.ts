@@ -23,7 +23,9 @@ export interface Connection {
   upgrade<Result>(
     work: (migrate: () => Promise<void>) => Promise<Result>
   ): Promise<Result>;
-  /** Housekeeping that a database server would do by itself. */
-  tidy?(): Promise<void>;
+  /** Housekeeping, which also clears what it can of erased accounts' traces. */
+  upkeep(): Promise<void>;
+  /** Copies every table afresh, where the files are ours to look after. */
+  rewriteFiles?(): Promise<void>;
   close(): Promise<void>;
 }

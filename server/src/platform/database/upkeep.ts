@@ -1,0 +1,97 @@
+import { sql } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Database } from './types';
+
+/** The embedded database has one connection, so requests wait for each statement. */
+const REST_PER_MS_OF_WORK = 3;
+
+const ERASURES_SO_FAR = `
+  SELECT pg_postmaster_start_time() || ' ' || pg_stat_get_tuples_deleted('users'::regclass)`;
+
+const VACUUM_OWN_TABLES = `
+  SELECT format('VACUUM (TRUNCATE false) %s', relid::regclass)
+  FROM pg_stat_user_tables WHERE schemaname = 'public'`;
+
+/** And those whose transaction ids are getting old, which only a vacuum renews. */
+const VACUUM_CHANGED_TABLES = `
+  SELECT format('VACUUM %s', oid::regclass) FROM pg_class
+  WHERE relkind = 'r' AND (age(relfrozenxid) > 200000000
+    OR pg_stat_get_dead_tuples(oid) + pg_stat_get_ins_since_vacuum(oid) > 0)`;
+
+/** Autovacuum's own threshold: a tenth of the rows has changed. */
+const ANALYZE_STALE_TABLES = `
+  SELECT format('ANALYZE %s', relid::regclass) FROM pg_stat_user_tables
+  JOIN pg_class ON pg_class.oid = relid
+  WHERE n_mod_since_analyze > greatest(reltuples / 10, 0)`;
+
+/** A b-tree keeps copies of some keys as signposts, after their rows have gone. */
+const REINDEX_NAMES = `
+  SELECT format('REINDEX INDEX %s', indexrelid::regclass) FROM pg_index
+  JOIN pg_class ON pg_class.oid = indexrelid JOIN pg_am ON pg_am.oid = relam
+  WHERE indrelid IN ('users'::regclass, 'companies'::regclass)
+    AND amname = 'btree' AND 0 <> ANY (indcollation)`;
+
+/** Live events name their sender, and stay in a file until its 32 pages are full. */
+const FILL_EVENTS_FILE = Array<string>(40).fill(
+  `SELECT pg_notify('filler', repeat(' ', 7900))`
+);
+
+/** Format 1 left used log files in line to be written over. */
+const SPARE_LOG_FILES = `
+  SELECT name FROM pg_ls_waldir() WHERE name > pg_walfile_name(pg_current_wal_lsn())`;
+
+async function ask(db: Database, query: string): Promise<string[]> {
+  const { rows } = await db.execute<Record<string, string>>(sql.raw(query));
+  return rows.flatMap(row => Object.values(row));
+}
+
+async function runGently(db: Database, statements: string[]): Promise<void> {
+  for (const statement of statements) {
+    const began = performance.now();
+    await db.execute(sql.raw(statement));
+    await sleep((performance.now() - began) * REST_PER_MS_OF_WORK);
+  }
+}
+
+/** Tells `work` whether an account may have been erased since it last ran to its end. */
+function watchingErasures(
+  db: Database,
+  work: (hasErased: boolean) => Promise<void>
+): () => Promise<void> {
+  let dealtWith: string | undefined;
+  return async () => {
+    await ask(db, 'SELECT pg_stat_force_next_flush()');
+    const [erasures] = await ask(db, ERASURES_SO_FAR);
+    await work(erasures !== dealtWith);
+    dealtWith = erasures;
+  };
+}
+
+/**
+ * What autovacuum and the checkpointer would do. After an erasure it also leaves
+ * no trace in the files: `wipeFreeSpace` clears what the vacuum frees, and the log is replaced.
+ */
+export function embeddedUpkeep(db: Database): () => Promise<void> {
+  return watchingErasures(db, async hasErased => {
+    // A crash loses the counts of changes, so they can't be relied on for this.
+    if (hasErased) await runGently(db, await ask(db, VACUUM_OWN_TABLES));
+    await runGently(db, await ask(db, VACUUM_CHANGED_TABLES));
+    await runGently(db, await ask(db, ANALYZE_STALE_TABLES));
+    await runGently(db, ['CHECKPOINT']);
+    if (!hasErased) return;
+
+    await runGently(db, await ask(db, REINDEX_NAMES));
+    await runGently(db, FILL_EVENTS_FILE);
+    for (let isLogStale = true; isLogStale;) {
+      isLogStale = (await ask(db, SPARE_LOG_FILES)).length > 0;
+      await runGently(db, ['SELECT pg_switch_wal()', 'CHECKPOINT']);
+    }
+  });
+}
+
+/** Autovacuum leaves a large table's few erased rows in place for a long time. */
+export function postgresUpkeep(db: Database): () => Promise<void> {
+  return watchingErasures(db, async hasErased => {
+    if (hasErased) await runGently(db, await ask(db, VACUUM_OWN_TABLES));
+  });
+}
