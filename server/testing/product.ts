@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Greeting, Thread, UpdateUserBody } from '@voicemail/contract';
 import { eq } from 'drizzle-orm';
-import { afterAll } from 'vitest';
+import { afterAll, vi } from 'vitest';
 import type { Reply } from '../../testing/apiClient';
 import {
   openBusiness,
@@ -57,7 +57,12 @@ export async function readPages(account: Account, path: string) {
  */
 function videoCopier({ url, platform: { db, storage }, clock }: TestServer) {
   async function processOne(): Promise<VideoRow> {
-    const { id } = await uploadVideo(await signIn(url));
+    const owner = await signIn(url);
+    const { id } = await uploadVideo(owner);
+    await vi.waitUntil(
+      async () => (await owner.ok('GET', `/videos/${id}`)).checked,
+      60_000
+    );
     // Claimed, so that no sweep takes it for an abandoned upload.
     const [row] = await db
       .update(videos)

@@ -17,6 +17,7 @@ function schemaHash(): string {
     readFileSync(join(ROOT, 'package.json'), 'utf8')
   );
   return createHash('sha256')
+    .update(readFileSync(join(migrations, 'meta/_journal.json')))
     .update(JSON.stringify(readMigrations()))
     .update(dependencies['@electric-sql/pglite'] + dependencies['pg-boss'])
     .digest('hex')

@@ -1,27 +1,36 @@
-import { sql } from 'drizzle-orm';
+import { execFileSync } from 'node:child_process';
 import {
+  chmodSync,
   cpSync,
   readdirSync,
   readFileSync,
   rmSync,
+  statSync,
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { declareVideo, signIn, type Account } from '../../../testing/scenarios';
 import { startTestServer, type TestServer } from '../../testing';
 import { addSampleData, type SampleData } from '../../testing/addSampleData';
 import { EMBEDDED } from '../../testing/backing';
 import { makeTempFolder } from '../../testing/checkout';
 import { expectSampleData } from '../../testing/expectSampleData';
+import { describeSchema } from '../../testing/inspectData';
 import { forThisTest, tempFolder } from '../../testing/temporary';
-import { runOperation } from '../cli/operations';
-import { backUp } from '../platform/backup/backUp';
-import { restore } from '../platform/backup/restore';
+import { runBackup, runRestore } from '../cli/backups';
+import type { Platform } from '../platform';
 import { RESTORED } from '../platform/bus';
 import { createMemoryStorage } from '../platform/storage/memory';
 import { installation } from '../platform/tables';
 import { videos } from '../videos';
+
+const progress: string[] = [];
+const note = (line: string) => void progress.push(line);
+const backUp = (platform: Platform, to: string) =>
+  runBackup(platform, to, note);
+const restore = (platform: Platform, from: string) =>
+  runRestore(platform, from, note);
 
 const backup = makeTempFolder();
 let source: TestServer;
@@ -38,12 +47,51 @@ beforeAll(async () => {
 
   sample = await addSampleData(source.url);
   caller = await signIn(source.url, 'customer');
+  // Once the checks are over, only the unfinished upload has a part.
+  await vi.waitUntil(
+    () => filesIn(source.dataDir, 'uploads').length === 1,
+    60_000
+  );
+  chmodSync(backup, 0o755);
   await backUp(source.platform, backup);
 });
 afterAll(async () => {
   await Promise.all([source.stop(), target.stop()]);
   rmSync(backup, { recursive: true });
 });
+
+/** The keys under `objects/<prefix>` of a data folder or a backup. */
+function filesIn(folder: string, prefix: string, ending = '') {
+  const root = join(folder, 'objects');
+  return readdirSync(root, { recursive: true, encoding: 'utf8' })
+    .filter(key => key.startsWith(prefix) && key.endsWith(ending))
+    .filter(key =>
+      statSync(join(root, key), { throwIfNoEntry: false })?.isFile()
+    );
+}
+
+function copyOfBackup() {
+  const copy = tempFolder();
+  cpSync(backup, copy, { recursive: true });
+  return copy;
+}
+
+/** Removes one video of a data folder or a backup, and zeroes the other from `offset`. */
+function spoilVideos(folder: string, offset: number) {
+  const [gone, zeroed] = filesIn(folder, 'videos', '.mp4') as [string, string];
+  const pathOf = (key: string) => join(folder, 'objects', key);
+  rmSync(pathOf(gone));
+  writeFileSync(pathOf(zeroed), readFileSync(pathOf(zeroed)).fill(0, offset));
+  return [`${gone} is missing.`, `${zeroed} is damaged.`].sort();
+}
+
+async function faultsOf(command: Promise<string>) {
+  const { message } = await command.then(
+    answer => expect.fail(answer),
+    (error: Error) => error
+  );
+  return message.split('\n').slice(0, -2).sort();
+}
 
 function editManifest(folder: string, changes: object) {
   const path = join(folder, 'manifest.json');
@@ -58,34 +106,78 @@ it.each<[string, (folder: string) => void]>([
     folder => editManifest(folder, { formatVersion: 999 }),
   ],
   [
-    'damaged: it should hold',
-    folder => rmSync(join(folder, 'objects/uploads'), { recursive: true }),
+    'tables/messages.jsonl is damaged',
+    folder => writeFileSync(join(folder, 'tables/messages.jsonl'), ''),
+  ],
+  [
+    'tables/users.jsonl is missing',
+    folder => rmSync(join(folder, 'tables/users.jsonl')),
   ],
   [
     'damaged: messages should have 2 rows',
-    folder => writeFileSync(join(folder, 'tables/messages.jsonl'), ''),
+    folder => {
+      editManifest(folder, { checksums: undefined });
+      writeFileSync(join(folder, 'tables/messages.jsonl'), '');
+    },
   ],
-])('says that a backup is "%s", and loads no row', async (problem, spoil) => {
-  const copy = tempFolder();
-  cpSync(backup, copy, { recursive: true });
+])('says "%s", and loads no row', async (problem, spoil) => {
+  const copy = copyOfBackup();
   spoil(copy);
   await expect(restore(target.platform, copy)).rejects.toThrow(problem);
   expect(await target.platform.db.select().from(videos)).toEqual([]);
 });
 
-async function describeSchema({ platform: { db } }: TestServer) {
-  const { rows } = await db.execute(
-    sql`SELECT indexdef FROM pg_indexes WHERE schemaname = 'public' UNION ALL
-        SELECT pg_get_constraintdef(oid) FROM pg_constraint
-        WHERE connamespace = 'public'::regnamespace ORDER BY 1`
-  );
-  return rows;
-}
+it('is private in a folder made beforehand, and shows its progress', () => {
+  const names = readdirSync(backup, { recursive: true, encoding: 'utf8' });
+  expect(
+    ['.', ...names].filter(name => statSync(join(backup, name)).mode & 0o077)
+  ).toEqual([]);
+  expect(progress).toContain('Copied 2 rows of messages');
+  expect(progress.join()).toMatch(/Copied \d+ files/);
+});
+
+it('has checksums that other tools can check', () => {
+  const args = ['-a', '256', '-c', 'SHA256SUMS'];
+  const report = execFileSync('shasum', args, { cwd: backup }).toString();
+  for (const key of filesIn(backup, '')) expect(report).toContain(`${key}: OK`);
+});
+
+it('names the files that a backup has lost, and restores the rest', async () => {
+  const copy = copyOfBackup();
+  const faults = spoilVideos(copy, 100);
+  const { platform, url } = await forThisTest(startTestServer());
+  expect(await faultsOf(restore(platform, copy))).toEqual(faults);
+
+  const path = `/threads/${sample.threadId}/messages`;
+  const [{ video }] = (await caller.ok('GET', url + path)).items;
+  await expect
+    .poll(async () => (await caller.call('GET', url + video.posterUrl)).status)
+    .toBe(200);
+});
+
+it.each([0, 100])(
+  'names the videos that the storage has lost or zeroed from byte %i, and saves the rest',
+  async offset => {
+    const objects = join(source.dataDir, 'objects');
+    onTestFinished(() =>
+      cpSync(join(backup, 'objects'), objects, { recursive: true })
+    );
+    const faults = spoilVideos(source.dataDir, offset);
+    const folder = tempFolder();
+    expect(await faultsOf(backUp(source.platform, folder))).toEqual(faults);
+    expect(filesIn(folder, '').sort()).toEqual(
+      filesIn(source.dataDir, '').sort()
+    );
+    if (offset > 0) return;
+    const { platform } = await forThisTest(startTestServer());
+    expect(await faultsOf(restore(platform, folder))).toEqual(faults);
+  }
+);
 
 it('restores whole into a running server, sign-ins and signed URLs included', async () => {
-  const schema = await describeSchema(target);
+  const schema = await describeSchema(target.platform.db);
   await restore(target.platform, backup);
-  expect(await describeSchema(target)).toEqual(schema);
+  expect(await describeSchema(target.platform.db)).toEqual(schema);
 
   const { items } = await caller.ok(
     'GET',
@@ -107,11 +199,8 @@ it('restores whole into a running server, sign-ins and signed URLs included', as
 it("won't back up a database without its videos", async () => {
   const storage = createMemoryStorage();
   await expect(
-    runOperation(
-      { ...source.platform, storage },
-      { command: 'backup', folder: tempFolder() }
-    )
-  ).rejects.toThrow(/holds none of the database's newest videos.*DATA_DIR/);
+    backUp({ ...source.platform, storage }, tempFolder())
+  ).rejects.toThrow(/holds no video at all.*DATA_DIR/);
 });
 
 it('overwrites neither a folder nor a database', async () => {
@@ -123,11 +212,16 @@ it('overwrites neither a folder nor a database', async () => {
   expect(readdirSync(backup, { recursive: true })).toEqual(before);
 });
 
-it('carries a video that is being processed, though its parts go meanwhile', async () => {
+it('restores an upload whose last part came and went during the backup, which then resumes', async () => {
   const { storage, db } = source.platform;
   const { videoId, restBase64, restRange } = sample.unfinished;
-  const status = async (url: string) =>
-    (await caller.ok('GET', `${url}/videos/${videoId}`)).status;
+  const sendRest = (url: string) =>
+    caller.ok(
+      'PUT',
+      `${url}/videos/${videoId}/content`,
+      Buffer.from(restBase64, 'base64'),
+      { 'content-range': restRange }
+    );
 
   // The job is held until the tables are copied, and finishes before the last pass.
   let release = () => {};
@@ -137,30 +231,22 @@ it('carries a video that is being processed, though its parts go meanwhile', asy
     await released;
     return putFile(...args);
   });
-  await caller.ok(
-    'PUT',
-    `/videos/${videoId}/content`,
-    Buffer.from(restBase64, 'base64'),
-    {
-      'content-range': restRange,
-    }
-  );
   const transaction: typeof db.transaction = async (...args) => {
+    await sendRest(source.url);
     const result = await db.transaction(...args);
     release();
-    await expect
-      .poll(() => storage.list('uploads/')[Symbol.asyncIterator]().next())
-      .toMatchObject({ done: true });
+    await expect.poll(() => filesIn(source.dataDir, 'uploads')).toEqual([]);
     return result;
   };
   const folder = tempFolder();
-  const manifest = await backUp(
-    { ...source.platform, db: { transaction } as typeof db },
-    folder
-  );
-  expect(manifest.jobs).toHaveLength(1);
+  const slowDb = Object.assign(Object.create(db), { transaction });
+  await backUp({ ...source.platform, db: slowDb }, folder);
 
   const restored = await forThisTest(startTestServer());
   await restore(restored.platform, folder);
-  await expect.poll(() => status(restored.url)).toBe('ready');
+  const read = () => caller.ok('GET', `${restored.url}/videos/${videoId}`);
+  const { sizeBytes, received } = await read();
+  expect(received).toEqual([[0, sizeBytes - 100]]);
+  await sendRest(restored.url);
+  await expect.poll(read).toMatchObject({ status: 'ready' });
 });

@@ -7,6 +7,14 @@ Usage
   voicemail plan <company> <single|tree> [--ends YYYY-MM-DD]
                             Set a company's plan, by its link or slug. It renews
                             monthly, or runs through the given day (UTC).
+  voicemail plan <company> --end-now
+                            End its plan at once, which shuts its mailbox
+  voicemail companies       List the companies, with their plans and disk use
+  voicemail reports         List what users have reported, newest first
+  voicemail suspend <account>, voicemail unsuspend <account>
+                            Shut an account out, or let it back in. An account is
+                            a user's id, or the link of the company that they own.
+  voicemail erase <account> Erase a suspended account, for good
   voicemail backup <folder> Copy everything into a new folder
   voicemail restore <folder>
                             Load a backup into an empty database and storage
@@ -22,6 +30,13 @@ Settings, from the environment
   GOOGLE_CLIENT_IDS         OAuth client ids, the web client's first
   OPERATOR_CONTACT          The email address that a business asks for a plan
   TEST_PURCHASES            true lets anyone take a plan for free, for a pilot
+  SINGLE_BOX_PRICE, TREE_BOX_PRICE
+                            The prices that Plan shows, such as "$19 a month"
+  TERMS_URL, PRIVACY_URL    Pages that Welcome and Settings link to
+  SMTP_URL, MAIL_FROM, MAIL_DELAY_SECONDS
+                            Mail about a message that stays unread this long (60)
+  DAILY_MESSAGES, DAILY_THREADS, DAILY_UPLOAD_GIB, DAILY_LINKS
+                            What one account may use in a day (1000, 100, 20, 10)
   DATABASE_URL              PostgreSQL, in place of the embedded database
   S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_REGION
                             S3-compatible storage, in place of the disk

@@ -4,6 +4,7 @@ import { OperatorError } from '../platform/errors';
 import { openPlatform, type OpenPlatform } from '../platform/open';
 import { handToServer } from './control';
 import { runOperation, type Operation } from './operations';
+import { nowAndThen } from './progress';
 
 /** Opens the data itself, unless a running server holds it. */
 export async function operate(
@@ -23,12 +24,13 @@ export async function operate(
     platform = await openPlatform(config);
   } catch (error) {
     const answer =
-      error instanceof DataDirInUse && (await handToServer(dataDir, operation));
+      error instanceof DataDirInUse &&
+      (await handToServer(dataDir, operation, console.error));
     if (!answer) throw error;
     return answer;
   }
   try {
-    return await runOperation(platform, operation);
+    return await runOperation(platform, operation, nowAndThen(console.error));
   } finally {
     await platform.close();
   }

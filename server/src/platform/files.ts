@@ -28,7 +28,7 @@ export async function openForWriting(
   path: string,
   options?: CreateWriteStreamOptions
 ): Promise<WriteStream> {
-  return (await open(path, 'w')).createWriteStream(options);
+  return (await open(path, 'w', 0o600)).createWriteStream(options);
 }
 
 export interface FileLock {

@@ -3,8 +3,14 @@ import { actAs } from '../accounts';
 import { hasSlug } from '../companies';
 import type { Platform } from '../platform';
 import { startedPlan } from './changes';
-import { findMailbox, requireOwnMailbox, saveSubscription } from './mailbox';
+import {
+  findMailbox,
+  requireOwnMailbox,
+  saveSubscription,
+  type Mailbox,
+} from './mailbox';
 import { presentSubscription } from './present';
+import type { SubscriptionRow } from './tables';
 
 export interface PlanOrder {
   slug: string;
@@ -13,28 +19,52 @@ export interface PlanOrder {
   endsAt: Date | null;
 }
 
+async function changePlanOf(
+  platform: Platform,
+  slug: string,
+  change: (mailbox: Mailbox, now: Date) => SubscriptionRow
+): Promise<Subscription> {
+  const found = await findMailbox(platform, platform.db, hasSlug(slug));
+  const userId = found?.company.ownerUserId;
+  if (!userId) {
+    throw new Refusal('not_found', `No company has the link "${slug}".`);
+  }
+  return actAs(platform, { userId }, async acting => {
+    const mailbox = await requireOwnMailbox(platform, acting.tx, userId);
+    const changed = change(mailbox, platform.clock.now());
+    return presentSubscription(
+      await saveSubscription(acting, mailbox.company, changed)
+    );
+  });
+}
+
+function endingAt(end: Date): Partial<SubscriptionRow> {
+  return {
+    anchorAt: end,
+    currentPeriodEnd: end,
+    pendingPlan: null,
+    renews: false,
+    fixedTerm: true,
+  };
+}
+
 /** Takes effect at once, unlike a change that the holder makes. */
-export async function setPlanByOperator(
+export function setPlanByOperator(
   platform: Platform,
   { slug, plan, endsAt }: PlanOrder
 ): Promise<Subscription> {
-  const found = await findMailbox(platform, platform.db, hasSlug(slug));
-  const ownerUserId = found?.company.ownerUserId;
-  if (!ownerUserId) {
-    throw new Refusal('not_found', `No company has the link "${slug}".`);
-  }
-  const owner = { userId: ownerUserId };
-  return actAs(platform, owner, async acting => {
-    const mailbox = await requireOwnMailbox(platform, acting.tx, ownerUserId);
-    const standing = await saveSubscription(acting, mailbox.company, {
-      ...startedPlan(mailbox, plan, platform.clock.now(), 'operator'),
-      ...(endsAt && {
-        anchorAt: endsAt,
-        currentPeriodEnd: endsAt,
-        renews: false,
-        fixedTerm: true,
-      }),
-    });
-    return presentSubscription(standing);
+  return changePlanOf(platform, slug, (mailbox, now) => ({
+    ...startedPlan(mailbox, plan, now, 'operator'),
+    ...(endsAt && endingAt(endsAt)),
+  }));
+}
+
+export function endPlanByOperator(
+  platform: Platform,
+  slug: string
+): Promise<Subscription> {
+  return changePlanOf(platform, slug, ({ standing }, now) => {
+    if (standing?.running) return { ...standing, ...endingAt(now) };
+    throw new Refusal('invalid', `${slug} has no plan that is running.`);
   });
 }

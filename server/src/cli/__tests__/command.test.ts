@@ -65,6 +65,42 @@ describe('a running server', () => {
     await expectSampleData(server.url, sample);
   });
 
+  it('shows reports and companies, and suspends, ends a plan and erases', async () => {
+    const run = async (...args: string[]) => {
+      const { code, output } = await runCommand(args, server.env);
+      return `${code}: ${output}`;
+    };
+    const caller = await signIn(server.url, 'customer');
+    const holder = await signIn(server.url, 'business');
+    await holder.ok('POST', `/threads/${sample.threadId}/report`, {
+      reason: 'Rude \u001b[2J',
+    });
+    const [reports, companies, ended, refused] = await Promise.all([
+      run('reports'),
+      run('companies'),
+      run('plan', sample.slug, '--end-now'),
+      run('erase', caller.user.id),
+    ]);
+    expect(reports).toMatch(
+      RegExp(`^0: .*About: .*${caller.user.id}.*Rude`, 's')
+    );
+    expect(reports).not.toContain('\u001b');
+    expect(companies).toMatch(/ridgeline\S* +Tree Box, .* 0\.\d MB +Ridgeline/);
+    expect(ended).toMatch(/^0: .*accepts no messages/);
+    expect(await caller.ok('GET', `/companies/${sample.slug}`)).toMatchObject({
+      accepting: false,
+    });
+    expect(refused).toMatch(/^1: Only a suspended account/);
+
+    expect(await run('suspend', caller.user.id)).toMatch(/^0: .* is suspended/);
+    expect((await caller.call('GET', '/me')).status).toBe(401);
+    expect(await run('erase', caller.user.id)).toMatch(/^0: .* is erased/);
+    await expect(signIn(server.url, 'customer')).rejects.toThrow('suspended');
+    expect(await run('unsuspend', caller.user.id)).toMatch(/^0: .* no longer/);
+    const { user } = await signIn(server.url, 'customer');
+    expect(user.id).not.toBe(caller.user.id);
+  });
+
   it('stops cleanly on SIGTERM', async () => {
     expect(await server.kill('SIGTERM')).toBe(0);
   });

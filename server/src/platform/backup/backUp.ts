@@ -1,92 +1,137 @@
-import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { currentFormatVersion } from '../database/format';
-import { MissingObject, OperatorError } from '../errors';
-import { makeDurableFolder, syncPath, syncTree } from '../files';
+import { errorCode, OperatorError } from '../errors';
+import {
+  makeDurableFolder,
+  openForWriting,
+  syncPath,
+  syncTree,
+} from '../files';
 import type { Platform } from '../open';
-import type { Storage } from '../storage/types';
+import {
+  checksumOfFile,
+  CHECKSUMS_FILE,
+  writeChecksums,
+  type Checksums,
+} from './checksums';
+import {
+  Copier,
+  type CopyTarget,
+  type ExpectedFile,
+  type FileRecords,
+} from './copier';
 import { dumpTables } from './dumpTables';
-import { eachObject } from './eachObject';
-import { manifestPath, objectsPath, type Manifest } from './layout';
-
-/** A folder that follows the storage. An object never changes, so each is copied once. */
-class ObjectMirror {
-  readonly sizes = new Map<string, number>();
-
-  constructor(
-    private readonly storage: Storage,
-    private readonly root: string
-  ) {}
-
-  /** Resolves with the keys that the storage has now. */
-  async copyNew(): Promise<Set<string>> {
-    const listed = new Set<string>();
-    await eachObject(this.storage, async ({ key, size }) => {
-      listed.add(key);
-      if (!this.sizes.has(key)) await this.copy(key, size);
-    });
-    return listed;
-  }
-
-  async keepOnly(keys: Set<string>): Promise<void> {
-    for (const key of this.sizes.keys()) {
-      if (keys.has(key)) continue;
-      await rm(join(this.root, key));
-      this.sizes.delete(key);
-    }
-  }
-
-  private async copy(key: string, size: number): Promise<void> {
-    const path = join(this.root, key);
-    try {
-      await mkdir(dirname(path), { recursive: true });
-      await pipeline(await this.storage.read(key), createWriteStream(path));
-      this.sizes.set(key, size);
-    } catch (error) {
-      if (!(error instanceof MissingObject)) throw error;
-    }
-  }
-}
+import {
+  manifestPath,
+  OBJECTS,
+  PRIVATE_FILE,
+  PRIVATE_FOLDER,
+  tableFile,
+  type Manifest,
+  type OnProgress,
+  type Outcome,
+} from './layout';
 
 /**
- * Files are copied both before and after the tables, because a running server
- * swaps an upload's parts for its playable copy: whichever of the two the
- * tables speak of, one of the passes has seen it.
+ * Files are copied before the tables, since a running server removes some, and
+ * afterwards those that the tables name and that came in between.
  */
 export async function backUp(
-  { db, storage, clock }: Platform,
-  folder: string
-): Promise<Manifest> {
-  await makeDurableFolder(folder);
-  if ((await readdir(folder)).length > 0) {
-    throw new OperatorError(`${folder} is not empty. Name a new folder.`);
-  }
+  platform: Platform,
+  records: FileRecords,
+  folder: string,
+  onProgress: OnProgress
+): Promise<Outcome> {
+  const { db, storage, clock } = platform;
+  await prepareFolder(folder);
   const createdAt = clock.now().toISOString();
-  await mkdir(objectsPath(folder));
-  const mirror = new ObjectMirror(storage, objectsPath(folder));
+  const copier = new Copier(storage, objectsIn(folder), onProgress);
 
-  await mirror.copyNew();
+  await copier.copyNew();
   // The first pass may take hours. What was erased meanwhile stays erased.
-  await mirror.keepOnly(await mirror.copyNew());
-  const dump = await dumpTables(db, folder);
-  await mirror.copyNew();
-  await syncTree(folder);
+  const stillStored = await copier.copyNew();
+  for (const key of copier.copied.keys()) {
+    if (!stillStored.has(key)) await copier.drop(key);
+  }
+  const { expected, ...dump } = await db.transaction(
+    async tx => ({
+      ...(await dumpTables(tx, folder, onProgress)),
+      expected: await Readable.from(records.list(tx)).toArray(),
+    }),
+    { isolationLevel: 'repeatable read', accessMode: 'read only' }
+  );
+  await copier.copyNew(expected);
 
-  const sizes = [...mirror.sizes.values()];
   const manifest: Manifest = {
     formatVersion: currentFormatVersion(),
     createdAt,
     ...dump,
-    objects: {
-      count: sizes.length,
-      bytes: sizes.reduce((sum, size) => sum + size, 0),
-    },
+    objects: copier.totals,
+    checksums: CHECKSUMS_FILE,
   };
+  onProgress('Writing it all to the disk');
+  await finishFolder(folder, manifest, copier);
+  const faults = await findFaults(expected, copier, records.list(db));
+  return { manifest, faults };
+}
+
+async function prepareFolder(folder: string): Promise<void> {
+  await makeDurableFolder(folder);
+  if ((await readdir(folder)).length > 0) {
+    throw new OperatorError(`${folder} is not empty. Name a new folder.`);
+  }
+  // Another user's folder can't be closed, but all that goes into it is private too.
+  await chmod(folder, PRIVATE_FOLDER.mode).catch((error: unknown) => {
+    if (errorCode(error) !== 'EPERM') throw error;
+  });
+  await mkdir(join(folder, OBJECTS), PRIVATE_FOLDER);
+}
+
+function objectsIn(folder: string): CopyTarget {
+  const pathOf = (key: string): string => join(folder, OBJECTS, key);
+  return {
+    async put(key, body) {
+      await mkdir(dirname(pathOf(key)), PRIVATE_FOLDER);
+      await pipeline(body, await openForWriting(pathOf(key)));
+    },
+    remove: key => rm(pathOf(key), { force: true }),
+  };
+}
+
+async function finishFolder(
+  folder: string,
+  manifest: Manifest,
+  { copied }: Copier
+): Promise<void> {
+  const checksums: Checksums = new Map();
+  for (const file of Object.keys(manifest.tables).map(tableFile)) {
+    checksums.set(file, await checksumOfFile(join(folder, file)));
+  }
+  for (const [key, { sha256 }] of copied) checksums.set(OBJECTS + key, sha256);
+  await writeChecksums(folder, checksums);
+  await syncTree(folder);
   await writeFile(manifestPath(folder), JSON.stringify(manifest, null, 2), {
+    ...PRIVATE_FILE,
     flush: true,
   });
   await syncPath(folder);
-  return manifest;
+}
+
+/** A file that the server has let go of since the tables were copied is no fault. */
+async function findFaults(
+  expected: ExpectedFile[],
+  copier: Copier,
+  expectedNow: AsyncIterable<ExpectedFile>
+): Promise<string[]> {
+  if (!expected.some(file => copier.faultOf(file))) return [];
+  const keys = new Set(expected.map(file => file.key));
+  const faults: string[] = [];
+  for await (const file of expectedNow) {
+    const fault = keys.has(file.key) && copier.faultOf(file);
+    if (fault) faults.push(`${file.key} is ${fault}.`);
+  }
+  return faults;
 }
