@@ -45,6 +45,8 @@ export interface LinkOptions {
   bitsPerSecond?: number;
   /** Added to each request's round trip. */
   latencyMs?: number;
+  /** Sees every request's head, and each slice of its body. */
+  onTraffic?: (call: ProxiedCall, bytes: Buffer, isHead: boolean) => void;
   /** Chooses each call's fault, if any. */
   fault?: (call: ProxiedCall) => Fault | undefined;
 }
@@ -122,6 +124,8 @@ export async function startFlakyProxy(
     const call = { method, path, bytes, carriedBytes: 0, isOpen: true };
     reply.on('close', () => (call.isOpen = false));
     proxy.calls.push(call);
+    const head = Buffer.from([path, ...incoming.rawHeaders].join('\n'));
+    proxy.link.onTraffic?.(call, head, true);
     const fault = proxy.link.fault?.(call);
     if (fault?.kind === 'block') return socket.destroy();
     if (fault?.kind === 'hold') await fault.until;
@@ -161,6 +165,7 @@ export async function startFlakyProxy(
       const slice = whole.subarray(0, room);
       room -= slice.length;
       call.carriedBytes += slice.length;
+      proxy.link.onTraffic?.(call, slice, false);
       if (method === 'PUT') proxy.uploadedBytes += slice.length;
       await new Promise(written => outgoing.write(slice, written));
       if (room > 0 || fault?.kind === 'swallow') continue;

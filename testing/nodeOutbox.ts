@@ -5,14 +5,15 @@ import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
+import type { SendTarget } from '@voicemail/contract';
 import { createApi } from '../mobile/services/api';
 import { ClipUnreadableError } from '../mobile/services/clips/clipTypes';
 import { Outbox } from '../mobile/services/outbox/outbox';
 import type { OutboxPorts } from '../mobile/services/outbox/ports';
 import { openRecords } from '../mobile/services/outbox/records';
-import type { SendResult, SendTarget } from '../mobile/services/outbox/types';
+import type { SendResult } from '../mobile/services/outbox/types';
 import { createProcessLocks } from '../mobile/services/storage/processLocks';
-import type { RecordTable } from '../mobile/services/storage/recordTable';
+import type { RecordTable } from '../mobile/services/storage/types';
 import {
   partHeaders,
   type PartTransport,

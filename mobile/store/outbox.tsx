@@ -6,11 +6,9 @@ import {
   useEffect,
   useMemo,
 } from 'react';
-import {
-  openDeviceOutbox,
-  runDeviceOutbox,
-} from '../services/session/deviceOutbox';
+import { openDeviceOutbox } from '../services/session/deviceOutbox';
 import type { Outbox } from '../services/outbox/outbox';
+import { guardPage } from '../services/outbox/page';
 import { useSession } from './sessionAccount';
 import { useProvided } from './useProvided';
 
@@ -31,11 +29,12 @@ export function OutboxProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { accountKey, api, live, queryClient } = useSession();
+  const { accountKey, api, queryClient } = useSession();
   const outbox = useMemo(
     () => openDeviceOutbox({ accountKey, api, queryClient }),
     [accountKey, api, queryClient]
   );
-  useEffect(() => runDeviceOutbox(outbox, live), [outbox, live]);
+  useEffect(() => guardPage(outbox.store), [outbox]);
+  useEffect(() => outbox.start(), [outbox]);
   return <OutboxContext value={outbox}>{children}</OutboxContext>;
 }

@@ -16,11 +16,7 @@ export {
   needsAttention,
   threadIdOf,
 } from '../../services/outbox/queue';
-export type {
-  Send,
-  SendRequest,
-  SendTarget,
-} from '../../services/outbox/types';
+export type { Send, SendRequest } from '../../services/outbox/types';
 export { useHasOutbox } from '../../store/outbox';
 
 /** Re-renders only when what `select` returns changes identity. */

@@ -9,15 +9,6 @@ export interface LocalClip {
   thumbnail: string | null;
 }
 
-/** A clip that has not been sent. Send turns it into the item of the same id. */
-export interface Draft<Details = unknown> {
-  id: string;
-  startedAt: number;
-  clip: LocalClip;
-  /** The recorder's own JSON, such as the destination and the note. */
-  draft: Details;
-}
-
 /** A file's URI on phones, and a Blob on the web. */
 export type ClipSource = string | Blob;
 
@@ -35,8 +26,6 @@ export interface ClipFiles {
   keepThumbnail(clipId: string, uri: string): Promise<string>;
   remove(clipId: string): Promise<void>;
 }
-
-export type { Locks } from '../storage/processLocks';
 
 /** The clip's bytes are gone from this device, or can't be read. */
 export class ClipUnreadableError extends Error {

@@ -1,4 +1,4 @@
-import type { DeclaredVideo } from '@voicemail/contract';
+import { bytesInRanges, type DeclaredVideo } from '@voicemail/contract';
 import { sleep } from '../../utils/waiting';
 import { ClipUnreadableError, type LocalClip } from '../clips/clipTypes';
 import { checksumOf, newSealKey } from '../upload/seal';
@@ -21,6 +21,10 @@ interface DraftUpload {
   /** The last pass in line, and whether it has yet to begin. */
   lastPass: Promise<void>;
   isPassWaiting: boolean;
+}
+
+function confirmedBytesOf({ video }: DraftUpload): number {
+  return bytesInRanges(video?.received ?? []);
 }
 
 /**
@@ -50,9 +54,13 @@ export class HeadStart {
     upload.isPassWaiting = true;
     upload.lastPass = upload.lastPass.then(async () => {
       upload.isPassWaiting = false;
+      const before = confirmedBytesOf(upload);
       await this.uploadStoredBytes(id, upload).catch(async () => {
-        upload.video = undefined;
+        const moved = confirmedBytesOf(upload) > before;
         if (upload.controller.signal.aborted) return;
+        // A preview brings no more chunks, so nothing else would resume it.
+        if (moved) return this.draftChanged(id);
+        upload.video = undefined;
         await sleep(this.ports.clock, REST_AFTER_FAILURE_MS);
       });
     });

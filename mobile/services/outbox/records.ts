@@ -1,5 +1,5 @@
-import type { LocalClip, Draft as OldDraft } from '../clips/clipTypes';
-import type { RecordTable } from '../storage/recordTable';
+import type { LocalClip } from '../clips/clipTypes';
+import type { RecordTable } from '../storage/types';
 import type { Send } from './types';
 
 const FORMAT = 1;
@@ -96,46 +96,6 @@ export function openRecords(table: RecordTable): Records {
         sends: records.flatMap(({ send }) => send ?? []),
         hasNewer: stored.some(record => formatOf(record) > FORMAT),
       };
-    },
-  };
-}
-
-// OLD
-export type ClipRecord =
-  { take: OldDraft; item?: undefined } | { take?: undefined; item: Send };
-
-export interface ClipRecords {
-  load(): Promise<{ records: ClipRecord[]; hasNewer: boolean }>;
-  /** `edit` returns its argument to change nothing, or undefined to delete. */
-  change(
-    id: string,
-    edit: (record: ClipRecord | undefined) => ClipRecord | undefined
-  ): Promise<ClipRecord | undefined>;
-}
-
-function isCurrent(stored: unknown): stored is ClipRecord {
-  return formatOf(stored) === FORMAT;
-}
-
-/** Reads and writes this version's records, and leaves all others untouched. */
-export function versionedRecords(table: RecordTable): ClipRecords {
-  return {
-    async load() {
-      const stored = await table.all();
-      return {
-        records: stored.filter(isCurrent),
-        hasNewer: stored.some(record => formatOf(record) > FORMAT),
-      };
-    },
-    async change(id, edit) {
-      const result = await table.change(id, before => {
-        if (before !== undefined && !isCurrent(before)) {
-          throw new NewerFormatError();
-        }
-        const after = edit(before);
-        return after && after !== before ? { ...after, format: FORMAT } : after;
-      });
-      return isCurrent(result) ? result : undefined;
     },
   };
 }

@@ -1,5 +1,6 @@
+import type { SendTarget } from '@voicemail/contract';
 import { isOnServer, wantsAttempt } from './queue';
-import type { Send, SendRefusal, SendState, SendTarget } from './types';
+import type { Send, SendRefusal, SendState } from './types';
 
 /** The waits after the first, second and third failure in a row. */
 const RETRY_WAITS_MS = [30_000, 120_000, 600_000] as const;

@@ -7,8 +7,6 @@ import type {
 } from '@voicemail/contract';
 import type { LocalClip } from '../clips/clipTypes';
 
-export type { SendTarget };
-
 export type SendRequest =
   | { target: SendTarget; draftId: string; text?: string | null }
   | {

@@ -1,7 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Greeting, LiveEvent } from '@voicemail/contract';
+import type { Greeting } from '@voicemail/contract';
 import { randomUUID } from 'expo-crypto';
-import type { Unsubscribe } from '../../utils/signal';
 import type { Api } from '../api';
 import { queryKeys } from '../api/queryKeys';
 import { clipFiles } from '../clips/clipFiles';
@@ -13,8 +12,8 @@ import * as network from '../network';
 import type { Account } from './account';
 import { cacheMessage, cacheStartedThread } from '../threads/threadCache';
 import { Outbox } from '../outbox/outbox';
-import { browserHeadStart, guardPage, reachOtherTabs } from '../outbox/page';
-import type { SendResult, Send } from '../outbox/types';
+import { browserHeadStart, reachOtherTabs } from '../outbox/page';
+import type { SendResult } from '../outbox/types';
 import { systemClock } from '../../utils/waiting';
 
 type OutboxAccount = Pick<Account, 'accountKey' | 'api' | 'queryClient'>;
@@ -60,25 +59,6 @@ export function openDeviceOutbox(account: OutboxAccount): Outbox {
   });
 }
 
-/** Word from the server shows that it is in reach, so a wait can end early. */
-function wakeOn(outbox: Outbox, event: LiveEvent): void {
-  if (event.type === 'ready') outbox.wake();
-  if (event.type === 'video') outbox.checkOn(event.videoId);
-  if (event.type === 'message') outbox.checkOn(event.messageId);
-}
-
-export function runDeviceOutbox(
-  outbox: Outbox,
-  live: Account['live']
-): Unsubscribe {
-  const stops = [
-    outbox.start(),
-    guardPage(outbox.store),
-    live.subscribe(event => wakeOn(outbox, event)),
-  ];
-  return () => stops.forEach(stop => stop());
-}
-
 /** Erases the account's drafts and sends from this device. Gives the ids of their videos that the server may hold. */
 export async function eraseUnsent(accountKey: string): Promise<string[]> {
   const records = openRecords(openRecordTable(accountKey));
@@ -91,10 +71,4 @@ export async function eraseUnsent(accountKey: string): Promise<string[]> {
     ...drafts.flatMap(draft => draft.headStart?.videoId ?? []),
     ...sends.flatMap(send => (send.clip && send.announced ? send.videoId : [])),
   ];
-}
-
-export async function eraseOutbox(accountKey: string): Promise<Send[]> {
-  const { sends } = await openRecords(openRecordTable(accountKey)).load();
-  await eraseUnsent(accountKey);
-  return sends;
 }

@@ -1,13 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deviceLocks } from './deviceLocks';
 import { withLock } from './processLocks';
-
-/** One account's JSON records, by the id of a draft or a send. */
-export interface RecordTable {
-  all(): Promise<unknown[]>;
-  /** Reads and writes in one step. Undefined stands for no record. */
-  change(id: string, edit: (stored: unknown) => unknown): Promise<unknown>;
-}
+import type { RecordTable } from './types';
 
 function parse(json: string | null): unknown {
   try {

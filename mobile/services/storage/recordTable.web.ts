@@ -1,5 +1,5 @@
 import { keysUnder, openClipDatabase } from './browserDatabase';
-import type { RecordTable } from './recordTable';
+import type { RecordTable } from './types';
 
 export function openRecordTable(accountKey: string): RecordTable {
   return {

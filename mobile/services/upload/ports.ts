@@ -1,8 +1,8 @@
 import type { ByteRange } from '@voicemail/contract';
+import type { Unsubscribe } from '../../utils/signal';
 import type { Clock } from '../../utils/waiting';
 import type { Api } from '../api';
 import type { LocalClip } from '../clips/clipTypes';
-import type * as network from '../network';
 
 export interface PartRequest {
   clip: Pick<LocalClip, 'id' | 'sizeBytes'>;
@@ -36,10 +36,12 @@ export interface UploadPorts {
   api: Api;
   transport: PartTransport;
   clock: Clock;
-  device: Pick<
-    typeof network,
-    'isOnline' | 'isForeground' | 'onOnlineChange' | 'onForegroundChange'
-  >;
+  device: {
+    isOnline(): boolean;
+    isForeground(): boolean;
+    onOnlineChange(listener: (online: boolean) => void): Unsubscribe;
+    onForegroundChange(listener: (foreground: boolean) => void): Unsubscribe;
+  };
 }
 
 export function partHeaders({

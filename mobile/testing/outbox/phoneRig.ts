@@ -14,6 +14,7 @@ import { phoneNetwork } from '../phone';
 import { createApi } from '../../services/api';
 import { clipFiles } from '../../services/clips/clipFiles';
 import { openRecords } from '../../services/outbox/records';
+import { Drafts } from '../../services/recorder/drafts';
 import { openRecordTable } from '../../services/storage/recordTable';
 import { isOnline } from '../../services/network';
 import { accountKeyOf } from '../../services/storage/accountStorage';
@@ -78,7 +79,7 @@ export async function openPhone(userName?: string) {
   const phone = {
     account,
     accountKey,
-    drafts: async () => (await records.load()).drafts,
+    drafts: new Drafts(accountKey, { draftChanged() {}, draftDiscarded() {} }),
     outbox: launch(),
     relaunch: () => void (phone.outbox = launch()),
     sends: () => phone.outbox.store.snapshot.sends,

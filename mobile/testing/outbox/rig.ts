@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Message, Page, Thread } from '@voicemail/contract';
+import type { Message, Page, SendTarget, Thread } from '@voicemail/contract';
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
 import { startTestServer, type TestServer } from '../../../server/testing';
 import {
@@ -16,7 +16,7 @@ import {
   type Account,
   type Business,
 } from '../../../testing/scenarios';
-import type { SendStatusName, SendTarget } from '../../services/outbox/types';
+import type { SendStatusName } from '../../services/outbox/types';
 import { createSkippableClock, createSwitchableDevice } from './controls';
 
 export const MIB = 1024 * 1024;

@@ -1,5 +1,6 @@
+import type { SendTarget } from '@voicemail/contract';
 import { newSend } from '../../services/outbox/reducer';
-import type { Send, SendTarget } from '../../services/outbox/types';
+import type { Send } from '../../services/outbox/types';
 
 export const COMPANY = {
   id: 'company',

@@ -3,7 +3,7 @@ import { and, eq, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import { tryLockAccount, type Acting } from '../accounts/acting';
 import type { Platform, Transaction } from '../platform';
 import { addDays } from '../platform/dates';
-import { announceEnd } from './endings';
+import { announceStatus } from './hooks';
 import { sweepStrayParts, tidyFiles } from './files';
 import { lockOwnVideo } from './records';
 import { videos } from './tables';
@@ -29,7 +29,7 @@ async function eraseWhere(
   if (erased.length === 0) return;
   // That stops their open parts, their processing and their check.
   for (const { storageKey, checkedAt } of erased) {
-    if (!checkedAt) await announceEnd(platform, tx, storageKey);
+    if (!checkedAt) await announceStatus(platform, tx, storageKey);
   }
   await queueTidying(
     platform,

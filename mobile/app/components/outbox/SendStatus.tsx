@@ -17,16 +17,14 @@ const REMEDY_LABELS = {
 };
 
 interface SendStatusProps {
-  send?: Send;
-  item?: Send;
+  send: Send;
   /** For a parent that is a sheet, and shows the remedy's form in its own place. */
   onOpenRemedy?: () => void;
 }
 
 /** How one unsent send stands, with the actions on it. It fills its parent's width. */
 export function SendStatus({
-  item,
-  send = item!,
+  send,
   onOpenRemedy,
 }: SendStatusProps): ReactElement {
   const styles = useThemedStyles(statusStyles);
@@ -68,7 +66,9 @@ export function SendStatus({
               onPress={remedy === 'retry' ? retry : openRemedy}
             />
           )}
-          {save && <Button compact variant='plain' label='Save video' onPress={save} />}
+          {save && (
+            <Button compact variant='plain' label='Save video' onPress={save} />
+          )}
           {dropLabel && (
             <Button
               compact

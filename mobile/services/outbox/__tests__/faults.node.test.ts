@@ -3,12 +3,17 @@ import { statSync, truncateSync, writeFileSync } from 'node:fs';
 import { LIMITS } from '@voicemail/contract';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { generateClip } from '../../../../testing/clips';
+import type { Fault } from '../../../../testing/flakyProxy';
 import { startNodeOutbox } from '../../../../testing/nodeOutbox';
 import {
   openBusiness,
   signIn,
   startThread,
 } from '../../../../testing/scenarios';
+import { tryDeclare } from '../../../../server/testing/videos/support';
+import { forgetParts } from '../../../../server/src/videos/upload/original';
+import { uploadParts } from '../../../../server/src/videos/tables';
+import { describeSend } from '../statusWords';
 import { Unreachable } from '../../../utils/failures';
 import { createApi } from '../../api';
 import { replyTo } from '../../../testing/outbox/sends';
@@ -271,3 +276,83 @@ test('an expired sign-in pauses sending without spending retries', async () => {
   await rig.app.emptied();
   expect((await again.ok('GET', '/threads')).items).toMatchObject([{ id }]);
 });
+
+test('the daily limit keeps the clip, says until when, and Retry then sends it', async () => {
+  const rig = await openRig(world.server);
+  for (let count = 0; count < 10; count++) {
+    const { body } = await tryDeclare(rig.account, 2 * 2 ** 30);
+    await rig.account.ok('DELETE', `/videos/${body.id}`);
+  }
+  const { id } = await rig.app.sendFile(clip, newThreadWith(world.business));
+  const send = await rig.reaches(id, 'refused');
+  const inADay = expect.closeTo(Date.now() + 86_400_000, -6);
+  expect(send.state).toMatchObject({
+    refusal: { code: 'daily_limit', liftsAt: inADay },
+  });
+  expect(
+    describeSend(send, { isOnline: true, percent: 0, blocker: undefined })
+  ).toEqual({
+    headline: 'Not sent',
+    detail: expect.stringMatching(
+      /20 GiB in a day\. You can retry from \w+day.* \d+:\d\d\s[AP]M\.$/
+    ),
+  });
+
+  world.server.clock.advanceDays(1);
+  await rig.app.outbox.retry(id);
+  await rig.app.emptied();
+  expect(await rig.messages(id)).toHaveLength(1);
+});
+
+test('parts that the server has lost, as to a restore, are sent again', async () => {
+  const rig = await openRig(world.server);
+  rig.proxy.link.fault = onceOn(isUpload, { kind: 'stall', afterBytes: 9000 });
+  const { id, videoId } = await rig.app.sendFile(
+    clip,
+    newThreadWith(world.business)
+  );
+  await expect.poll(() => rig.proxy.uploadedBytes).toBe(9000);
+  const { db } = world.server.platform;
+  const loseParts = () =>
+    db.transaction(async tx => {
+      const parts = await tx.select().from(uploadParts);
+      const own = parts.filter(part => part.videoId === videoId);
+      await forgetParts(
+        tx,
+        own.map(part => part.id)
+      );
+    });
+  // They go just after the app has been told that they are there.
+  let isSpent = false;
+  rig.proxy.link.fault = call =>
+    !isSpent && (isSpent = isUpload(call))
+      ? { kind: 'hold', until: loseParts() }
+      : undefined;
+  rig.proxy.cutAll();
+  await rig.drain();
+  expect(await rig.messages(id)).toMatchObject([{ video: { id: videoId } }]);
+  expect(rig.proxy.uploadedBytes).toBe(statSync(clip).size + 9000);
+});
+
+test.each(['dropReply', 'hold'] as const)(
+  'an acknowledgement lost to a %s is asked for again as soon as a live event tells of the message',
+  async kind => {
+    const rig = await openRig(world.server);
+    const thread = await startThread(rig.account, world.business);
+    rig.proxy.link.fault = onceOn(() => true, {
+      kind,
+      until: new Promise(() => {}),
+    } as Fault);
+    const { id } = await rig.app.outbox.send({
+      target: replyTo(thread.id),
+      text: 'Tuesday',
+    });
+    await expect.poll(() => rig.proxy.calls).toHaveLength(1);
+    rig.app.outbox.checkOn(id);
+    // Well short of the request's timeout and of the first retry wait.
+    await expect
+      .poll(() => rig.stored(id), { timeout: 15_000 })
+      .toBeUndefined();
+    expect(await rig.messages(thread.id)).toHaveLength(2);
+  }
+);

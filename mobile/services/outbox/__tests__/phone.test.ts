@@ -124,7 +124,9 @@ test('one upload blocks the rest: the two beside an unreadable one arrive', asyn
 
 test('leftovers fill the phone: five retakes, a cancel and a send leave no files', async () => {
   const phone = await openPhone();
-  // RETAKES
+  for (let retakes = 0; retakes < 5; retakes++) {
+    await phone.drafts.discard((await phone.film(world.small)).id);
+  }
   const release = holdUploads();
   const canceled = await phone.send(world.large);
   await waitFor(() => expect(phoneUploads.running.size).toBeGreaterThan(0));
@@ -133,7 +135,7 @@ test('leftovers fill the phone: five retakes, a cancel and a send leave no files
   release();
   await phone.send(world.small);
   await phone.expectDelivered();
-  expect(await phone.drafts()).toEqual([]);
+  expect(await phone.drafts.list()).toEqual([]);
 });
 
 test('with no room for a part, the clip is kept and goes once there is', async () => {
@@ -174,16 +176,13 @@ test("a sent draft is not offered again, and one account can't see or erase anot
   const phone = await openPhone();
   const kept = await phone.film(world.small);
   const sent = await phone.send(world.small);
-  void sent; // DISCARD
-  expect(await phone.drafts()).toEqual([kept]);
+  await phone.drafts.discard(sent.id);
+  expect(await phone.drafts.list()).toEqual([kept]);
   stopApp();
 
   const neighbor = await openPhone();
   await neighbor.outbox.store.reload();
-  expect([neighbor.sends(), await neighbor.drafts()]).toEqual([
-    [],
-    [],
-  ]);
+  expect([neighbor.sends(), await neighbor.drafts.list()]).toEqual([[], []]);
   await eraseUnsent(neighbor.accountKey);
   expect(phoneDisk.files()).toHaveLength(4);
   await eraseUnsent(phone.accountKey);

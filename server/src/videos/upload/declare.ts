@@ -59,8 +59,7 @@ export async function declareVideo(
 
   if (known) {
     const video = await changeVideo(tx, known, declared);
-    if (hasEveryByte(video))
-      await queueProcessing(platform, tx, video.storageKey);
+    if (hasEveryByte(video)) await queueProcessing(platform, tx, video);
     return video;
   }
   const [video] = await tx

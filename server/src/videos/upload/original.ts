@@ -19,7 +19,6 @@ import { openForWriting } from '../../platform/files';
 import { partKey } from '../files';
 import {
   fileSource,
-  slicedSource,
   type FileSlice,
   type Source,
   type Workspace,
@@ -65,7 +64,7 @@ export async function openOriginal(
     return path ? [{ path, start, end }] : [];
   });
   if (!seal && onDisk.length > 0 && onDisk.length <= MOST_SLICES_IN_PLACE) {
-    return slicedSource(onDisk);
+    return onDisk;
   }
   const joined = join(folder, JOINED_FILE);
   const bytes = readSlices(storage, slices);

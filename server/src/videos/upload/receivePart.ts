@@ -18,7 +18,7 @@ import {
   type Platform,
   type Transaction,
 } from '../../platform';
-import { watchingForEnd } from '../endings';
+import { withStatusSignal } from '../hooks';
 import { partKey, tidyFiles } from '../files';
 import { queueProcessing } from '../processing/processVideo';
 import {
@@ -128,7 +128,7 @@ async function recordPart(
     partBytes: before.partBytes + endByte - startByte,
     lastActiveAt: platform.clock.now(),
   });
-  if (hasEveryByte(video)) await queueProcessing(platform, tx, storageKey);
+  if (hasEveryByte(video)) await queueProcessing(platform, tx, video);
   return { video, isKept: true };
 }
 
@@ -188,7 +188,7 @@ function untilErased<Result>(
   work: (erased: AbortSignal) => Promise<Result>
 ): Promise<Result> {
   const erasure = new AbortController();
-  return watchingForEnd(platform, storageKey, ended => {
+  return withStatusSignal(platform, storageKey, ended => {
     ended.onabort = () =>
       findByStorageKey(platform.db, storageKey).then(
         video => video || erasure.abort(),

@@ -13,7 +13,7 @@ import {
 import { z } from 'zod';
 import { actAs } from '../../accounts/acting';
 import type { Api, Platform, Viewer } from '../../platform';
-import { watchingForEnd } from '../endings';
+import { withStatusSignal } from '../hooks';
 import { cancelVideo } from '../erasing';
 import { presentVideo } from '../present';
 import {
@@ -81,7 +81,7 @@ async function awaitOutcome(
     if (!latest) throw noSuchVideo();
     return latest;
   };
-  return watchingForEnd(platform, storageKey, async ended => {
+  return withStatusSignal(platform, storageKey, async ended => {
     // It may have ended before the watch began.
     const latest = await reread();
     if (isSettled(latest)) return latest;

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { readdir, stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { LIMITS } from '@voicemail/contract';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -56,6 +59,20 @@ describe('declaring a video', () => {
     ]);
   });
 
+  it('allows 20 GiB in a day, canceled or not, and says how long to wait', async () => {
+    const { sender, server } = stage;
+    for (let count = 0; count < 10; count++) {
+      const { id } = (await tryDeclare(sender, 2 * 2 ** 30)).body;
+      await tryDeclare(sender, 2 * 2 ** 30, { id });
+      await sender.ok('DELETE', `/videos/${id}`);
+    }
+    const refused = await tryDeclare(sender, 1);
+    expect([refused.status, refused.body.code]).toEqual([429, 'daily_limit']);
+    expect(Number(refused.headers['retry-after'])).toBeGreaterThan(86_000);
+    server.clock.advanceDays(1);
+    expect((await tryDeclare(sender, 1)).status).toBe(200);
+  });
+
   it('counts a ready video until it is sent, and never a failed one', async () => {
     const { holder } = await openBusiness(stage.server.url);
     await (await Upload.send(holder, stage.clip)).outcome();
@@ -103,6 +120,36 @@ describe('the parts of one upload', () => {
   it('cannot fill the disk by overlapping', async () => {
     const upload = await uploadWith({ partBytes: LIMITS.clipBytes });
     expect((await upload.put(0, 10)).body.code).toBe('upload_limit');
+  });
+
+  it('count while they are open, and end with a cancel', async () => {
+    const size = 10_000_000;
+    const upload = await Upload.declare(stage.sender, Buffer.alloc(size));
+    const statuses: number[] = [];
+    const puts = Array.from({ length: 100 }, () => {
+      const put = upload.openPut({ 'content-length': size });
+      put.write(Buffer.alloc(1000));
+      return put;
+    });
+    const replied = puts.map(async put =>
+      statuses.push((await once(put, 'response'))[0].statusCode)
+    );
+    const scratchFiles = async () => {
+      const folder = join(stage.server.dataDir, 'scratch');
+      const names = await readdir(folder, { recursive: true });
+      const found = names.map(name =>
+        stat(join(folder, name)).catch(() => null)
+      );
+      return (await Promise.all(found)).filter(file => file?.size === 1000);
+    };
+    await expect.poll(() => statuses).toEqual(Array(96).fill(429));
+    await expect.poll(scratchFiles).toHaveLength(4);
+
+    await stage.sender.ok('DELETE', upload.path);
+    await Promise.all(replied);
+    expect(statuses.slice(96)).toEqual(Array(4).fill(404));
+    expect(await scratchFiles()).toEqual([]);
+    puts.forEach(put => put.destroy());
   });
 
   it('can lie past 2 GiB', async () => {

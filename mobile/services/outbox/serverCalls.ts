@@ -1,1 +1,0 @@
-export { withdrawSend } from './send';
