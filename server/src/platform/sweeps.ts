@@ -1,7 +1,7 @@
 import type { Clock } from './clock';
 import type { Logger } from './log';
 
-const FIRST_UPKEEP_MS = 50_000;
+export const FIRST_UPKEEP_MS = 50_000;
 const STEADY_MS = 5 * 60_000;
 const MOST_DRIFT_MS = 60_000;
 
