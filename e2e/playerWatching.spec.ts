@@ -139,21 +139,13 @@ for (const [track, stream] of [
     product,
     openAs,
   }) => {
-    const clipPath = await generateClip({ seconds: 12 });
+    const clipPath = await generateFile('mp4', [
+      ...['-i', await generateClip({ seconds: 12 })],
+      ...['-g', '30', '-c:a', 'copy'],
+    ]);
     const damaged = await readFile(
       await generateFile('mp4', [
-        ...[
-          '-i',
-          clipPath,
-          '-c:v',
-          'libx264',
-          '-g',
-          '30',
-          '-c:a',
-          'copy',
-          '-movflags',
-          'faststart',
-        ],
+        ...['-i', clipPath, '-c', 'copy', '-movflags', 'faststart'],
         ...[`-bsf:${stream}`, "noise=amount='between(pts*tb\\,3\\,3.3)'"],
       ])
     );

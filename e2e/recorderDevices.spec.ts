@@ -120,7 +120,7 @@ test('an unanswered permission question is named as what it waits for', async ({
   openRecorder,
 }) => {
   const { page } = await openRecorder({
-    device() {
+    device: () => {
       const { mediaDevices } = navigator;
       const ask = mediaDevices.getUserMedia.bind(mediaDevices);
       mediaDevices.getUserMedia = wanted =>
@@ -145,7 +145,7 @@ test('where IndexedDB refuses Blobs, as in a private tab of Safari, it records a
   openRecorder,
 }) => {
   const { page, holder } = await openRecorder({
-    device() {
+    device: () => {
       for (const method of ['add', 'put'] as const) {
         const store = IDBObjectStore.prototype[method];
         IDBObjectStore.prototype[method] = function (value, key) {
