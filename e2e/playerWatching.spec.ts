@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { generateClip, generateFile } from '../testing/clips';
 import { tab, tap, welcome, savedText } from './support/account';
@@ -14,6 +14,15 @@ const longClip = () => generateClip({ seconds: 120, fps: 5 });
 const video = (page: Page) => page.locator('video');
 const timeOf = (page: Page) =>
   video(page).evaluate((element: HTMLVideoElement) => element.currentTime);
+
+/** Scrambles one track's packets for a moment. */
+function damage(clipPath: string, stream: 'a' | 'v', atSecond: number) {
+  const moment = `between(pts*tb\\,${atSecond}\\,${atSecond + 0.3})`;
+  return generateFile('mp4', [
+    ...['-i', clipPath, '-c', 'copy', '-movflags', 'faststart'],
+    ...[`-bsf:${stream}`, `noise=amount='${moment}'`],
+  ]);
+}
 
 test('the filmstrip shows the whole video, and a tap on a frame plays from there', async ({
   product,
@@ -134,7 +143,7 @@ test('Space and the arrows work the player, except while typing', async ({
 for (const [track, stream] of [
   ['sound', 'a'],
   ['picture', 'v'],
-]) {
+] as const) {
   test(`damaged ${track} is skipped, and the rest plays`, async ({
     product,
     openAs,
@@ -143,12 +152,7 @@ for (const [track, stream] of [
       ...['-i', await generateClip({ seconds: 12 })],
       ...['-g', '30', '-c:a', 'copy'],
     ]);
-    const damaged = await readFile(
-      await generateFile('mp4', [
-        ...['-i', clipPath, '-c', 'copy', '-movflags', 'faststart'],
-        ...[`-bsf:${stream}`, "noise=amount='between(pts*tb\\,3\\,3.3)'"],
-      ])
-    );
+    const damaged = await readFile(await damage(clipPath, stream, 3));
     const { holder, path } = await startConversation(product.url, { clipPath });
     const page = await openAs(holder, path, { serviceWorkers: 'block' });
     // The server would repair it, so the browser is handed the file directly.
@@ -181,3 +185,39 @@ for (const [track, stream] of [
     expect((await seen.jsonValue()).errors).toBeGreaterThan(0);
   });
 }
+
+test.describe('with conversions held back', () => {
+  const allowed = () => test.info().outputPath('conversions-allowed');
+  test.use({
+    serverEnv: async ({}, provide) => {
+      const FFMPEG_PATH = test.info().outputPath('ffmpeg');
+      const hold = `until [ -e '${allowed()}' ]; do sleep 0.05; done`;
+      await writeFile(
+        FFMPEG_PATH,
+        `#!/bin/sh\ncase "$*" in *libx264*) ${hold};; esac\nexec ffmpeg "$@"\n`,
+        { mode: 0o755 }
+      );
+      await provide({ FFMPEG_PATH });
+      await writeFile(allowed(), '');
+    },
+  });
+
+  test('after a repair, an open player goes on from where it was', async ({
+    product,
+    openAs,
+  }) => {
+    const { holder, path } = await startConversation(product.url, {
+      clipPath: await damage(await longClip(), 'a', 10),
+    });
+    const page = await openAs(holder, path);
+    await tap(page, 'Jump to 0:35');
+    const { src } = await expectVideoPlaying(page);
+
+    await writeFile(allowed(), '');
+    await expect(video(page)).not.toHaveJSProperty('currentSrc', src, {
+      timeout: 60_000,
+    });
+    expect((await expectVideoPlaying(page)).src).not.toBe(src);
+    expect(await timeOf(page)).toBeGreaterThan(35);
+  });
+});

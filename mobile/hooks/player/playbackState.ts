@@ -35,6 +35,7 @@ export type PlaybackEvent =
   | { type: 'release' }
   | { type: 'error' }
   | { type: 'renewed'; url: string }
+  | { type: 'unreachable' }
   | { type: 'repaired'; url: string };
 
 const FIRST_SKIP_MS = 1000;
@@ -133,6 +134,14 @@ export function advancePlayback(
     case 'renewed':
       return state.phase === 'renewing'
         ? { ...state, ...open, url: event.url, source: 'renewed' }
+        : state;
+    case 'unreachable':
+      // The errors were the network's, so nothing is skipped for them.
+      return state.phase === 'renewing'
+        ? {
+            ...atPoster(durationMs, state.damage?.fromMs ?? positionMs),
+            phase: 'failed',
+          }
         : state;
     case 'repaired':
       return state.phase === 'open' && state.url !== event.url

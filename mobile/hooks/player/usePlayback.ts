@@ -58,7 +58,8 @@ export function usePlayback(
   video: Pick<Video, 'id' | 'playbackUrl'> &
     Partial<Pick<Video, 'durationSec'>>,
   autoPlay: boolean,
-  renewUrl: () => Promise<string | undefined>
+  /** Gives nothing when the server can't be asked. */
+  renewUrl: () => Promise<string | null | undefined>
 ): PlaybackControls {
   const url = video.playbackUrl ?? '';
   const { accountKey } = useSession();
@@ -70,9 +71,9 @@ export function usePlayback(
     idle => (autoPlay ? advancePlayback(idle, { type: 'play', url }) : idle)
   );
   const [speed, setSpeed] = useState(1);
-  const latest = useRef({ url, renewUrl });
+  const latest = useRef(renewUrl);
   useEffect(() => {
-    latest.current = { url, renewUrl };
+    latest.current = renewUrl;
   });
 
   const { phase } = playback;
@@ -88,10 +89,12 @@ export function usePlayback(
 
   useEffect(() => {
     if (phase !== 'renewing') return;
-    void latest.current
-      .renewUrl()
+    void latest
+      .current()
       .then(renewed =>
-        dispatch({ type: 'renewed', url: renewed ?? latest.current.url })
+        dispatch(
+          renewed ? { type: 'renewed', url: renewed } : { type: 'unreachable' }
+        )
       );
   }, [phase]);
 

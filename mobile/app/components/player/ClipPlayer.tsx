@@ -78,10 +78,9 @@ function SingleClipPlayer({
   const wantsToPlay = isActive && playback.wantsToPlay;
   const isPlaying = playback.phase === 'open' && playback.isPlaying;
 
-  async function renewUrl(): Promise<string | undefined> {
-    if (!isOnline) return undefined;
-    const renewed = await renew?.().catch(() => null);
-    return renewed?.playbackUrl ?? undefined;
+  async function renewUrl(): Promise<string | null | undefined> {
+    if (!renew) return clip.playbackUrl;
+    return isOnline ? (await renew().catch(() => null))?.playbackUrl : null;
   }
 
   function renewPoster(): void {

@@ -44,6 +44,13 @@ test('a renewed URL that does not load is a failure, and trying again costs no p
   ).toMatchObject({ phase: 'failed', positionMs: 9000 });
 });
 
+test('an outage is no damage, though the start of the file loads from a cache', () => {
+  const errors = [ERROR, RENEWED, LOADED, ERROR];
+  expect(
+    after(PLAY, LOADED, playingAt(9000), ...errors, { type: 'unreachable' })
+  ).toMatchObject({ phase: 'failed', positionMs: 9000 });
+});
+
 test('wherever the damage lies, playing gets past it and skips little else', () => {
   const spoiled = fc.record({
     fromMs: fc.integer({ min: 250, max: 59_000 }),
