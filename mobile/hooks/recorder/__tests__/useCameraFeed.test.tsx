@@ -89,7 +89,7 @@ test('films the way the phone was turned, even when pointed at the ceiling', asy
   expect(nextTakeIsLandscape()).toBe(false);
 });
 
-test('a turn during a take leaves the camera alone until the take is over', async () => {
+test('a turn while filming leaves the camera alone until the recording is over', async () => {
   const { rerender } = render(<Camera />);
   await pass(1000);
   const { view } = phoneCamera;
