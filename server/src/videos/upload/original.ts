@@ -187,7 +187,12 @@ export async function forgetParts(
     .returning();
   for (const videoId of new Set(lost.map(part => part.videoId))) {
     const video = await findVideo(tx, videoId);
-    if (!video || isSettled(video)) continue;
+    if (!video) continue;
+    if (isSettled(video)) {
+      // An original with a hole is of no use to a repair.
+      await forgetOriginal(tx, video);
+      continue;
+    }
     const left = await tx
       .select()
       .from(uploadParts)
