@@ -18,6 +18,7 @@ export interface TrackHeader {
 export interface Sample {
   position: number;
   size: number;
+  isKeyframe: boolean;
 }
 
 async function readBytes(
@@ -110,6 +111,13 @@ export function readPictureTrack(
   const [avcC] = entry ? findBoxes(entry.subarray(78), 'avcC') : [];
   if (!avcC) return null;
 
+  // Numbered from 1. With no such table, every frame is one.
+  const stss = table('stss');
+  const keyframes = new Set<number>();
+  for (let at = 8; stss && at < stss.length; at += 4) {
+    keyframes.add(stss.readUInt32BE(at));
+  }
+
   const samples: Sample[] = [];
   for (let chunk = 0, run = 8; chunk < offsets.readUInt32BE(4); chunk++) {
     // A run of chunks that hold equally many samples names its first, from 1.
@@ -123,7 +131,8 @@ export function readPictureTrack(
     for (let left = stsc.readUInt32BE(run + 4); left > 0; left--) {
       const size =
         stsz.readUInt32BE(4) || stsz.readUInt32BE(12 + 4 * samples.length);
-      samples.push({ position, size });
+      const isKeyframe = !stss || keyframes.has(samples.length + 1);
+      samples.push({ position, size, isKeyframe });
       position += size;
     }
   }

@@ -3,13 +3,12 @@ import { readMovie, readPictureTrack, type Sample } from './mp4';
 import { fileSource } from './run';
 
 // Cameras write coordinates and serial numbers into H.264's SEI messages. ffmpeg's
-// filter_units can only drop them all, with the recovery points that seeking needs.
+// filter_units can drop those, but slows a copy and can't tell which must be converted.
 
 const NAL = { slice: 1, idrSlice: 5, sei: 6, sps: 7 };
-/** Slices, parameter sets, delimiters and filler. */
-const PLAIN_NAL_TYPES = new Set([1, 5, 7, 8, 9, 10, 11, 12]);
-const SEI = { filler: 3, recoveryPoint: 6 };
-const RECOVERY_POINT_BYTES = 8;
+/** Those, picture parameter sets, delimiters and filler. */
+const KNOWN_NAL_TYPES = new Set([1, 5, 6, 7, 8, 9, 10, 11, 12]);
+const SEI_FILLER = 3;
 const STOP_BIT = 0x80;
 const MOST_NALS_IN_A_FRAME = 512;
 const BATCH_BYTES = 4 * 1024 * 1024;
@@ -20,74 +19,46 @@ interface Stream {
   sps: Buffer;
 }
 
-/** The whole message, with its type and size, or else nothing. */
-function findRecoveryPoint(sei: Buffer): Buffer {
-  const unescaped = sei.toString('latin1', 1).replaceAll('\0\0\x03', '\0\0');
-  const messages = Buffer.from(unescaped, 'latin1');
-  let at = 0;
-  const readNumber = (): number => {
-    let sum = 0;
-    for (; messages[at] === 0xff; at++) sum += 0xff;
-    return sum + (messages[at++] ?? 0);
-  };
-  while (at < messages.length - 1) {
-    const start = at;
-    const [type, size] = [readNumber(), readNumber()];
-    at += size;
-    if (type === SEI.recoveryPoint && size <= RECOVERY_POINT_BYTES) {
-      return messages.subarray(start, at);
-    }
-  }
-  return Buffer.alloc(0);
-}
-
-/** Overwrites all but a recovery point with filler, so that nothing in the file moves. */
-function blankSei(sei: Buffer): boolean {
-  const kept = findRecoveryPoint(sei);
-  let spare = sei.length - kept.length - 2;
-  // No message fits in one byte, and two zeros would need an escape.
-  if (spare < 0 || spare === 1 || kept.includes('\0\0')) return false;
+/** Overwrites its messages with filler, so that nothing in the file moves. */
+function blankSei(sei: Buffer): void {
   sei.fill(0xff, 1);
-  sei[sei.length - 1] = STOP_BIT;
-  for (let at = 1 + kept.copy(sei, 1); spare > 0;) {
+  let at = 1;
+  for (let spare = sei.length - 2; spare >= 2; spare = sei.length - 1 - at) {
     // A size is written as 0xff for each 255 in it, and then the rest.
     const wholes = Math.floor((spare - 2) / 256);
-    const rest = spare - 2 - wholes * 256;
-    const fittingRest = rest === 255 ? 253 : rest;
-    sei[at] = SEI.filler;
-    sei[at + 1 + wholes] = fittingRest;
-    const used = 2 + wholes * 256 + fittingRest;
-    at += used;
-    spare -= used;
+    const left = spare - 2 - wholes * 256;
+    // A rest can't be 255, so an empty message follows instead.
+    const rest = left === 255 ? 253 : left;
+    sei[at] = SEI_FILLER;
+    sei[at + 1 + wholes] = rest;
+    at += 2 + wholes * 256 + rest;
   }
-  return true;
+  sei[at] = STOP_BIT;
 }
 
 function cleanFrame(
   frame: Buffer,
+  isKeyframe: boolean,
   { lengthBytes, sps }: Stream
 ): 'unchanged' | 'changed' | 'unfit' {
-  let hasSei = false;
-  let hasSlice = false;
-  for (let at = 0, count = 0; at < frame.length; count++) {
+  const types: number[] = [];
+  for (let at = 0; at < frame.length;) {
     const start = at + lengthBytes;
-    if (start >= frame.length || count > MOST_NALS_IN_A_FRAME) return 'unfit';
+    if (start >= frame.length) return 'unfit';
     at = start + frame.readUIntBE(at, lengthBytes);
     if (at === start || at > frame.length) return 'unfit';
 
-    const type = frame.readUInt8(start) & 0x1f;
-    if (type === NAL.sei) {
-      if (!blankSei(frame.subarray(start, at))) return 'unfit';
-      hasSei = true;
-    } else if (!PLAIN_NAL_TYPES.has(type)) {
-      return 'unfit';
-    } else if (type === NAL.sps && !isSameNal(sps, frame.subarray(start, at))) {
-      return 'unfit';
-    }
-    hasSlice ||= type === NAL.slice || type === NAL.idrSlice;
+    const nal = frame.subarray(start, at);
+    const type = nal.readUInt8() & 0x1f;
+    if (!KNOWN_NAL_TYPES.has(type)) return 'unfit';
+    if (types.push(type) > MOST_NALS_IN_A_FRAME) return 'unfit';
+    if (type === NAL.sps && !isSameNal(sps, nal)) return 'unfit';
+    if (type === NAL.sei) blankSei(nal);
   }
-  if (!hasSlice) return 'unfit';
-  return hasSei ? 'changed' : 'unchanged';
+  // Chromium fails on a seek to any other keyframe, even with its recovery point.
+  const needed = isKeyframe ? [NAL.idrSlice] : [NAL.idrSlice, NAL.slice];
+  if (!needed.some(type => types.includes(type))) return 'unfit';
+  return types.includes(NAL.sei) ? 'changed' : 'unchanged';
 }
 
 /** The first byte holds a priority, which muxers change. */
@@ -98,7 +69,7 @@ function isSameNal(one: Buffer, other: Buffer): boolean {
 /** Neighboring frames, to be read at once. */
 function* inBatches(
   samples: Sample[]
-): Generator<Sample & { frames: Sample[] }> {
+): Generator<{ position: number; size: number; frames: Sample[] }> {
   let frames: Sample[] = [];
   for (const [index, sample] of samples.entries()) {
     frames.push(sample);
@@ -112,8 +83,8 @@ function* inBatches(
 
 /**
  * Erases the user data inside a new copy's picture, in place. False means that the
- * picture must be converted: it is broken, holds units of an unknown kind, or has
- * a second sequence parameter set, which is how H.264 changes its frame size.
+ * picture must be converted: it is broken, can't be sought, holds units of an unknown
+ * kind, or has a second sequence parameter set, which is how H.264 changes its size.
  */
 export async function eraseUserData(path: string): Promise<boolean> {
   const track = readPictureTrack(await readMovie(fileSource(path)));
@@ -135,7 +106,11 @@ export async function eraseUserData(path: string): Promise<boolean> {
       for (const frame of frames) {
         const start = frame.position - position;
         const end = start + frame.size;
-        const outcome = cleanFrame(bytes.subarray(start, end), stream);
+        const outcome = cleanFrame(
+          bytes.subarray(start, end),
+          frame.isKeyframe,
+          stream
+        );
         if (outcome === 'unfit') return false;
         if (outcome === 'changed') changedBytes = end;
       }
