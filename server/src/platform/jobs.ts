@@ -14,6 +14,8 @@ const QUEUE_OPTIONS = {
   retryDelay: 1,
   retryBackoff: true,
   retryDelayMax: 15,
+  // Or a clock that runs weeks ahead for a moment would drop every waiting job.
+  retentionSeconds: 365 * 24 * 60 * 60,
   deleteAfterSeconds: 60 * 60,
 };
 
@@ -98,6 +100,8 @@ export class Jobs {
 
   async prepareQueue(queue: string): Promise<void> {
     await this.boss.createQueue(queue, QUEUE_OPTIONS);
+    // An earlier release may have made it with other options.
+    await this.boss.updateQueue(queue, QUEUE_OPTIONS);
     // A lookup caches the queue, so that `enqueue` needs no second connection.
     await this.boss.findJobs(queue, { id: randomUUID() });
   }

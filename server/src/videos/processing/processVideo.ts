@@ -3,7 +3,7 @@ import { publish } from '../../live';
 import type { Platform, Transaction } from '../../platform';
 import { announceStatus, type VideoHooks } from '../hooks';
 import { storeCopy } from '../files';
-import { changeVideo, findByStorageKey, hasEveryByte } from '../records';
+import { changeVideo, hasEveryByte } from '../records';
 import type { VideoRow } from '../tables';
 import { forgetOriginal, openOriginal } from '../upload/original';
 import { convertClip, copyClip, prepareForNextClip } from './ffmpeg';
@@ -82,14 +82,12 @@ async function tellOwner(
 }
 
 /** Call in the transaction that records a video's last missing byte. */
-export async function queueProcessing(
+export function queueProcessing(
   platform: Platform,
   tx: Transaction,
-  video: VideoRow | string
+  video: VideoRow
 ): Promise<void> {
-  const row =
-    typeof video === 'string' ? await findByStorageKey(tx, video) : video;
-  if (row) await queueInTurn(platform, tx, QUEUES.copy, row);
+  return queueInTurn(platform, tx, QUEUES.copy, video);
 }
 
 export function startProcessing(platform: Platform, hooks: VideoHooks): void {

@@ -10,7 +10,6 @@ export {
 export {
   checkFfmpeg,
   fileSource,
-  slicedSource,
   type FileSlice,
   type Source,
   type Workspace,

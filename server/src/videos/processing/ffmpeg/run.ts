@@ -48,10 +48,6 @@ export function fileSource(path: string): Source {
   return [{ path, start: 0, end: Infinity }];
 }
 
-export function slicedSource(slices: readonly FileSlice[]): Source {
-  return slices;
-}
-
 function sliceUrl({ path, start, end }: FileSlice): string {
   const file = `file:${path.replace(/[\\'\s]/g, '\\$&')}`;
   return end === Infinity

@@ -14,13 +14,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { generateClip } from '../../../../../../testing/clips';
 import { classifyExit, FfmpegFault } from '../errors';
 import { prepareForNextClip, readHeader } from '../header';
-import {
-  checkFfmpeg,
-  fileSource,
-  runFfmpeg,
-  slicedSource,
-  type Workspace,
-} from '../run';
+import { checkFfmpeg, fileSource, runFfmpeg, type Workspace } from '../run';
 
 async function runForever(place: Workspace, onLine?: () => void) {
   await runFfmpeg(place, fileSource(await generateClip()), {
@@ -82,10 +76,10 @@ describe('a run of ffmpeg', () => {
     const path = join(folder, 'part');
     await mkdir(folder);
     await copyFile(await generateClip(), path);
-    const source = slicedSource([
+    const source = [
       { path, start: 0, end: 100 },
       { path, start: 100, end: (await stat(path)).size },
-    ]);
+    ];
     const { picture } = await readHeader(place, source);
     expect(picture.width).toBe(180);
   });

@@ -1,4 +1,0 @@
-export {
-  announceStatus as announceEnd,
-  withStatusSignal as watchingForEnd,
-} from './hooks';
