@@ -8,6 +8,7 @@ import {
   signIn,
   startThread,
 } from '../../../testing/scenarios';
+import { defineBackgroundCheck } from '../../services/session/backgroundCheck';
 import {
   launchApp,
   openTab,
@@ -17,6 +18,10 @@ import {
   typeInto,
 } from '../../testing/app';
 import {
+  BackgroundTaskResult,
+  wakePhone,
+} from '../../testing/fakes/backgroundTask';
+import {
   answerAlert,
   phoneKeychain,
   phoneLinks,
@@ -24,6 +29,7 @@ import {
   phoneNotifications,
 } from '../../testing/phone';
 
+defineBackgroundCheck();
 const server = serverForTests();
 let business: Business;
 
@@ -97,7 +103,24 @@ test('Find is readable offline after a restart, until sign-out clears it', async
   await press('Sign out');
   await screen.findByText(/Can't reach the server/);
   expect(await savedKeys()).toEqual([]);
-  expect(phoneKeychain.items.size).toBe(0);
+  await waitFor(() => expect(phoneKeychain.items.size).toBe(0));
+});
+
+test('a sign-out with no server waits in the keychain until there is one', async () => {
+  const customer = await signIn(server.url);
+  await launchApp(customer);
+  await openTab('Settings');
+  await server.kill();
+  await press('Sign out');
+  await screen.findByText(/Can't reach the server|Continue as Test Customer/);
+  await act(async () => phoneNetwork.setConnected(false));
+  await relaunchApp();
+  await server.restart();
+  expect((await customer.call('GET', '/me')).status).toBe(200);
+
+  await act(async () => phoneNetwork.setConnected(true));
+  await waitFor(() => expect(phoneKeychain.items.size).toBe(0));
+  expect((await customer.call('GET', '/me')).status).toBe(401);
 });
 
 test('Settings saves the profile and role, and deletes the account after asking', async () => {
@@ -149,4 +172,39 @@ test(`a reply is announced on ${Platform.OS} once allowed, and a tap opens its t
   );
   act(() => phoneNotifications.tap(phoneNotifications.shown[1]!));
   await screen.findByText('Tuesday at nine');
+  await waitFor(() => expect(phoneNotifications.shown).toHaveLength(1));
+});
+
+test('a closed app announces each new message once when the system wakes it', async () => {
+  const customer = await signIn(server.url);
+  const known = await startThread(customer, business);
+  const thread = await startThread(customer, business);
+  await sendText(business.holder, known.id, 'Unread when the app opened');
+  phoneNotifications.granted = true;
+  await launchApp(customer);
+  await waitFor(async () =>
+    expect(String(await savedKeys())).toContain('announced')
+  );
+  screen.unmount();
+
+  await sendText(business.holder, thread.id, 'Tuesday at nine');
+  expect(await wakePhone()).toEqual([BackgroundTaskResult.Success]);
+  await wakePhone();
+  expect(phoneNotifications).toMatchObject({
+    alerts: 1,
+    shown: [{ title: 'Ridgeline Roofing', data: { threadId: thread.id } }],
+  });
+
+  await sendText(business.holder, thread.id, 'Or ten');
+  await wakePhone();
+  expect(phoneNotifications).toMatchObject({ alerts: 2, shown: [{}] });
+  await customer.ok('PATCH', `/threads/${thread.id}`, { read: true });
+  await wakePhone();
+  expect(phoneNotifications.shown).toEqual([]);
+
+  await launchApp();
+  await openTab('Settings');
+  await press('Sign out');
+  await screen.findByText('Continue as Test Customer');
+  expect(await wakePhone()).toEqual([]);
 });
