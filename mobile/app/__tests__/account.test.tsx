@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { type FlakyProxy, startFlakyProxy } from '../../../testing/flakyProxy';
 import {
   type Business,
   openBusiness,
@@ -32,10 +33,16 @@ import {
 defineBackgroundCheck();
 const server = serverForTests();
 let business: Business;
+let proxy: FlakyProxy;
 
 beforeAll(async () => {
   business = await openBusiness(server.url);
+  proxy = await startFlakyProxy(server.url);
 });
+afterEach(() => {
+  process.env.EXPO_PUBLIC_SERVER_URL = server.url;
+});
+afterAll(() => proxy.close());
 
 const savedKeys = async () =>
   (await AsyncStorage.getAllKeys()).filter(key => key.startsWith('account/'));
@@ -108,16 +115,17 @@ test('Find is readable offline after a restart, until sign-out clears it', async
 
 test('a sign-out with no server waits in the keychain until there is one', async () => {
   const customer = await signIn(server.url);
+  process.env.EXPO_PUBLIC_SERVER_URL = proxy.url;
   await launchApp(customer);
   await openTab('Settings');
-  await server.kill();
+  proxy.link.fault = () => ({ kind: 'block' });
   await press('Sign out');
   await screen.findByText(/Can't reach the server|Continue as Test Customer/);
   await act(async () => phoneNetwork.setConnected(false));
   await relaunchApp();
-  await server.restart();
   expect((await customer.call('GET', '/me')).status).toBe(200);
 
+  proxy.link.fault = undefined;
   await act(async () => phoneNetwork.setConnected(true));
   await waitFor(() => expect(phoneKeychain.items.size).toBe(0));
   expect((await customer.call('GET', '/me')).status).toBe(401);
