@@ -160,7 +160,9 @@ test('a double tap on the role, or on Delete account, is one action', async ({
   await expectAt(page.getByRole('radio', { name: /I'm a customer/ }), y + 10);
 
   // In a window of this height, the dialog's button comes up over the row.
-  const confirm = page.getByRole('dialog').getByRole('button', { name: 'Delete account' });
+  const confirm = page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Delete account' });
   await page.setViewportSize({ width: 390, height: 1400 });
   const row = (await button(page, 'Delete account').boundingBox())!;
   await tap(page, 'Delete account');
