@@ -70,18 +70,18 @@ async function findCandidates(
     .toSorted((a, b) => b.length - a.length)
     .slice(0, MOST_TERMS_LOOKED_UP)
     .map(
-      (term, index) => sql`(${index}::int, array(
+      (term, index) => sql`(${2 ** index}::int, array(
         select thread_id from thread_texts
         where ${arrayContains(threadTexts.grams, gramsOfTerm(companyId, term))}
         limit ${mostTexts}
       ))`
     );
   const { rows } = await db.execute<{ ids: string[] }>(sql`
-    with found (term, ids) as materialized (values ${sql.join(lookUps, sql`, `)}),
+    with found (bit, ids) as materialized (values ${sql.join(lookUps, sql`, `)}),
     rare as (select * from found where cardinality(ids) < ${mostTexts}),
     in_all as (
-      select id from (select distinct term, unnest(ids) as id from rare) as hits
-      group by id having count(*) = (select count(*) from rare)
+      select id from (select bit, unnest(ids) as id from rare) as hits
+      group by id having bit_or(bit) = (select bit_or(bit) from rare)
     )
     select array(select id from in_all)::text[] as ids
     where exists (select from rare) and (select count(*) from in_all) < ${many}
