@@ -148,5 +148,14 @@ test('at a desk, a thread opens beside the list, under its own URL', async ({
     await field(linked, 'Search conversations').fill('ridge');
     await expect(row(linked, 'Ridgeline Roofing')).toBeInViewport();
     await expect(linked).toHaveURL(business.path);
+
+    await tab(linked, 'Find').click();
+    await button(linked, /^Ridgeline Roofing/).click();
+    await expect(linked).toHaveURL(/\/c\//);
+    await rows(linked).click();
+    await expect(field(linked, 'Search conversations')).toHaveValue('ridge');
+    await expect(linked).toHaveURL(business.path);
+    await linked.goBack();
+    await expect(linked).toHaveURL(/\/c\//);
   });
 });

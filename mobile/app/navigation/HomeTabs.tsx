@@ -125,10 +125,12 @@ export function HomeTabs(): ReactElement {
   const insets = useSafeAreaInsets();
   const { role } = useSession().user;
   const unread = useUnreadCounts();
-  const { isSplit } = useContext(PanesContext);
+  const { isSplit, openThreadId } = useContext(PanesContext);
+  const list = TABS[role].find(tab => isList(tab.name));
 
   return (
     <Tabs.Navigator
+      initialRouteName={openThreadId ? list?.name : undefined}
       screenLayout={({ children, route }) => (
         <TabScene name={route.name}>{children}</TabScene>
       )}
@@ -141,13 +143,19 @@ export function HomeTabs(): ReactElement {
               tabBarPosition: 'left',
               tabBarVariant: 'material',
               tabBarActiveBackgroundColor: colors.accentTint,
-              tabBarStyle: { width: TAB_RAIL_WIDTH },
+              tabBarStyle: {
+                width: TAB_RAIL_WIDTH,
+                paddingStart: 6,
+                paddingEnd: 6,
+              },
             }
           : { tabBarStyle: { height: BAR_HEIGHT + insets.bottom } }),
         tabBarLabelStyle: {
           fontFamily: 'System',
           fontSize: 12,
           lineHeight: 16,
+          // "Conversations" needs the rail's padding too.
+          ...(isSplit && { maxWidth: TAB_RAIL_WIDTH, marginHorizontal: -8 }),
           fontWeight: '600',
         },
         tabBarBadgeStyle: {

@@ -1,6 +1,6 @@
 import { SEARCH_CHARACTERS, type ThreadStatus } from '@voicemail/contract';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useThemedStyles } from '../../../hooks/common/useLook';
 import { useInboxSummary } from '../../../hooks/threads/useUnreadCounts';
 import { themed } from '../../../styles/themed';
@@ -57,9 +57,7 @@ export function InboxFilters({
             rounded
             hideLabel
             label='Search conversations'
-            placeholder={
-              isHolder ? 'Name, number or words' : 'Business or words'
-            }
+            placeholder={isHolder ? 'Name, phone, words' : 'Business, words'}
             icon='search'
             autoCapitalize='none'
             autoCorrect={false}
@@ -88,32 +86,27 @@ export function InboxFilters({
         )}
       </View>
       {isHolder && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps='handled'
-          contentContainerStyle={styles.line}
+        <View
+          role='radiogroup'
+          aria-label='Status'
+          style={[styles.line, styles.views]}
         >
-          <View role='radiogroup' aria-label='Status' style={styles.views}>
-            {VIEWS.map(({ label, shows }) => (
-              <FilterPill
-                key={label}
-                label={
-                  shows.needsReply && needsReply > 0
-                    ? `${label} (${needsReply})`
-                    : label
-                }
-                selected={
-                  shows.status === filter.status &&
-                  shows.needsReply === filter.needsReply
-                }
-                onPress={() =>
-                  onChange({ category: filter.category, ...shows })
-                }
-              />
-            ))}
-          </View>
-        </ScrollView>
+          {VIEWS.map(({ label, shows }) => (
+            <FilterPill
+              key={label}
+              label={
+                shows.needsReply && needsReply > 0
+                  ? `${label} (${needsReply})`
+                  : label
+              }
+              selected={
+                shows.status === filter.status &&
+                shows.needsReply === filter.needsReply
+              }
+              onPress={() => onChange({ category: filter.category, ...shows })}
+            />
+          ))}
+        </View>
       )}
       {filter.category !== undefined && (
         <View style={styles.line}>
@@ -164,5 +157,5 @@ const filterStyles = themed(({ colors, space }) => ({
   },
   searchLine: { gap: space.xs, paddingVertical: space.xs },
   grow: { flex: 1 },
-  views: { flexDirection: 'row', gap: space.xs },
+  views: { flexWrap: 'wrap', columnGap: space.xs },
 }));

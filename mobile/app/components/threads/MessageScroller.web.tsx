@@ -5,6 +5,7 @@ import {
   type CSSProperties,
   type ReactElement,
 } from 'react';
+import { View } from 'react-native';
 import type { MessageScrollerProps } from './scrollerTypes';
 
 const VIEW: CSSProperties = {
@@ -95,7 +96,7 @@ export function MessageScroller({
         {header}
         <div ref={list}>
           {rows.map(row => (
-            <div key={row.key}>{renderRow(row)}</div>
+            <View key={row.key}>{renderRow(row)}</View>
           ))}
         </div>
         {footer}

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { LIMITS, readMessageText } from '@voicemail/contract';
+import { isBlank, LIMITS, readMessageText } from '@voicemail/contract';
 import { useState, type ReactElement } from 'react';
 import { confirm } from '../../../utils/confirm';
 import { describeFailure } from '../../../utils/failures';
@@ -34,7 +34,7 @@ export function ReportSheet({
 
   async function close(): Promise<void> {
     const mayClose =
-      !reason.trim() ||
+      isBlank(reason) ||
       (await confirm({
         title: 'Discard this report?',
         message: "It hasn't been sent.",
@@ -72,7 +72,13 @@ export function ReportSheet({
         multiline
         label='What is wrong?'
         hint={`This goes to the people who run this service. ${name} isn't told.`}
-        error={wasTried ? problem : undefined}
+        error={
+          wasTried
+            ? isBlank(reason)
+              ? 'Say what happened.'
+              : problem
+            : undefined
+        }
         characterLimit={LIMITS.messageCharacters}
         value={reason}
         onChangeText={setReason}

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-export const TAB_RAIL_WIDTH = 112;
-export const LIST_PANE_WIDTH = 368;
+export const TAB_RAIL_WIDTH = 116;
+export const LIST_PANE_WIDTH = 380;
 
 export interface Panes {
   /** The tabs are a rail, and a thread opens beside the list. */

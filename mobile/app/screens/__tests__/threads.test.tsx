@@ -10,13 +10,19 @@ import {
 } from '../../../../testing/scenarios';
 import {
   launchApp,
+  openTab,
   press,
   relaunchApp,
   serverForTests,
   typeInto,
 } from '../../../testing/app';
 import { fakeAv } from '../../../testing/fakes/av';
-import { phoneLinks, phoneNetwork, setAppState } from '../../../testing/phone';
+import {
+  phoneLinks,
+  phoneNetwork,
+  phoneNotifications,
+  setAppState,
+} from '../../../testing/phone';
 
 const server = serverForTests();
 
@@ -78,6 +84,23 @@ test('a customer dials the business’s extension, and opens a message’s links
       'https://example.com/book',
     ])
   );
+});
+
+test('reading a thread clears its notification, here or on another device', async () => {
+  const { holder, caller, thread } = await singleBoxThread();
+  await launchApp(holder);
+  await openTab('Settings');
+  await press(/Notify me/, 'switch');
+  await screen.findByText('Send a test notification');
+  await openTab('Inbox');
+  const readElsewhere = () =>
+    holder.ok('PATCH', `/threads/${thread.id}`, { read: true });
+  for (const read of [readElsewhere, () => press(/^Test Customer, Unread/)]) {
+    await sendText(caller, thread.id, 'It is worse now');
+    await waitFor(() => expect(phoneNotifications.shown).toHaveLength(1));
+    await read();
+    await waitFor(() => expect(phoneNotifications.shown).toEqual([]));
+  }
 });
 
 test('what arrives in the background is read only once the app is in front', async () => {
