@@ -156,6 +156,23 @@ export default defineConfig(
     },
   },
   {
+    files: ['mobile/{app,hooks,store}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/push/*', '!**/push/types'],
+              message: 'The app knows only PushService.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: TESTS,
     rules: {
       '@typescript-eslint/no-explicit-any': 'off',
