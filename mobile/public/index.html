@@ -176,6 +176,7 @@
       }
       .intro #opening {
         margin: 16px auto;
+        font-family: inherit;
       }
       @media (min-width: 900px) {
         .intro {

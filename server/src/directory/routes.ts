@@ -8,7 +8,7 @@ import {
 } from '@voicemail/contract/shapes';
 import { slugParams, unknownCompanyRefusal } from '../companies';
 import type { Api, Platform } from '../platform';
-import { fillAppPage, PUBLIC_FILE } from '../platform/http/webApp';
+import { PUBLIC_FILE, sendAppPage } from '../platform/http/webApp';
 import { drawCard } from './card';
 import { findCompanyPreview, readCompanyPage } from './companyPage';
 import { drawLinkPage } from './linkPage';
@@ -61,12 +61,11 @@ function addLinkRoutes(api: Api, platform: Platform): void {
       if (!link) return reply.callNotFound();
       const company = await findCompanyPreview(platform, link.slug);
       const parts = drawLinkPage(link, company, publicOrigin);
-      const page = await fillAppPage(platform.config, parts);
-      return reply
-        .code(company ? 200 : 404)
-        .type('text/html; charset=utf-8')
-        .header('cache-control', 'no-cache')
-        .send(page);
+      return sendAppPage(
+        reply.code(company ? 200 : 404),
+        platform.config,
+        parts
+      );
     });
   }
 

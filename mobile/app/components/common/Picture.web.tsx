@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { pictureKey } from '../../../utils/pictureKey';
 import { resolveUrl } from '../../../utils/resolveUrl';
 import type { PictureProps } from './Picture';
@@ -11,6 +11,7 @@ export function Picture({
   onLoad,
   onError,
 }: PictureProps): ReactElement {
+  const [brokenUrl, setBrokenUrl] = useState<string>();
   return (
     <img
       // A recycled row must not show the last row's picture while its own loads.
@@ -21,8 +22,13 @@ export function Picture({
       onLoad={({ currentTarget: { naturalWidth, naturalHeight } }) =>
         onLoad?.({ source: { width: naturalWidth, height: naturalHeight } })
       }
-      onError={() => onError?.()}
+      onError={() => {
+        setBrokenUrl(url);
+        onError?.();
+      }}
       style={{
+        // Or the browser would draw its sign for a broken picture.
+        opacity: url === brokenUrl ? 0 : 1,
         position: 'absolute',
         width: '100%',
         height: '100%',

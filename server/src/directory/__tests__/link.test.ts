@@ -1,5 +1,6 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
 import { ApiClient } from '../../../../testing/apiClient';
 import { makeTempFolder } from '../../../testing/checkout';
@@ -58,6 +59,14 @@ test('the HTML shows the business, and nothing that needs a sign-in', async () =
   const preview = await visitor.ok('GET', `/companies/${company.slug}/preview`);
   expect(preview.categories).toHaveLength(2);
   expect(html + JSON.stringify(preview)).not.toMatch(/5550147|office@|\/media/);
+});
+
+test('the HTML is compressed for a browser that asks', async () => {
+  const path = '/c/ridgeline-roofing';
+  const { bytes } = await visitor.call('GET', path, undefined, {
+    'accept-encoding': 'gzip, br',
+  });
+  expect(gunzipSync(bytes).toString()).toBe((await visit(path)).html);
 });
 
 test("a category's link names the category, and falls back when it is gone", async () => {

@@ -35,6 +35,8 @@ export async function addSecurityHeaders(
     strictTransportSecurity: config.publicUrl?.startsWith('https:')
       ? { includeSubDomains: false }
       : false,
+    // It costs a link's first paint a new browser process, and we open no popups.
+    crossOriginOpenerPolicy: false,
     xFrameOptions: { action: 'deny' },
   });
   api.addHook('onRequest', async (_request, reply) => {

@@ -1,8 +1,10 @@
 import staticFiles from '@fastify/static';
 import { Refusal } from '@voicemail/contract';
+import type { FastifyReply } from 'fastify';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import type { Config } from '../config';
 import type { Api } from './api';
 
@@ -18,17 +20,24 @@ export const PUBLIC_FILE = {
   schema: { hide: true },
 } as const;
 
-/** The web app's HTML, with other markup between its `head` and `body` marks. */
-export async function fillAppPage(
+/** Sends the web app's HTML, with other markup between its `head` and `body` marks. */
+export async function sendAppPage(
+  reply: FastifyReply,
   { webDir }: Config,
-  parts: Partial<Record<'head' | 'body', string>>
-): Promise<string> {
+  parts: Record<'head' | 'body', string>
+): Promise<FastifyReply> {
   if (!existsSync(webDir)) throw new Refusal('not_found');
-  const page = await readFile(join(webDir, 'index.html'), 'utf8');
-  return page.replace(
+  const template = await readFile(join(webDir, 'index.html'), 'utf8');
+  const page = template.replace(
     /<!-- (head|body) -->.*?<!-- \/\1 -->/gs,
-    (usual, name: 'head' | 'body') => parts[name] ?? usual
+    (_usual, name: 'head' | 'body') => parts[name]
   );
+  void reply
+    .type('text/html; charset=utf-8')
+    .headers({ 'cache-control': 'no-cache', vary: 'accept-encoding' });
+  return reply.request.headers['accept-encoding']?.includes('gzip')
+    ? reply.header('content-encoding', 'gzip').send(gzipSync(page))
+    : reply.send(page);
 }
 
 export async function serveWebApp(api: Api, config: Config): Promise<void> {
