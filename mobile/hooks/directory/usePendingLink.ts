@@ -10,11 +10,13 @@ import {
 } from '../../services/links/pendingLink';
 
 const FRESH_MS = 60_000;
+const RETRY_MS = 5_000;
 
 export interface PendingLink {
   isToThread: boolean;
   /** Null when the link leads to no company. Undefined without one, or an answer. */
   company: CompanyPreview | null | undefined;
+  /** Only the first try holds up the sign-in. */
   isLoading: boolean;
 }
 
@@ -22,12 +24,13 @@ export interface PendingLink {
 export function usePendingLink(isWaiting: boolean): PendingLink {
   const path = useSyncExternalStore(onLinkArrival, peekPendingLink);
   const slug = readCompanyLink(path ?? '')?.slug ?? '';
-  const { data, isLoading } = useQuery({
+  const { data, isLoading, isFetched } = useQuery({
     queryKey: queryKeys.companyPreview(slug),
     queryFn: () => getCompanyPreview(slug),
     enabled: isWaiting && slug !== '',
     initialData: () => previewInPage(slug),
     staleTime: FRESH_MS,
+    refetchInterval: ({ state }) => state.data === undefined && RETRY_MS,
   });
-  return { isToThread: path !== null && slug === '', company: data, isLoading };
+  return { isToThread: path !== null && slug === '', company: data, isLoading: isLoading && !isFetched };
 }

@@ -7,6 +7,9 @@ import { plainPage } from './plainPage';
 // PostgreSQL's codes for a NUL, in text and in JSON.
 const UNSTORABLE_TEXT = ['22021', '22P05'];
 
+// To a browser, a garbled path and one of the API's are no pages either.
+const LEADS_NOWHERE = [400, 401, 404];
+
 function nameBadField(error: FastifyError): string {
   const [issue] = error.validation ?? [];
   const field = issue?.instancePath.slice(1).replaceAll('/', '.');
@@ -37,13 +40,13 @@ function wantsPage({ method, headers }: FastifyRequest): boolean {
 
 function failurePage(status: number, message: string): string {
   const link = { label: 'Go to Video Voicemail', href: '/' };
-  return status === 429 || status >= 500
-    ? plainPage({ title: "That didn't load", text: message, link })
-    : plainPage({
+  return LEADS_NOWHERE.includes(status)
+    ? plainPage({
         title: 'Page not found',
         text: 'The link may have been cut short, or may have expired. Check it with whoever sent it.',
         link,
-      });
+      })
+    : plainPage({ title: "That didn't load", text: message, link });
 }
 
 /** Every failure leaves as `{code, message}`, or for a browser as a page. */
