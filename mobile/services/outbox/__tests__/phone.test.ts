@@ -15,6 +15,7 @@ import { clipThumbnailUri, findVideoFile } from '../../clips/clipFiles';
 import { preparePart } from '../../upload/partTransport';
 import { openAccount } from '../../session/account';
 import { leaveAccount } from '../../session/leaveAccount';
+import { sendPendingSignOuts } from '../../session/signOuts';
 import { eraseUnsent } from '../../session/deviceOutbox';
 import {
   folder,
@@ -163,9 +164,11 @@ test('signing out withdraws a send whose cancel had not got through', async () =
   const account = await openAccount({ token, user }, () => {});
   await leaveAccount(account, 'signedOut');
   account.queryClient.clear();
+  const stopSigningOut = sendPendingSignOuts();
   await waitFor(async () =>
     expect((await phone.account.call('GET', '/me')).status).toBe(401)
   );
+  stopSigningOut();
   const elsewhere = await signIn(world.server.url, 'leaver');
   expect((await elsewhere.call('GET', `/videos/${videoId}`)).status).toBe(404);
   expect(phoneDisk.files()).toEqual([]);
