@@ -64,6 +64,7 @@ test('upload progress redraws only its own status, in the Inbox, a thread and Gr
   expect(drawText.mock.calls.map(([{ children }]) => children)).toEqual(
     [10, 10, 20, 20, 30, 30].flatMap(percent => [
       `Sending ${percent}%`,
+      'Save video',
       'Cancel',
     ])
   );

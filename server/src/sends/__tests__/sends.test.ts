@@ -58,7 +58,7 @@ describe('a send that waits for its video', () => {
     ]);
   });
 
-  test('reserves nothing, is judged again when ready, and can be repeated later', async () => {
+  test('reserves nothing, is checked again when ready, and can be repeated later', async () => {
     const { business, holder, caller, video, post } = await waitingThread();
     for (let open = 0; open < 5; open++)
       await product.startThread(caller, business);
@@ -219,7 +219,7 @@ describe('greetings', () => {
     expect(await found()).toMatchObject([company]);
   });
 
-  test('callers keep the old take until the new one is ready', async () => {
+  test('callers keep the old video until the new one is ready', async () => {
     const { caller, replace, onShow, earlier, later } = await twoReplacements();
     const old = await onShow();
     expect(await outcome(caller.call('GET', old.playbackUrl))).toBe(200);
@@ -232,7 +232,7 @@ describe('greetings', () => {
     expect((await replace(earlier.id)).body.video.id).toBe(later.id);
   });
 
-  test('the take declared later wins, even when it is ready first', async () => {
+  test('the video declared later wins, even when it is ready first', async () => {
     const { holder, replace, onShow, earlier, later } = await twoReplacements();
     await later.finish();
     await earlier.finish().catch(() => 'It is erased as it settles.');
