@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { RESTORED } from '../bus';
 import { refuseNewerFormat } from '../database/format';
 import type { Transaction } from '../database/types';
+import { vacuumOwnTables } from '../database/upkeep';
 import { OperatorError } from '../errors';
 import type { Platform } from '../open';
 import { openDiskStorage } from '../storage/disk';
@@ -51,6 +52,8 @@ export async function restore(
     }
     await bus.publish(tx, RESTORED, null);
   });
+  onProgress('Vacuuming');
+  await vacuumOwnTables(db);
   return {
     manifest: { ...manifest, objects: copier.totals },
     faults: [...faults].map(([what, fault]) => `${what} is ${fault}.`),

@@ -11,7 +11,7 @@ import { OperatorError } from '../errors';
 import { lockFile, syncPath, syncTree } from '../files';
 import { EmbeddedClient } from './embeddedClient';
 import type { Connection } from './types';
-import { embeddedUpkeep } from './upkeep';
+import { embeddedUpkeep, vacuumOwnTables } from './upkeep';
 
 const FOLDER_NAME = 'database';
 
@@ -58,7 +58,10 @@ export async function openEmbedded(dataDir: string): Promise<Connection> {
     upgrade: work =>
       work(() => migrate(db, { migrationsFolder: MIGRATIONS_DIR })),
     upkeep: embeddedUpkeep(db),
-    rewriteFiles: async () => void (await client.exec('VACUUM FULL')),
+    async rewriteFiles() {
+      await client.exec('VACUUM FULL');
+      await vacuumOwnTables(db);
+    },
     async close() {
       await client.close();
       await lock.release();

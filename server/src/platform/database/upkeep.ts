@@ -53,6 +53,13 @@ async function runGently(db: Database, statements: string[]): Promise<void> {
   }
 }
 
+/** With no rests. A new table's first vacuum reads all of it, which is best done before users come. */
+export async function vacuumOwnTables(db: Database): Promise<void> {
+  for (const statement of await ask(db, VACUUM_OWN_TABLES)) {
+    await db.execute(sql.raw(statement));
+  }
+}
+
 /** Tells `work` whether an account may have been erased since it last ran to its end. */
 function watchingErasures(
   db: Database,
@@ -92,6 +99,6 @@ export function embeddedUpkeep(db: Database): () => Promise<void> {
 /** Autovacuum leaves a large table's few erased rows in place for a long time. */
 export function postgresUpkeep(db: Database): () => Promise<void> {
   return watchingErasures(db, async hasErased => {
-    if (hasErased) await runGently(db, await ask(db, VACUUM_OWN_TABLES));
+    if (hasErased) await vacuumOwnTables(db);
   });
 }
