@@ -8,6 +8,10 @@ export class StorageOutage extends Error {
   override name = 'StorageOutage';
 }
 
+export class DiskFull extends StorageOutage {
+  override name = 'DiskFull';
+}
+
 export class MissingObject extends Error {
   override name = 'MissingObject';
 

@@ -8,7 +8,7 @@ import {
   type CreateWriteStreamOptions,
 } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { StorageOutage } from './errors';
+import { DiskFull } from './errors';
 
 /** Uploads leave this much free, so that the embedded database can still write. */
 export const RESERVED_BYTES = 128 * 1024 * 1024;
@@ -19,7 +19,7 @@ export async function requireFreeSpace(
 ): Promise<void> {
   const { bavail, bsize } = await statfs(folder);
   if (bavail * bsize < bytes) {
-    throw new StorageOutage('The disk of DATA_DIR is full.');
+    throw new DiskFull('The disk of DATA_DIR is full.');
   }
 }
 

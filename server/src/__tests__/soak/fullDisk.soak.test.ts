@@ -57,6 +57,12 @@ describe('a full disk', () => {
       status: 503,
       body: { database: true, storage: false },
     });
+    const declared = await chat.caller.call('POST', '/videos', {
+      id: randomUUID(),
+      sizeBytes: MIB,
+    });
+    expect(declared).toMatchObject(UNAVAILABLE);
+    expect(declared.body.message).toMatch(/disk space/);
     await sendText(chat.caller, chat.threadId, 'Text still works');
 
     await chat.caller.ok('DELETE', large.path);
