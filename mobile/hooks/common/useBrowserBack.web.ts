@@ -2,31 +2,35 @@ import { type RefObject, useEffect, useRef } from 'react';
 
 interface OpenModal {
   close: RefObject<(() => void) | undefined>;
-  historyIndex: number | undefined;
+  historyIndex: number;
 }
 
 const openModals: OpenModal[] = [];
 let isReturning = false;
 
-function historyIndex(): number | undefined {
+/** Always 0 in a browser without the Navigation API, where Back is left alone. */
+function historyIndex(): number {
   const { navigation } = window as {
     navigation?: { currentEntry?: { index: number } };
   };
-  return navigation?.currentEntry?.index;
+  return navigation?.currentEntry?.index ?? 0;
 }
 
+// The navigator hears of neither the step back nor the step that undoes it.
 function closeTopModal(event: PopStateEvent): void {
   const top = openModals.at(-1);
-  // The navigator hears of neither the step away nor the step that undoes it.
-  if (top || isReturning) event.stopImmediatePropagation();
+  const stepsBack = top ? top.historyIndex - historyIndex() : 0;
   if (isReturning) {
     isReturning = false;
+    event.stopImmediatePropagation();
+  } else if (stepsBack > 0) {
+    isReturning = true;
+    event.stopImmediatePropagation();
+    history.go(stepsBack);
+    top?.close.current?.();
   } else if (top) {
-    // A browser that doesn't number its history is taken to have gone back one.
-    const steps = (top.historyIndex ?? 1) - (historyIndex() ?? 0);
-    isReturning = steps !== 0;
-    if (isReturning) history.go(steps);
-    top.close.current?.();
+    // A screen that refuses Back steps forward again, under the sheet that asks why.
+    top.historyIndex = historyIndex();
   }
 }
 
