@@ -1,6 +1,6 @@
 import { LIMITS, Refusal, REFUSALS } from '@voicemail/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { errorCode, isOutage } from '../errors';
+import { DiskFull, errorCode, isOutage } from '../errors';
 import type { Api } from './api';
 import { plainPage } from './plainPage';
 
@@ -85,6 +85,14 @@ export function answerFailure(
     return send(new Refusal('invalid', message), statusCode);
   }
   request.log.error({ err: error, route }, 'A request failed');
+  if (error instanceof DiskFull || errorCode(error) === 'ENOSPC') {
+    return send(
+      new Refusal(
+        'unavailable',
+        'The server is nearly out of disk space. Try again later.'
+      )
+    );
+  }
   send(new Refusal('unavailable'), isOutage(error) ? 503 : 500);
 }
 
