@@ -62,6 +62,15 @@ it.each<[string, RegExp, () => Promise<Buffer>]>([
     /photo/,
     () => cook('mp4', `${picture()} -frames:v 1 ${H264} -brand heic`),
   ],
+  [
+    'sound in an absurd number of packets',
+    DAMAGED,
+    () =>
+      cook(
+        'mkv',
+        `${picture()} -f lavfi -i anullsrc=r=48000:cl=mono:n=1 -t 3.5 ${H264} -c:a pcm_u8`
+      ),
+  ],
   ['sound alone', /sound but no picture/, () => cook('m4a', `${TONE} -t 1`)],
   [
     'sound with cover art',

@@ -36,18 +36,24 @@ const EARLIEST_CUT = LIMITS.clipSeconds - 0.25;
 // A recorder that stops at the limit writes a little more, which is cut.
 const REFUSED_SECONDS = LIMITS.clipSeconds + 1;
 const USUAL_FPS = 30;
+/** Five minutes of Opus in its shortest packets are 120,000. */
+export const MOST_SOUND_PACKETS = 150_000;
 
 export function requireWithinLimits(
   header: ClipHeader,
   measure: ClipMeasure
 ): void {
-  const { packets, hiddenPackets } = measure.picture;
-  if (packets === 0) throw unreadableVideo();
-  const hasTooManyFrames = packets + hiddenPackets > LIMITS.clipFrames;
+  const count = (track: TrackMeasure): number =>
+    track.packets + track.hiddenPackets;
+  if (measure.picture.packets === 0) throw unreadableVideo();
+  const hasTooManyFrames = count(measure.picture) > LIMITS.clipFrames;
+  const hasTooMuchSound = count(measure.sound) > MOST_SOUND_PACKETS;
   // Such a clip was not measured to its end.
-  const statedSeconds = hasTooManyFrames ? header.picture.duration : 0;
+  const statedSeconds =
+    hasTooManyFrames || hasTooMuchSound ? header.picture.duration : 0;
   const seconds = Math.max(measuredSeconds(measure), statedSeconds);
   if (seconds >= REFUSED_SECONDS) throw tooLongRefusal(seconds);
+  if (hasTooMuchSound) throw unreadableVideo();
   if (hasTooManyFrames) {
     throw new Refusal(
       'video_too_large',

@@ -10,6 +10,7 @@ import {
   guessHeld,
   keptSeconds,
   measuredCopyPlan,
+  MOST_SOUND_PACKETS,
   planSound,
   requireWithinLimits,
   type Care,
@@ -84,8 +85,11 @@ async function listPackets(
   otherOutput: string[] = []
 ): Promise<ClipMeasure> {
   const { picture, sound, read } = new PacketTally();
-  // One past the limit is enough to refuse a clip.
-  const stop = ['-frames:v', String(LIMITS.clipFrames + 1)];
+  // One past a limit is enough to refuse a clip.
+  const stop = [
+    ...['-frames:v', String(LIMITS.clipFrames + 1)],
+    ...['-frames:a', String(MOST_SOUND_PACKETS + 1)],
+  ];
   const output = [
     ...(otherOutput.length > 0 ? [...stop, ...otherOutput] : []),
     ...[header.picture, header.sound].flatMap(mapTrack),
@@ -188,7 +192,7 @@ async function copyTracks(
   const makePoster = (): Promise<void> =>
     runOnClip(workspace, source, stated, { output: posterOutputs(stated) });
 
-  // Copying on the header's word, while measuring, saves a fifth of Send to playable.
+  // Copying on the header's word, while measuring, saves a fifth of a copy's time or more.
   const guess = guessCopyPlan(stated);
   const onePass =
     guess &&

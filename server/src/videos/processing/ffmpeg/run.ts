@@ -111,7 +111,7 @@ export async function runFfmpeg(
 
 /**
  * Runs ffprobe with fixed options. One is started ahead and waits for its clip,
- * since loading its libraries is a fifth of the time that a short clip takes.
+ * since loading its libraries is about a sixth of the time that a copy takes.
  */
 export class Prober {
   /** By the path of the program. */

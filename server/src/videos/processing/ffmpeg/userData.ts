@@ -3,7 +3,7 @@ import { readMovie, readPictureTrack, type Sample } from './mp4';
 import { fileSource } from './run';
 
 // Cameras write coordinates and serial numbers into H.264's SEI messages. ffmpeg's
-// filter_units can drop those, but slows a copy and can't tell which must be converted.
+// filter_units can drop those, but can't tell which pictures must be converted.
 
 const NAL = { slice: 1, idrSlice: 5, sei: 6, sps: 7 };
 /** Those, picture parameter sets, delimiters and filler. */
