@@ -57,7 +57,7 @@ export function SendStatus({
           </AppText>
           {!!detail && <AppText variant='detail'>{detail}</AppText>}
         </View>
-        <View style={styles.actions}>
+        <View style={[styles.actions, !remedy && styles.trailing]}>
           {remedy && (
             <Button
               compact
@@ -90,4 +90,5 @@ const statusStyles = themed(({ space }) => ({
   stacked: { gap: space.sm, paddingBottom: space.xs },
   words: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  trailing: { justifyContent: 'flex-end' },
 }));
