@@ -5,8 +5,6 @@ import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Acting } from '../../accounts';
 import { spendAllowance } from '../../allowances';
-import type { Platform } from '../../platform';
-import { StorageOutage } from '../../platform/errors';
 import { requireFreeSpace } from '../../platform/files';
 import { eraseVideos } from '../erasing';
 import { queueProcessing } from '../processing/processVideo';
@@ -47,7 +45,7 @@ export async function declareVideo(
     if (known?.received.some(([, end]) => end > sizeBytes))
       throw sealMismatch();
   }
-  await requireDiskSpace(platform);
+  await requireFreeSpace(platform.config.dataDir);
   const declared = {
     sizeBytes: sizeBytes ?? 0,
     isKeyless: sizeBytes === undefined,
@@ -120,19 +118,4 @@ export async function growUpload(
     count -= 1;
     bytes -= oldest.bytes;
   }
-}
-
-/** Uploads stop before the disk is full, so that everything else goes on. */
-export async function requireDiskSpace({
-  config,
-  log,
-}: Platform): Promise<void> {
-  await requireFreeSpace(config.dataDir).catch((error: unknown) => {
-    if (!(error instanceof StorageOutage)) throw error;
-    log.error({ err: error }, 'An upload was refused');
-    throw new Refusal(
-      'unavailable',
-      'The server is nearly out of disk space, and cannot take videos now. Try again later.'
-    );
-  });
 }

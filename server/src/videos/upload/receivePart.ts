@@ -12,12 +12,7 @@ import {
   type ByteRange,
 } from '@voicemail/contract';
 import { tryLockAccount } from '../../accounts/acting';
-import {
-  errorCode,
-  isOutage,
-  type Platform,
-  type Transaction,
-} from '../../platform';
+import { errorCode, type Platform, type Transaction } from '../../platform';
 import { withStatusSignal } from '../hooks';
 import { partKey, tidyFiles } from '../files';
 import { queueProcessing } from '../processing/processVideo';
@@ -29,7 +24,7 @@ import {
   noSuchVideo,
 } from '../records';
 import { uploadParts, type VideoRow } from '../tables';
-import { growUpload, requireDiskSpace } from './declare';
+import { growUpload } from './declare';
 import type { OpenParts } from './openParts';
 
 const CONTENT_RANGE = /^bytes[ =]*(\d+)-(\d+)\/(\d+|\*)$/i;
@@ -80,7 +75,6 @@ export async function receivePart(
   } catch (error) {
     // After any other error the row may have been committed, so the object stays.
     if (error instanceof Refusal) await discard();
-    if (isOutage(error)) await requireDiskSpace(platform);
     if (errorCode(error) !== 'ENOENT') throw error;
     // The video ended, and its folder was removed, just as this part arrived.
     latest = await findByStorageKey(db, video.storageKey);
