@@ -150,7 +150,11 @@ test("a sign-out with no network ends the same user's other tab, whichever signe
   await tap(page, 'Sign out');
   await expect(welcome(page)).toBeVisible();
   await expect(welcome(second)).toBeVisible();
-  expect(await savedText(page)).not.toMatch(/token|account\//);
+  expect(await savedText(page)).not.toMatch(/signIn\/|account\//);
+
+  // The token is kept only until the server can be told to end it.
+  await page.context().setOffline(false);
+  await expect.poll(() => savedText(page)).not.toContain('token');
 });
 
 test('a garbled address leads to Home', async ({ product, openAs }) => {

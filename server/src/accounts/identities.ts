@@ -58,7 +58,7 @@ function localIdentity(typedName: string): Identity {
   return {
     authSubject: `${LOCAL_PREFIX}${name}`,
     displayName: FIXED_TEST_USERS.get(name) ?? name,
-    email: `${name.replace(/[^\p{L}\p{N}_+-]+/gu, '-')}@example.test`,
+    email: `${name.replace(/[^\p{L}\p{N}._+-]+/gu, '-')}@example.test`,
     isLocal: true,
   };
 }

@@ -62,12 +62,16 @@ export function gramsToFind(key: string): number[] {
   return hashRuns(key, Math.min(LONGEST_GRAM, Array.from(key).length));
 }
 
-function hashRuns(key: string, size: number): number[] {
-  const characters = Array.from(key);
+/** Every run of `size` characters in a text. */
+export function runsOf(text: string, size: number): string[] {
+  const characters = Array.from(text);
   return characters
     .slice(size - 1)
-    .map((_, start) => characters.slice(start, start + size).join(''))
-    .map(run => crc32(run) & 0x7fff);
+    .map((_, start) => characters.slice(start, start + size).join(''));
+}
+
+function hashRuns(key: string, size: number): number[] {
+  return runsOf(key, size).map(run => crc32(run) & 0x7fff);
 }
 
 function cut(key: string, characters: number): string {

@@ -10,6 +10,7 @@ import type { Database } from '../platform';
 
 export const CARD_SIZE = { width: 1200, height: 630 } as const;
 
+const CARDS_KEPT = 100;
 const ACCENT = '#0B6FB8';
 // A server may have no fonts, so the card brings its own.
 const FONT_FILE = '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf';
@@ -114,16 +115,28 @@ async function draw(
   return sharp(Buffer.from(BACKDROP)).composite(layers).png().toBuffer();
 }
 
+/** Anyone can ask for a card, so the latest are kept, by path, and not drawn again. */
+const recentCards = new Map<string, Promise<Buffer>>();
+
 /** The picture that a text message or a post shows for a company's link. */
 export function drawCard(
   db: Database,
   company: CompanyPreview
 ): Promise<Buffer> {
-  return drawInTurn(async () => {
+  const path = cardPath(company);
+  const known = recentCards.get(path);
+  if (known) return known;
+
+  const card = drawInTurn(async () => {
     const [logo] = await db
       .select()
       .from(logos)
       .where(eq(logos.companyId, company.id));
     return draw(company, logo?.image);
   });
+  recentCards.set(path, card);
+  card.catch(() => recentCards.delete(path));
+  const [oldest = ''] = recentCards.keys();
+  if (recentCards.size > CARDS_KEPT) recentCards.delete(oldest);
+  return card;
 }
