@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { execFileSync } from 'node:child_process';
 import {
   chmodSync,
@@ -51,6 +52,20 @@ beforeAll(async () => {
   await vi.waitUntil(
     () => filesIn(source.dataDir, 'uploads').length === 1,
     60_000
+  );
+  await source.platform.jobs.prepareQueue('later');
+  await source.platform.jobs.enqueue(
+    source.platform.db,
+    'later',
+    {},
+    {
+      startAfter: new Date(Math.round(Date.now() / 1000 + 3600) * 1000),
+      priority: -3,
+      group: { id: 'account' },
+      retryLimit: 80,
+      retryBackoff: true,
+      retryDelayMax: 3600,
+    }
   );
   chmodSync(backup, 0o755);
   await backUp(source.platform, backup);
@@ -194,6 +209,18 @@ it('restores whole into a running server, sign-ins and signed URLs included', as
     video => video.declaredSeq
   );
   expect(new Set(numbers).size).toBe(4);
+});
+
+it("has kept a waiting job's delay, turn and retries", async () => {
+  const readJobs = async ({ platform }: TestServer) => {
+    const { rows } = await platform.db.execute(
+      sql`SELECT extract(epoch FROM start_after)::int AS start, priority, group_id,
+            retry_limit, retry_delay_max FROM pgboss.job WHERE name = 'later'`
+    );
+    return rows;
+  };
+  expect(await readJobs(target)).toMatchObject([{ retry_limit: 80 }]);
+  expect(await readJobs(target)).toEqual(await readJobs(source));
 });
 
 it("won't back up a database without its videos", async () => {

@@ -64,7 +64,14 @@ export async function dumpTables(
         WHERE schemaname = 'public' AND last_value IS NOT NULL`
   );
   const jobs = await tx.execute<Manifest['jobs'][number]>(
-    sql`SELECT name AS queue, data FROM pgboss.job
+    sql`SELECT name AS queue, data, json_strip_nulls(json_build_object(
+          'priority', priority, 'singletonKey', singleton_key,
+          'group', CASE WHEN group_id IS NOT NULL THEN json_build_object('id', group_id) END,
+          'startAfter', to_char(start_after AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS"Z"'),
+          'retryLimit', retry_limit, 'retryDelay', retry_delay,
+          'retryBackoff', retry_backoff, 'retryDelayMax', retry_delay_max
+        )) AS options
+        FROM pgboss.job
         WHERE state IN ('created', 'retry', 'active') ORDER BY created_on`
   );
   return { tables, sequences: sequences.rows, jobs: jobs.rows };

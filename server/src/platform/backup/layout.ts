@@ -1,6 +1,13 @@
 import { join } from 'node:path';
 import { z } from 'zod';
 
+const jobShape = z.object({
+  queue: z.string(),
+  data: z.looseObject({}),
+  /** As pg-boss takes them. Format 1 has none. */
+  options: z.looseObject({}).optional(),
+});
+
 /** Written last, so a folder without one is an unfinished backup. */
 export const manifestShape = z.object({
   formatVersion: z.int().positive(),
@@ -8,7 +15,7 @@ export const manifestShape = z.object({
   /** Each table's number of rows. */
   tables: z.record(z.string().regex(/^\w+$/), z.number()),
   sequences: z.array(z.object({ name: z.string(), value: z.string() })),
-  jobs: z.array(z.object({ queue: z.string(), data: z.looseObject({}) })),
+  jobs: z.array(jobShape),
   objects: z.object({ count: z.number(), bytes: z.number() }),
   /** Format 1 has none. */
   checksums: z.literal('SHA256SUMS').optional(),

@@ -48,7 +48,7 @@ export async function restore(
     await loadTables(tx, folder, manifest, onProgress);
     await checkAgainstRows(tx, records, copier, faults);
     for (const job of manifest.jobs) {
-      await jobs.enqueue(tx, job.queue, job.data);
+      await jobs.enqueue(tx, job.queue, job.data, job.options);
     }
     await bus.publish(tx, RESTORED, null);
   });
