@@ -1,7 +1,29 @@
 import { sql } from 'drizzle-orm';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { vi } from 'vitest';
 import type { Database } from '../src/platform';
+import type { TestServer } from './startTestServer';
+
+/** A running server may remove a file between the listing and the reading. */
+function readIfThere(path: string): string {
+  try {
+    return readFileSync(path, 'latin1');
+  } catch (error: any) {
+    if (error.code === 'ENOENT') return '';
+    throw error;
+  }
+}
+
+/** Lets the jobs that are due end first, as they would have by the next upkeep. */
+export async function runNextUpkeep({ platform, runSweeps }: TestServer) {
+  const due = sql`SELECT FROM pgboss.job WHERE state <= 'active' AND start_after <= now()`;
+  await vi.waitUntil(
+    async () => (await platform.db.execute(due)).rows.length === 0,
+    60_000
+  );
+  await runSweeps();
+}
 
 /** Each file under `folder` that holds one of the texts, in any case. */
 export function findTraces(folder: string, texts: string[]): string[] {
@@ -11,7 +33,7 @@ export function findTraces(folder: string, texts: string[]): string[] {
     .filter(entry => entry.isFile())
     .flatMap(({ parentPath, name }) => {
       const path = join(parentPath, name);
-      const found = pattern.exec(readFileSync(path, 'latin1'));
+      const found = pattern.exec(readIfThere(path));
       return found ? [`${path}: ${found[0]}`] : [];
     });
 }

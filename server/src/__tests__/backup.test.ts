@@ -10,6 +10,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { declareVideo, signIn, type Account } from '../../../testing/scenarios';
 import { startTestServer, type TestServer } from '../../testing';
@@ -20,6 +21,7 @@ import { expectSampleData } from '../../testing/expectSampleData';
 import { describeSchema } from '../../testing/inspectData';
 import { forThisTest, tempFolder } from '../../testing/temporary';
 import { runBackup, runRestore } from '../cli/backups';
+import { acceptOperations, handToServer } from '../cli/control';
 import type { Platform } from '../platform';
 import { RESTORED } from '../platform/bus';
 import { createMemoryStorage } from '../platform/storage/memory';
@@ -228,6 +230,26 @@ it("won't back up a database without its videos", async () => {
   await expect(
     backUp({ ...source.platform, storage }, tempFolder())
   ).rejects.toThrow(/holds no video at all.*DATA_DIR/);
+});
+
+it('passes on the progress of long work that a running server does for a command', async () => {
+  const { storage } = source.platform;
+  const slowStorage: typeof storage = {
+    ...storage,
+    read: key => sleep(2100).then(() => storage.read(key)),
+  };
+  const control = await acceptOperations({
+    ...source.platform,
+    storage: slowStorage,
+  });
+  onTestFinished(control.close);
+  const lines: string[] = [];
+  const operation = { command: 'backup', folder: tempFolder() } as const;
+  const answer = await handToServer(source.dataDir, operation, line =>
+    lines.push(line)
+  );
+  expect(lines[0]).toMatch(/^Copied 1 files/);
+  expect(answer).toMatch(/^Backed up/);
 });
 
 it('overwrites neither a folder nor a database', async () => {

@@ -8,7 +8,11 @@ import {
 } from '../../../testing/scenarios';
 import { spawnServer, startTestServer } from '../../testing';
 import { EMBEDDED } from '../../testing/backing';
-import { findTraces, readStatistics } from '../../testing/inspectData';
+import {
+  findTraces,
+  readStatistics,
+  runNextUpkeep,
+} from '../../testing/inspectData';
 import { forThisTest, tempFolder } from '../../testing/temporary';
 
 const CALLER_TRACES = ['Quillfeather', 'Formername', '2025550177', 'xylophone'];
@@ -44,17 +48,17 @@ it('leaves an erased account in no file by the end of the next upkeep', async ()
   for (let count = 0; count < 20; count++) {
     await bus.publish(db, 'news', 'Quillfeather'.repeat(500));
   }
-  await server.runSweeps();
+  await runNextUpkeep(server);
   expect(findTraces(server.dataDir, CALLER_TRACES)).not.toEqual([]);
 
   await caller.ok('DELETE', '/me');
-  await server.runSweeps();
+  await runNextUpkeep(server);
   expect(findTraces(server.dataDir, CALLER_TRACES)).toEqual([]);
   const { items } = await holder.ok('GET', `/threads/${threadId}/messages`);
   expect(items).toHaveLength(3);
 
   await holder.ok('DELETE', '/me');
-  await server.runSweeps();
+  await runNextUpkeep(server);
   expect(findTraces(server.dataDir, HOLDER_TRACES)).toEqual([]);
 });
 
@@ -77,7 +81,7 @@ it('does so among many rows and across a crash, and keeps the others sound', asy
   await crashing.kill();
 
   const server = await startTestServer(options);
-  await server.runSweeps();
+  await runNextUpkeep(server);
   await server.stop();
   expect(findTraces(options.dataDir, [...CALLER_TRACES, 'Doomed'])).toEqual([]);
 

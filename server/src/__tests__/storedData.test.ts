@@ -9,6 +9,7 @@ import {
   describeSchema,
   findTraces,
   readStatistics,
+  runNextUpkeep,
 } from '../../testing/inspectData';
 import { runPostgresProgram } from '../../testing/services';
 import { FIXTURES, unpackFixture } from '../../testing/storedData';
@@ -54,7 +55,7 @@ describe.each(readdirSync(FIXTURES))('what a release stored in %s', name => {
     for (const user of ['queued', 'customer', 'business']) {
       await (await signIn(server.url, user)).ok('DELETE', '/me');
     }
-    await server.runSweeps();
+    await runNextUpkeep(server);
     expect(findTraces(dataDir, traces)).toEqual([]);
   });
 
