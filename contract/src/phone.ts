@@ -14,8 +14,11 @@ function spellOut(typed: string): string {
     /^\+?1?([2-9]\d\d)([A-Z\d]{7})[A-Z]*$/.exec(
       typed.toUpperCase().replace(/[^A-Z\d+]/g, '')
     ) ?? [];
-  // One letter is a typing slip, or the word after a number that is too short.
-  if (!local || !/[A-Z].*[A-Z]/.test(local)) return typed;
+  // One letter is a typing slip, and a word after seven digits is a label.
+  const isLabeled = /^\D*[2-9](\D*\d){6,}\W*[\s(][a-z]/i.test(
+    typed.replace(/^\+?1/, '')
+  );
+  if (!local || !/[A-Z].*[A-Z]/.test(local) || isLabeled) return typed;
   const keyOf = (letter: string): string =>
     String(KEYPAD.findIndex(key => key.includes(letter)) + 2);
   return area + local.replace(/[A-Z]/g, keyOf);

@@ -4,6 +4,10 @@ import { searchKey } from './text';
 /** The longest search that the server takes. */
 export const SEARCH_CHARACTERS = 200;
 
+/** Both bound a search's work. One character can unfold into eighteen. */
+const MOST_TERMS = 10;
+const MOST_SEARCHED_CHARACTERS = 1500;
+
 const BETWEEN_WORDS = /[\s,;/]+/;
 const NOT_LETTER_OR_DIGIT = /[^\p{L}\p{N}]/gu;
 const LETTER_DIGIT_OR_SPACE = /[\p{L}\p{N}\s]/gu;
@@ -22,7 +26,8 @@ function symbolsOf(key: string): string {
  */
 export function searchableText(text: string): string {
   const key = searchKey(text);
-  return lettersOf(key) + symbolsOf(key);
+  const characters = Array.from(lettersOf(key) + symbolsOf(key));
+  return characters.slice(0, MOST_SEARCHED_CHARACTERS).join('');
 }
 
 /**
@@ -33,7 +38,7 @@ export function searchTerms(typed: string): string[] {
   const key = searchKey(typed);
   const words = key.split(BETWEEN_WORDS).map(lettersOf).filter(Boolean);
   const terms = words.length > 0 ? words : [symbolsOf(key)].filter(Boolean);
-  return [...new Set(terms)];
+  return [...new Set(terms)].slice(0, MOST_TERMS);
 }
 
 /** The whole rule: each term is in one of the texts. A blank search finds all. */

@@ -75,6 +75,9 @@ describe('phones', () => {
     ['512-555-0147 cell', '+15125550147'],
     ['512-555-01O7', undefined],
     ['512-555-014 cell', undefined],
+    ['1 512-555-01 (home)', undefined],
+    ['212-3456 cell', undefined],
+    ['1 512 555 ROOF', '+15125557663'],
   ])('the letters in %s give %s', (typed, number) => {
     expect(readBusinessPhone(typed).value).toBe(number);
   });

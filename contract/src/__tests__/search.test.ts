@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { matchesSearch, searchTerms } from '../search';
+import { matchesSearch, searchableText, searchTerms } from '../search';
 
 const OPTIONS = { seed: 1, numRuns: 500 };
 const word = fc.string({
@@ -79,4 +79,13 @@ test('no term is empty or holds a space', () => {
     }),
     OPTIONS
   );
+});
+
+test("a search's work is bounded, however its text unfolds", () => {
+  const letters = Array.from({ length: 100 }, (_, index) =>
+    String.fromCodePoint(0x4e00 + index)
+  );
+  expect(searchTerms(letters.join(' '))).toEqual(letters.slice(0, 10));
+  expect(searchableText('\uFDFA'.repeat(500))).toHaveLength(1500);
+  expect(searchableText('&'.repeat(500))).toBe('and'.repeat(500));
 });

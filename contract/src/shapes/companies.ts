@@ -66,6 +66,11 @@ export const saveCompanyBody = z
     city: field(readCity),
     state: field(readState),
     contactPhone: clearableField(readBusinessPhone),
+    contactPhoneExtension: z
+      .string()
+      .regex(/^\d{1,10}$/, 'Use up to 10 digits.')
+      .nullable()
+      .describe('Goes with contactPhone, unless that holds one'),
     contactEmail: clearableField(readEmail),
     smsNumber: clearableField(readUsPhone),
     channels: channelsShape.partial(),

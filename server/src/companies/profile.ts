@@ -44,16 +44,8 @@ export async function saveCompany(
   edits: CompanyEdits
 ): Promise<CompanyRow> {
   const { tx, userId } = acting;
-  const {
-    slug: chosenSlug,
-    channels: _channels,
-    contactPhone,
-    ...plain
-  } = edits;
-  const fields = {
-    ...plain,
-    ...(contactPhone !== undefined && phoneColumns(contactPhone)),
-  };
+  const { slug: chosenSlug, channels: _channels, ...given } = edits;
+  const fields = { ...given, ...phoneColumns(edits) };
   const before =
     (await findOwnCompany(tx, userId)) ?? (await insertCompany(acting, edits));
   const edited = { ...before, ...fields };
@@ -70,11 +62,17 @@ export async function saveCompany(
   });
 }
 
-function phoneColumns(
-  dialed: string | null
-): Pick<CompanyRow, 'contactPhone' | 'contactPhoneExtension'> {
-  const { number, extension } = splitExtension(dialed ?? '');
-  return { contactPhone: number || null, contactPhoneExtension: extension };
+function phoneColumns({
+  contactPhone,
+  contactPhoneExtension,
+}: CompanyEdits): Partial<CompanyRow> {
+  if (contactPhone === undefined) return {};
+  if (contactPhone === null) return { contactPhoneExtension: null };
+  const { number, extension } = splitExtension(contactPhone);
+  return {
+    contactPhone: number,
+    contactPhoneExtension: extension ?? contactPhoneExtension ?? null,
+  };
 }
 
 /** Also tells the owner's other devices. */

@@ -1,5 +1,5 @@
 import type { Role } from '@voicemail/contract';
-import { and, eq, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Acting } from '../accounts';
 import { companies } from '../companies/tables';
 import { announceThreads, unindexParty } from '../threads';
@@ -17,7 +17,8 @@ const AFTER_LEAVING: Record<Role, Partial<ThreadRow>> = {
 };
 
 /**
- * The other party keeps a thread if they have a message of their own in it.
+ * The other party keeps a thread if they have a message of their own in it,
+ * or a block that they may want to lift.
  * Gives the ids of the threads' companies that have no owner.
  */
 export async function leaveThreads(
@@ -51,7 +52,13 @@ export async function leaveThreads(
   await tx
     .delete(threads)
     .where(
-      and(whichThreads, notExists(tx.select().from(messages).where(ofThread)))
+      and(
+        whichThreads,
+        notExists(tx.select().from(messages).where(ofThread)),
+        isNull(
+          side === 'caller' ? threads.blockByHolder : threads.blockByCaller
+        )
+      )
     );
   await tx
     .update(threads)
@@ -59,7 +66,7 @@ export async function leaveThreads(
       ...AFTER_LEAVING[side],
       unreadForCaller: false,
       unreadForHolder: false,
-      lastSeq: sql`(select max(seq) from messages where ${ofThread})`,
+      lastSeq: sql`(select coalesce(max(seq), 0) from messages where ${ofThread})`,
     })
     .where(whichThreads);
 

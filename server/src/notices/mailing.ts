@@ -13,6 +13,7 @@ import {
 } from '../platform/mail';
 import { COLUMNS } from '../threads';
 import { messages, threads } from '../threads/tables';
+import { durationSecOf } from '../videos';
 import { videos } from '../videos/tables';
 import { writeMail } from './letters';
 import { threadMails } from './tables';
@@ -99,7 +100,7 @@ async function mailIfUnread(
     (await findUnread(db, messageId, 'caller'));
   if (!unread?.address || !(await claimThreadMail(db, unread))) return;
 
-  const { readerId, senderId, senderName, categoryName, durationMs } = unread;
+  const { readerId, senderId, senderName, categoryName } = unread;
   const unsubscribeUrl = origin + unsubscribePath(platform, readerId);
   await sendMail(platform, {
     id: messageId,
@@ -109,8 +110,7 @@ async function mailIfUnread(
     ...writeMail({
       senderName,
       categoryName,
-      videoSeconds:
-        durationMs === null ? null : Math.max(1, Math.round(durationMs / 1000)),
+      videoSeconds: durationSecOf(unread),
       threadUrl: origin + threadPath(unread.threadId),
       unsubscribeUrl,
     }),

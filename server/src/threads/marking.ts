@@ -30,7 +30,7 @@ export function markThread(
   const { userId } = viewer;
   return platform.db.transaction(async tx => {
     if (marks.status === 'open' || marks.blocked !== undefined) {
-      await lockPair(tx, await requireOwnThread(tx, threadId, userId));
+      await lockPair(tx, await requireOwnThread(tx, threadId, userId), userId);
     }
     const conversation = await lockConversation(platform, tx, threadId, userId);
     if (marks.blocked !== undefined) {
@@ -59,8 +59,12 @@ export function markThread(
 }
 
 /** Meanwhile the two start no thread, and neither is erased. */
-async function lockPair(tx: Transaction, thread: ThreadRow): Promise<void> {
-  if (thread.callerUserId) await tryLockAccount(tx, thread.callerUserId);
+async function lockPair(
+  tx: Transaction,
+  thread: ThreadRow,
+  userId: string
+): Promise<void> {
+  await tryLockAccount(tx, thread.callerUserId ?? userId);
   await tx
     .select({ id: companies.id })
     .from(companies)

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Platform, Transaction } from '../platform';
+import { DAY_MS } from '../platform/dates';
 import { announceThreads } from './announcing';
 import { threads, type ThreadRow } from './tables';
 
@@ -7,7 +8,7 @@ import { threads, type ThreadRow } from './tables';
 const CLOCK_SKEW_MS = 5 * 60_000;
 
 export function isFarAhead({ clock }: Platform, date: Date): boolean {
-  return date.getTime() > clock.now().getTime() + CLOCK_SKEW_MS;
+  return date.getTime() > clock.now().getTime() + DAY_MS;
 }
 
 /** Now, unless a small step of the clock would make the thread run backward. */
@@ -18,15 +19,14 @@ export async function dateNextMessage(
 ): Promise<Date> {
   await redateFromWrongClock(platform, tx);
   const now = platform.clock.now();
-  return now > lastMessageAt || isFarAhead(platform, lastMessageAt)
-    ? now
-    : lastMessageAt;
+  const leadMs = lastMessageAt.getTime() - now.getTime();
+  return leadMs > 0 && leadMs <= CLOCK_SKEW_MS ? lastMessageAt : now;
 }
 
 /**
  * A clock that ran ahead for a while leaves a cluster of messages in the future,
  * above all that follow. This moves it back whole, to end just before now.
- * More than a day's worth says that the clock is behind instead, and is left.
+ * A cluster that starts within a day, or spans one, is left: the clock may be behind.
  */
 export async function redateFromWrongClock(
   platform: Platform,
@@ -34,10 +34,11 @@ export async function redateFromWrongClock(
 ): Promise<boolean> {
   const now = platform.clock.now().getTime();
   const farAhead = new Date(now + CLOCK_SKEW_MS).toISOString();
+  const tomorrow = new Date(now + DAY_MS).toISOString();
   const isMisdated = sql`last_message_at > ${farAhead}`;
   // Asked on every send, so it is kept to one look in an index.
   const latest = await tx.execute(
-    sql`select 1 from threads where ${isMisdated} order by last_message_at desc limit 1`
+    sql`select 1 from threads where last_message_at > ${tomorrow} order by last_message_at desc limit 1`
   );
   if (latest.rows.length === 0) return false;
 
@@ -47,6 +48,7 @@ export async function redateFromWrongClock(
       from threads left join messages on thread_id = threads.id and created_at > ${farAhead}
       where ${isMisdated}
       having max(last_message_at) - min(coalesce(created_at, last_message_at)) < interval '24 hours'
+        and min(coalesce(created_at, last_message_at)) > ${tomorrow}
     ), shift as (
       select extract(epoch from lead) * interval '1 second' as back from cluster
     ), moved as (

@@ -81,6 +81,7 @@ describe('the profile', () => {
       smsNumber: '+18003569377',
     });
     expect(await save({ city: 'Waco' })).toMatchObject(withExtension);
+    expect(await save(withExtension)).toMatchObject(withExtension);
     expect(await holder.ok('GET', `/companies/${company.slug}`)).toMatchObject(
       withExtension
     );

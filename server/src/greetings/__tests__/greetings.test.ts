@@ -33,12 +33,12 @@ async function fileCounter(videoId: string) {
 
 async function categoryOfSend({ company }: Business, greeting: { id: string }) {
   const caller = await product.signIn();
-  const video = await product.uploadVideo(caller);
+  const videoId = await product.readyVideo(caller);
   const thread = await caller.ok('POST', '/threads', {
     id: randomUUID(),
     companyId: company.id,
     greetingId: greeting.id,
-    message: { id: randomUUID(), videoId: video.id },
+    message: { id: randomUUID(), videoId },
   });
   return thread.categoryName;
 }

@@ -365,6 +365,19 @@ describe('a wrong clock', () => {
     );
   });
 
+  test('that is an hour behind changes no stored date', async () => {
+    const { holder, caller, id, path } = await conversation();
+    for (const text of ['Half an hour on', 'An hour on']) {
+      product.clock.advanceDays(1 / 48);
+      await sendText(caller, id, text);
+    }
+    const times = await timesIn(holder, path);
+    product.clock.advanceDays(-1 / 24);
+    await holder.ok('GET', '/threads');
+    product.clock.advanceDays(1 / 24);
+    expect(await timesIn(holder, path)).toEqual(times);
+  });
+
   test('that is weeks behind changes no stored date', async () => {
     const { holder, caller, id, path } = await conversation();
     product.clock.advanceDays(2);
