@@ -5,7 +5,7 @@ import { searchKey } from './text';
 export const SEARCH_CHARACTERS = 200;
 
 /** Both bound a search's work. One character can unfold into eighteen. */
-const MOST_TERMS = 10;
+const MOST_TERMS = 16;
 const MOST_SEARCHED_CHARACTERS = 1500;
 
 const BETWEEN_WORDS = /[\s,;/]+/;

@@ -85,7 +85,7 @@ test("a search's work is bounded, however its text unfolds", () => {
   const letters = Array.from({ length: 100 }, (_, index) =>
     String.fromCodePoint(0x4e00 + index)
   );
-  expect(searchTerms(letters.join(' '))).toEqual(letters.slice(0, 10));
+  expect(searchTerms(letters.join(' '))).toEqual(letters.slice(0, 16));
   expect(searchableText('\uFDFA'.repeat(500))).toHaveLength(1500);
   expect(searchableText('&'.repeat(500))).toBe('and'.repeat(500));
 });
