@@ -1,7 +1,7 @@
 export { channelsOf, logoUrlOf, presentListing } from './present';
 export { changeCompany, noCompanyRefusal } from './profile';
 export { registerCompanies } from './routes';
-export { divideAt, gramsToFind, searchColumns } from './searchColumns';
+export { divideAt, gramsToFind, runsOf, searchColumns } from './searchColumns';
 export { hasSlug, slugParams, unknownCompanyRefusal } from './slugs';
 export { readLogo } from './logo';
 export { drawInTurn } from './qrCode';

@@ -2,6 +2,7 @@ import { crc32 } from 'node:zlib';
 import { searchableText, type Role } from '@voicemail/contract';
 import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { runsOf } from '../companies';
 import type { Database, Platform, Transaction } from '../platform';
 import {
   messages,
@@ -29,12 +30,8 @@ interface Text {
  * inbox's part of the index. pg_trgm can't do that, or find one or two letters.
  */
 function hashRuns(companyId: string, text: string, size: number): number[] {
-  const characters = Array.from(text);
   const seed = crc32(companyId);
-  return characters
-    .slice(size - 1)
-    .map((_, start) => characters.slice(start, start + size).join(''))
-    .map(run => crc32(run, seed) | 0);
+  return runsOf(text, size).map(run => crc32(run, seed) | 0);
 }
 
 /** Every text of this company's that contains the term has all of these. */
