@@ -23,7 +23,7 @@ const ANDROID_LINK_PATHS = [
 const config: ExpoConfig = {
   name: 'Video Voicemail',
   slug: 'video-voicemail',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'videovoicemail',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
