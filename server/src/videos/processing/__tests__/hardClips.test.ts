@@ -203,6 +203,22 @@ it.each<[string, number, Expectation, () => Promise<Buffer>]>([
         `-f lavfi -i color=red:s=64x48,drawbox=c=blue:t=fill:enable='gte(t,1)' ${TONE} -t 2.5 ${H264} ${trimFragmented(1)}`
       ),
   ],
+  [
+    'a trim of both ends of a fragmented file',
+    1,
+    hasNoRed,
+    async () => {
+      const clip = await cook(
+        'mp4',
+        `-f lavfi -i color=red:s=64x48,drawbox=c=blue:t=fill:enable='between(t,1,1.99)' ${TONE} -t 3 ${H264} ${trimFragmented(1)}`
+      );
+      // ffmpeg leaves each track's one edit open-ended. This makes it 1,000 ms long.
+      for (const { index } of clip.toString('latin1').matchAll(/elst/g)) {
+        clip.writeUInt32BE(1000, index + 12);
+      }
+      return clip;
+    },
+  ],
   ...[H264, '-c:v mpeg4'].map(
     (codec): [string, number, Expectation, () => Promise<Buffer>] => [
       `one lit frame in the black (${codec})`,

@@ -66,9 +66,14 @@ export function keptSeconds(measure: ClipMeasure): number {
   return Math.min(measuredSeconds(measure), LIMITS.clipSeconds);
 }
 
-function pictureFormatFits({ picture, hasExactTimes }: ClipHeader): boolean {
+function pictureFormatFits({
+  picture,
+  hasExactTimes,
+  endsAt,
+}: ClipHeader): boolean {
   return (
     hasExactTimes &&
+    endsAt === undefined &&
     !isInterlaced(picture) &&
     picture.codec_name === 'h264' &&
     H264_PROFILE.test(picture.profile) &&

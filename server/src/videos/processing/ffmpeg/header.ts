@@ -1,7 +1,7 @@
 import { LIMITS, Refusal } from '@voicemail/contract';
 import { z } from 'zod';
 import { FfmpegFault, unreadableVideo } from './errors';
-import { readMovie, readTrackHeaders } from './mp4';
+import { readMovie, readTrackHeaders, readTrimEnd } from './mp4';
 import { Prober, type Source, type Workspace } from './run';
 
 /** Reads "30000/1001" or "4:3". What ffprobe doesn't know becomes 0. */
@@ -56,6 +56,8 @@ export interface ClipHeader {
   sound: Track | null;
   /** How long before the start a fragmented file's trimmed footage begins. */
   hiddenSeconds: number;
+  /** Where a trim ends a fragmented file. */
+  endsAt?: number;
   /** False for the containers of old cameras, whose streams can't be copied. */
   hasExactTimes: boolean;
 }
@@ -96,11 +98,8 @@ function enabledFirst(one: Track, other: Track): number {
 }
 
 /** The ids of the tracks that an MP4's header turns off or down to nothing. */
-async function findMutedTracks(
-  source: Source,
-  picture: Track
-): Promise<number[]> {
-  const tracks = readTrackHeaders(await readMovie(source));
+function findMutedTracks(movie: Buffer, picture: Track): number[] {
+  const tracks = readTrackHeaders(movie);
   // Some programs mark no track as enabled, and mean nothing by it.
   const usesFlags = tracks.some(
     ({ id, isEnabled }) => id === picture.id && isEnabled
@@ -163,10 +162,11 @@ export async function readHeader(
   requireSizeWithinLimits(picture);
 
   const isMp4 = format.format_name.startsWith('mov');
-  const mutedIds = isMp4 ? await findMutedTracks(source, picture) : [];
+  const movie = isMp4 ? await readMovie(source) : Buffer.alloc(0);
   return {
     picture,
-    sound: chooseSound(sounds, mutedIds),
+    sound: chooseSound(sounds, findMutedTracks(movie, picture)),
+    endsAt: readTrimEnd(movie) ?? undefined,
     hiddenSeconds: isMp4 ? Math.max(0, -format.start_time) : 0,
     hasExactTimes: isMp4 || format.format_name.startsWith('matroska'),
   };

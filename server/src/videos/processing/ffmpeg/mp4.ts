@@ -96,6 +96,35 @@ export function readTrackHeaders(movie: Buffer): TrackHeader[] {
   });
 }
 
+/**
+ * Where a trim ends a fragmented file, which ffmpeg doesn't heed. If the movie
+ * box holds samples itself, its edits may cover only those, and prove no trim.
+ */
+export function readTrimEnd(movie: Buffer): number | null {
+  const [header] = findBoxes(movie, 'mvhd');
+  const [sizes] = findBoxes(movie, 'trak/mdia/minf/stbl/stsz');
+  if (!header || header.length < 24 || sizes?.length !== 12) return null;
+  if (sizes.readUInt32BE(8) > 0) return null;
+  const ticksPerSecond = header.readUInt32BE(header[0] === 1 ? 20 : 12);
+  const ends = findBoxes(movie, 'trak/edts/elst').map(edits => {
+    const editBytes = edits[0] === 1 ? 20 : 12;
+    const lengths: number[] = [];
+    for (let at = 8; at + editBytes <= edits.length; at += editBytes) {
+      lengths.push(
+        edits[0] === 1
+          ? Number(edits.readBigUInt64BE(at))
+          : edits.readUInt32BE(at)
+      );
+    }
+    // A last edit of no length runs to the end.
+    return lengths.at(-1)
+      ? lengths.reduce((sum, ticks) => sum + ticks)
+      : Infinity;
+  });
+  const seconds = Math.max(...ends) / ticksPerSecond;
+  return Number.isFinite(seconds) ? seconds : null;
+}
+
 /** The H.264 track of a file that ffmpeg has just written, and so is trusted. */
 export function readPictureTrack(
   movie: Buffer

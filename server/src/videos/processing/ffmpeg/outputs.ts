@@ -168,6 +168,7 @@ export function convertedOutputs(
   const range = toneMap.length > 0 ? '' : ':out_range=tv';
   const filters = [
     ...(header.hiddenSeconds > 0 ? ['trim=start=0'] : []),
+    ...(header.endsAt ? [`trim=end=${header.endsAt}`] : []),
     ...deinterlacing(picture),
     `fps=${fps}:eof_action=pass`,
     // A browser's recording changes shape when the phone is turned.

@@ -55,6 +55,8 @@ export class PacketTally implements ClipMeasure {
   readonly sound = emptyMeasure();
   private readonly secondsPerTick: Record<string, number> = {};
 
+  constructor(private readonly endsAt = Infinity) {}
+
   readonly read = (line: string): void => {
     const [, stream, dts, pts, duration, bytes, flags = '0', sideData] =
       PACKET_LINE.exec(line) ?? [];
@@ -64,8 +66,9 @@ export class PacketTally implements ClipMeasure {
     const tick = this.secondsPerTick[stream] ?? 0;
     // An AVI file knows only when a packet is decoded.
     const start = Math.max(Number(pts), Number(dts)) * tick;
-    const end = start + Number(duration) * tick;
-    if (parseInt(flags, 16) & DISCARD_FLAG || (start < 0 && end <= 0)) {
+    const end = Math.min(start + Number(duration) * tick, this.endsAt);
+    const isTrimmed = (start < 0 && end <= 0) || start >= this.endsAt;
+    if (parseInt(flags, 16) & DISCARD_FLAG || isTrimmed) {
       track.hiddenPackets += 1;
       return;
     }

@@ -84,7 +84,7 @@ async function listPackets(
   header: ClipHeader,
   otherOutput: string[] = []
 ): Promise<ClipMeasure> {
-  const { picture, sound, read } = new PacketTally();
+  const { picture, sound, read } = new PacketTally(header.endsAt);
   // One past a limit is enough to refuse a clip.
   const stop = [
     ...['-frames:v', String(LIMITS.clipFrames + 1)],
