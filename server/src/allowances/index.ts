@@ -6,6 +6,8 @@ import type { Config, Platform } from '../platform';
 import { DAY_MS, addDays } from '../platform/dates';
 import { dailyUse } from './tables';
 
+export { createPacing } from './pacing';
+
 const DAILY_REPORTS = 20;
 
 type Kind = keyof Config['dailyLimits'] | 'reports';

@@ -12,12 +12,15 @@ import {
 } from '@voicemail/contract/shapes';
 import type { FastifyReply } from 'fastify';
 import { actAs } from '../accounts';
+import { createPacing } from '../allowances';
 import { checkGreetingEdits } from '../greetings';
 import type { Api, Platform } from '../platform';
 import { findSentMessage, checkReply } from '../threads';
 import { postSend, type Send } from './send';
 
 export function registerSends(api: Api, platform: Platform): void {
+  const waitForTurn = createPacing();
+
   async function answer<Kind extends SendKind>(
     reply: FastifyReply,
     send: Send<Kind>
@@ -59,6 +62,7 @@ export function registerSends(api: Api, platform: Platform): void {
           body: { ...body, threadId },
         });
       }
+      await waitForTurn(viewer.userId);
       return actAs(platform, viewer, async acting => {
         const earlier = await findSentMessage(acting, threadId, body);
         return earlier ?? (await checkReply(acting, threadId, body, null))();
