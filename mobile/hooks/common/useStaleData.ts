@@ -1,9 +1,9 @@
 import {
   notifyManager,
   type Query,
-  useQueryClient,
+  QueryClientContext,
 } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { Unreachable } from '../../utils/failures';
 
 export interface StaleData {
@@ -21,14 +21,19 @@ function showsCache(query: Query): boolean {
 }
 
 export function useStaleData(): StaleData {
-  const client = useQueryClient();
-  const cache = client.getQueryCache();
+  // The screen that follows a crash has no client.
+  const client = useContext(QueryClientContext);
+  const cache = client?.getQueryCache();
   const isStale = useSyncExternalStore(
     useCallback(
-      onChange => cache.subscribe(notifyManager.batchCalls(onChange)),
+      onChange =>
+        cache?.subscribe(notifyManager.batchCalls(onChange)) ?? (() => {}),
       [cache]
     ),
-    () => cache.getAll().some(showsCache)
+    () => !!cache?.getAll().some(showsCache)
   );
-  return { isStale, refresh: () => client.refetchQueries({ type: 'active' }) };
+  return {
+    isStale,
+    refresh: async () => client?.refetchQueries({ type: 'active' }),
+  };
 }
