@@ -22,7 +22,7 @@ import {
 
 export const SENT_ANYWAY = 'What you canceled had already been sent.';
 
-export interface SendStatusView extends StatusWords {
+interface SendStatusView extends StatusWords {
   /** Null when no meter belongs on show. */
   fraction: number | null;
   /** The one way forward to offer, if the send needs the user. */
@@ -60,8 +60,12 @@ function dropLabelFor(
 }
 
 function labelOf({ target, createdAt }: Send): VideoLabel {
-  if (target.kind === 'thread') return { who: target.company.name, when: createdAt };
-  return { who: target.kind === 'reply' ? 'Reply' : 'Greeting', when: createdAt };
+  if (target.kind === 'thread')
+    return { who: target.company.name, when: createdAt };
+  return {
+    who: target.kind === 'reply' ? 'Reply' : 'Greeting',
+    when: createdAt,
+  };
 }
 
 function confirmDrop(send: Send, followers: number): Promise<boolean> {
@@ -96,7 +100,10 @@ export function useOutboxStatus(send: Send): SendStatusView {
   const fraction = useSendProgress(send);
   const blocker = useOutboxValue(({ sends }) => blockerOf(send, sends));
   const situation = { isOnline, blocker, percent: Math.round(fraction * 100) };
-  const { clip, state: { status } } = send;
+  const {
+    clip,
+    state: { status },
+  } = send;
   const hasMeter =
     clip !== null &&
     status !== 'refused' &&
@@ -116,7 +123,10 @@ export function useOutboxStatus(send: Send): SendStatusView {
     remedy: remedyFor(send),
     dropLabel: dropLabelFor(send, situation),
     retry: () => runCommand(outbox.retry(send.id)),
-    save: clip && status !== 'canceling' ? () => void saveVideo(clip, labelOf(send)) : null,
+    save:
+      clip && status !== 'canceling'
+        ? () => void saveVideo(clip, labelOf(send))
+        : null,
     drop: () => runCommand(drop()),
   };
 }

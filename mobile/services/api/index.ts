@@ -32,7 +32,6 @@ export interface Api {
   ): Promise<Contract.DeclaredVideo>;
   resumeVideo(id: string): Promise<Contract.DeclaredVideo>;
   completeVideo(id: string): Promise<Contract.Video>;
-  getVideo(id: string): Promise<Contract.Video>;
   deleteVideo(id: string): Promise<void>;
 
   listGreetings(): Page<Contract.Greeting>;
@@ -128,7 +127,6 @@ export function createApi(credentials: Credentials): Api {
     declareVideo: body => post('/videos', body),
     resumeVideo: id => post(path`/videos/${id}/resume`),
     completeVideo: id => post(path`/videos/${id}/complete`),
-    getVideo: id => get(path`/videos/${id}`),
     deleteVideo: id => remove(path`/videos/${id}`),
 
     listGreetings: () => get('/greetings'),

@@ -16,16 +16,12 @@ export type AttemptEvent =
   | { type: 'refused'; refusal: SendRefusal }
   /** The upload has to start again, unsealed. */
   | { type: 'videoLost'; nextVideoId: string }
-  | { type: 'delivered' }
-  | { type: 'withdrawn' };
+  | { type: 'delivered' | 'withdrawn' };
 
 /** What the user or the app asks for. */
 export type CommandEvent =
-  | { type: 'wake' }
-  | { type: 'retry' }
-  | { type: 'retarget'; target: SendTarget }
-  | { type: 'cancel' }
-  | { type: 'dismiss' };
+  | { type: 'wake' | 'retry' | 'cancel' | 'dismiss' }
+  | { type: 'retarget'; target: SendTarget };
 
 export type SendEvent = AttemptEvent | CommandEvent;
 

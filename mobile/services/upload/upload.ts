@@ -60,7 +60,7 @@ export async function uploadMissingParts(
   const errors: unknown[] = [];
   const pass = new AbortController();
   const endPass = (): void => pass.abort();
-  const stall = watchForStall(ports, () => {
+  const stall = watchForStall(ports, ports.transport.runsInBackground, () => {
     errors.push(new Unreachable('The upload stopped moving.'));
     endPass();
   });
@@ -160,19 +160,16 @@ async function askWhatArrived(
  * reading the time, so that a spell of suspension is not taken for a stall.
  */
 export function watchForStall(
-  ports: Pick<UploadPorts, 'clock' | 'device'> & {
-    transport: { runsInBackground: boolean };
-  },
+  { clock, device }: Pick<UploadPorts, 'clock' | 'device'>,
+  runsInBackground: boolean,
   onStall: () => void
 ): { sawProgress(): void; stop(): void } {
-  const { clock, device, transport } = ports;
   let quietTicks = 0;
   let stopTimer = clock.after(STALL_TICK_MS, tick);
 
   function tick(): void {
     const isLeftToSystem =
-      transport.runsInBackground &&
-      !(device.isForeground() && device.isOnline());
+      runsInBackground && !(device.isForeground() && device.isOnline());
     quietTicks = isLeftToSystem ? 0 : quietTicks + 1;
     if (quietTicks >= STALL_TICKS) onStall();
     else stopTimer = clock.after(STALL_TICK_MS, tick);

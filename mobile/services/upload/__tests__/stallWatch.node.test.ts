@@ -8,8 +8,13 @@ import {
 function watch(runsInBackground: boolean) {
   const [clock, device] = [createSkippableClock(), createSwitchableDevice()];
   const onStall = vi.fn();
-  const ports = { clock, device, transport: { runsInBackground } };
-  return { clock, device, onStall, ...watchForStall(ports, onStall) };
+  const ports = { clock, device };
+  return {
+    clock,
+    device,
+    onStall,
+    ...watchForStall(ports, runsInBackground, onStall),
+  };
 }
 
 test('only 30 s with no progress at all is a stall', () => {

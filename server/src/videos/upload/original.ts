@@ -138,23 +138,13 @@ async function* unseal(
     throw sealMismatch();
 }
 
-interface Part {
-  startByte: number;
-  endByte: number;
-}
-
-/** Bytes `[start, end)`, counted from the start of `part`'s own object. */
-interface Piece<Of extends Part> {
-  part: Of;
-  start: number;
-  end: number;
-}
-
-/** The file that the parts make, in order. An earlier part wins an overlap. */
-export function layOutPieces<Of extends Part>(
-  earliestFirst: readonly Of[]
-): Piece<Of>[] {
-  const pieces: Piece<Of>[] = [];
+/** The file that the parts make, as stretches of each part's own object. An earlier part wins an overlap. */
+export function layOutPieces<
+  Part extends { startByte: number; endByte: number },
+>(
+  earliestFirst: readonly Part[]
+): { part: Part; start: number; end: number }[] {
+  const pieces = [];
   let covered: ByteRange[] = [];
   for (const part of earliestFirst) {
     const { startByte, endByte } = part;
@@ -163,8 +153,9 @@ export function layOutPieces<Of extends Part>(
     }
     covered = mergeRanges([...covered, [startByte, endByte]]);
   }
-  const place = ({ part, start }: Piece<Of>): number => part.startByte + start;
-  return pieces.sort((left, right) => place(left) - place(right));
+  return pieces.sort(
+    (a, b) => a.part.startByte + a.start - (b.part.startByte + b.start)
+  );
 }
 
 /** Lets go of the parts and the key. `tidyFiles` then removes their objects. */

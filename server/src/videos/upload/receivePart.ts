@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   bytesInRanges,
@@ -32,8 +31,17 @@ const CONTENT_RANGE = /^bytes[ =]*(\d+)-(\d+)\/(\d+|\*)$/i;
 /** Overlapping parts are stored whole, so they need a limit of their own. */
 const SPARE_PART_BYTES = 256 * 1024 * 1024;
 
-/** Parts often finish together, and a run of their commits would hold up every other request. */
 let lastTurn = Promise.resolve();
+
+/** One caller goes on in each turn of the event loop, so that a crowd of parts holds up no other request. */
+function waitForTurn(): Promise<void> {
+  return (lastTurn = lastTurn.then(() => letOthersRun()));
+}
+
+/** Some clients read no reply until they have sent everything, so an unwanted body is read too. */
+export function discardBody(body: Readable): Promise<void> {
+  return body.forEach(waitForTurn).catch(() => undefined);
+}
 
 /** Stores what is new in one PUT, and gives the video as it then stands. */
 export async function receivePart(
@@ -47,8 +55,7 @@ export async function receivePart(
   const fresh = newRanges(video.received, range).flat();
   const [start, end] = [fresh[0], fresh.at(-1)];
   if (start === undefined || end === undefined) {
-    // Some clients read no reply until they have sent everything.
-    await finished(request.resume()).catch(() => undefined);
+    await discardBody(request);
     return video;
   }
   checkPartLimits(video);
@@ -66,7 +73,7 @@ export async function receivePart(
     const size = await untilErased(platform, video, erased =>
       storage.put(key, wantedBytes(request, range, [start, end], erased))
     );
-    await (lastTurn = lastTurn.then(() => letOthersRun()));
+    await waitForTurn();
     const recorded = await db.transaction(tx =>
       recordPart(platform, tx, video, id, [start, start + size])
     );

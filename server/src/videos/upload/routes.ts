@@ -27,7 +27,7 @@ import { allowsUpload, uploadUrl, type Signed } from '../playback/signedUrls';
 import type { VideoRow } from '../tables';
 import { declareVideo } from './declare';
 import { OpenParts } from './openParts';
-import { receivePart } from './receivePart';
+import { discardBody, receivePart } from './receivePart';
 
 const RAW_BYTES = 'application/octet-stream';
 const LONGEST_WAIT_MS = 10_000;
@@ -58,34 +58,23 @@ async function requireUploadRight(
 /** Gives the video once it is ready or failed, or as it stands after the wait. */
 async function awaitOutcome(
   platform: Platform,
-  video: VideoRow
+  { storageKey, sizeBytes, received, isKeyless }: VideoRow
 ): Promise<VideoRow> {
-  const { storageKey, sizeBytes, received } = video;
-  if (video.isKeyless) {
-    throw new Refusal(
-      'upload_incomplete',
-      "The video's size and key have not arrived yet."
-    );
-  }
   const missing = sizeBytes - bytesInRanges(received);
-  if (missing > 0) {
-    throw new Refusal(
-      'upload_incomplete',
-      `${missing} of the video's ${sizeBytes} bytes have not arrived yet.`
-    );
+  if (isKeyless || missing > 0) {
+    const what = isKeyless
+      ? "The video's size and key"
+      : `${missing} of the video's ${sizeBytes} bytes`;
+    throw new Refusal('upload_incomplete', `${what} have not arrived yet.`);
   }
-  if (isSettled(video)) return video;
-
-  const reread = async (): Promise<VideoRow> => {
-    const latest = await findByStorageKey(platform.db, storageKey);
-    if (!latest) throw noSuchVideo();
-    return latest;
-  };
-  return withStatusSignal(platform, storageKey, async ended => {
-    // It may have ended before the watch began.
-    const latest = await reread();
-    if (isSettled(latest)) return latest;
-    await sleep(LONGEST_WAIT_MS, null, { signal: ended }).catch(() => null);
+  const reread = async (): Promise<VideoRow> =>
+    (await findByStorageKey(platform.db, storageKey)) ??
+    Promise.reject(noSuchVideo());
+  return withStatusSignal(platform, storageKey, async signal => {
+    // It may have settled before the watch began.
+    if (!isSettled(await reread())) {
+      await sleep(LONGEST_WAIT_MS, null, { signal }).catch(() => null);
+    }
     return reread();
   });
 }
@@ -141,9 +130,9 @@ function addContentRoute(
         const userId = video.ownerUserId;
         const viewer = signedIn?.userId === userId ? signedIn : { userId };
         return presentVideo(platform, video, viewer);
-      } finally {
-        // A body that is left half read would block its connection.
-        raw.resume();
+      } catch (error) {
+        void discardBody(raw);
+        throw error;
       }
     }
   );
@@ -198,11 +187,8 @@ export async function addUploadRoutes(
     { schema: { ...oneVideo, summary: 'Wait up to 10 s for the outcome' } },
     async ({ userId, viewer, params }) => {
       const video = await requireOwnVideo(platform.db, userId, params.id);
-      return presentVideo(
-        platform,
-        await awaitOutcome(platform, video),
-        viewer
-      );
+      const outcome = await awaitOutcome(platform, video);
+      return presentVideo(platform, outcome, viewer);
     }
   );
 

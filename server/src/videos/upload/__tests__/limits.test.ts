@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { readdir, stat } from 'node:fs/promises';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { LIMITS } from '@voicemail/contract';
 import { eq } from 'drizzle-orm';
@@ -150,6 +151,19 @@ describe('the parts of one upload', () => {
     expect(statuses.slice(96)).toEqual(Array(4).fill(404));
     expect(await scratchFiles()).toEqual([]);
     puts.forEach(put => put.destroy());
+  });
+
+  it('are read to their end when refused, so that the sender hears why', async () => {
+    const upload = await Upload.declare(stage.sender, Buffer.alloc(100));
+    const put = request(stage.server.url + upload.declared.uploadUrl, {
+      method: 'PUT',
+    });
+    put.end(Buffer.alloc(30_000_000));
+    const [[reply]] = await Promise.all([
+      once(put, 'response'),
+      once(put, 'finish'),
+    ]);
+    expect(reply.resume().statusCode).toBe(400);
   });
 
   it('can lie past 2 GiB', async () => {
