@@ -2,6 +2,7 @@ import type { RefusalCode } from '@voicemail/contract';
 import { describeFailure, isRefusal } from '../../utils/failures';
 import { ClipUnreadableError } from '../clips/clipTypes';
 import type { OutboxPorts } from './ports';
+import { mayHaveVideo } from './queue';
 import type { AttemptEvent } from './reducer';
 import type { Send } from './types';
 
@@ -38,7 +39,7 @@ export function classifyError(
     return { type: 'paused' };
   }
   // A video that is lost in its first attempt counts as a failure, or this could loop.
-  const wasErased = error instanceof VideoErasedError && send.announced;
+  const wasErased = error instanceof VideoErasedError && mayHaveVideo(send);
   if (wasErased || (send.sealKey && isDeadEnd(error))) {
     return { type: 'videoLost', nextVideoId: newId() };
   }

@@ -77,6 +77,11 @@ export function isOnServer({ clip, confirmedBytes }: Send): boolean {
   return clip !== null && confirmedBytes >= clip.sizeBytes;
 }
 
+/** Whether an attempt or a head start may have declared its video. */
+export function mayHaveVideo({ clip, announced, sealKey }: Send): boolean {
+  return clip !== null && (announced || sealKey !== undefined);
+}
+
 /** Whether the server may have all of it. Its last reply can be lost or late. */
 export function mayArriveAnyway({ announced, state }: Send): boolean {
   return announced && state.status !== 'refused';

@@ -36,7 +36,7 @@ export function newSend(
 ): Send {
   return {
     ...content,
-    announced: content.sealKey !== undefined,
+    announced: false,
     confirmedBytes: 0,
     failures: 0,
     state: QUEUED,

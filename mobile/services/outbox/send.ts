@@ -6,6 +6,7 @@ import { uploadMissingParts } from '../upload/upload';
 import { VideoErasedError } from './classifyError';
 import type { HeadStart } from './headStart';
 import type { OutboxPorts } from './ports';
+import { mayHaveVideo } from './queue';
 import type { OutboxStore } from './store';
 import type { Send, SendResult } from './types';
 
@@ -42,7 +43,7 @@ export async function deliverSend(
 
   // 1. If an earlier attempt or a head start began the upload, ask how it stands.
   let video = null;
-  if (send.announced) {
+  if (mayHaveVideo(send)) {
     video = await call(() => api.resumeVideo(videoId).catch(nullIfMissing));
     if (!video) {
       // It may have been delivered before it was erased.
@@ -99,9 +100,13 @@ export async function deliverSend(
 /** Makes sure that the server won't carry out a send, or learns that it has. */
 export async function withdrawSend(
   api: Api,
-  { id, target, clip, videoId, announced }: Send
+  { id, target, clip, videoId, announced, sealKey }: Send
 ): Promise<'withdrawn' | 'delivered'> {
-  if (!announced) return 'withdrawn';
+  if (!announced) {
+    // A head start whose key never left can't be delivered, so nothing waits for this.
+    if (sealKey) api.deleteVideo(videoId).catch(() => undefined);
+    return 'withdrawn';
+  }
   try {
     if (clip) await api.deleteVideo(videoId);
     else if (target.kind === 'reply') {

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Api } from '../api';
 import { queryKeys } from '../api/queryKeys';
 import { clipFiles } from '../clips/clipFiles';
+import { mayHaveVideo } from '../outbox/queue';
 import { openRecords } from '../outbox/records';
 import { deviceLocks } from '../storage/deviceLocks';
 import { partTransport } from '../upload/partTransport';
@@ -69,6 +70,6 @@ export async function eraseUnsent(accountKey: string): Promise<string[]> {
   }
   return [
     ...drafts.flatMap(draft => draft.headStart?.videoId ?? []),
-    ...sends.flatMap(send => (send.clip && send.announced ? send.videoId : [])),
+    ...sends.filter(mayHaveVideo).map(send => send.videoId),
   ];
 }

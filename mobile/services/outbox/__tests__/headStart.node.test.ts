@@ -13,6 +13,8 @@ import {
   openRig,
   setUpWorld,
 } from '../../../testing/outbox/rig';
+import { replyTo } from '../../../testing/outbox/sends';
+import { mayArriveAnyway } from '../queue';
 import { newSealKey, sealPart } from '../../upload/seal';
 
 const world = setUpWorld();
@@ -47,10 +49,10 @@ async function film(rig: Rig, seconds = 11) {
       expect
         .poll(async () => (await video()).body.received)
         .toEqual([[0, bytes]]),
-    send: () =>
+    send: (target = newThreadWith(world.business)) =>
       rig.app.outbox.send({
         draftId: id,
-        target: newThreadWith(world.business),
+        target,
       }),
     async discard() {
       const draft = await stored();
@@ -249,5 +251,47 @@ describe('it can only help', () => {
     expect((await rig.account.call('GET', `/videos/${videoId}`)).status).toBe(
       404
     );
+  });
+
+  test('a reply that waits behind a refused new thread follows it into an open one', async () => {
+    const rig = await openRig(world.server);
+    const [open] = await Promise.all(
+      [1, 2, 3, 4, 5].map(() => startThread(rig.account, world.business))
+    );
+    const { id } = await rig.app.sendFile(
+      await generateClip(),
+      newThreadWith(world.business)
+    );
+    await rig.reaches(id, 'refused');
+    const reply = await film(rig);
+    reply.finish();
+    await reply.serverHas(clip.length);
+    const { videoId } = await reply.send(replyTo(id));
+
+    await rig.app.outbox.redirect(id, open.id);
+    await rig.app.emptied();
+    expect((await rig.messages(open.id)).slice(1)).toMatchObject([
+      { id },
+      { id: reply.id, video: { id: videoId } },
+    ]);
+  });
+
+  test('a send made offline is canceled offline, at once and with no warning', async () => {
+    const rig = await openRig(world.server);
+    const draft = await film(rig);
+    await draft.serverHas(HALF);
+    rig.device.setOnline(false);
+    const send = await draft.send();
+    expect(mayArriveAnyway(send)).toBe(false);
+    await rig.app.outbox.cancel(send.id);
+    await rig.app.emptied();
+    expect(rig.disk.clips.size).toBe(0);
+    // The device only believes itself offline, so the one try at deleting it gets through.
+    await expect
+      .poll(
+        async () =>
+          (await rig.account.call('GET', `/videos/${send.videoId}`)).status
+      )
+      .toBe(404);
   });
 });
