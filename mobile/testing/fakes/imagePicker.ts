@@ -5,6 +5,9 @@ import { Platform } from 'react-native';
 import { phoneDisk } from './fileSystem';
 
 export const VideoExportPreset = { Passthrough: 0, H264_960x540: 5 };
+export const UIImagePickerPreferredAssetRepresentationMode = {
+  Compatible: 'compatible',
+};
 
 interface Choice {
   path: string;

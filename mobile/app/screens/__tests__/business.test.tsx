@@ -55,6 +55,8 @@ test('a holder creates a company, subscribes, adds a logo and shares the link', 
   };
   await press('Add a logo');
   await screen.findByRole('button', { name: 'Change logo' });
+  await press('Save changes');
+  await waitFor(() => expect(screen.queryByText('Save changes')).toBeNull());
   const { logoUrl } = await holder.ok('GET', '/me/company');
   expect((await holder.call('GET', logoUrl)).status).toBe(200);
 

@@ -1,12 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import type { Video } from '@voicemail/contract';
 import { describe, expect, it } from 'vitest';
+import { generateFile } from '../../../../../testing/clips';
 import {
   decodingErrors,
   frameAfterSeek,
   frameColors,
   frameSizes,
+  packetsOf,
   probe,
+  SAMPLES_PER_SECOND,
+  soundSamples,
   trackHash,
   withDamagedPacket,
   withoutEditLists,
@@ -126,6 +130,25 @@ async function expectResult(
   await expectation({ original, delivered, poster, played, video });
 }
 
+const soundKeepsTime: Expectation = async ({ delivered, played, video }) => {
+  for (const file of [delivered, played]) {
+    const seconds = (await soundSamples(file)).length / SAMPLES_PER_SECOND;
+    expect(Math.abs(seconds - video.durationSec!)).toBeLessThan(0.2);
+  }
+};
+
+async function withSoundThatChanges(extension: string) {
+  const halves = await Promise.all(
+    [1, 2].map(channels =>
+      generateFile('aac', `${TONE} -t 1 -ac ${channels}`.split(' '))
+    )
+  );
+  return cook(
+    extension,
+    `${picture()} -i concat:${halves.join('|')} -t 2 ${H264} -c:a copy`
+  );
+}
+
 const SHORT = `${picture()} ${TONE} -t 2`;
 
 async function withSoundHeader(change: (header: Buffer) => void) {
@@ -180,6 +203,35 @@ it.each<[string, number, Expectation, () => Promise<Buffer>]>([
         'mp4',
         `${picture()} -t 5 ${H264} -x264-params open-gop=1:keyint=30:b-adapt=0`
       ),
+  ],
+  [
+    'sound that turns to stereo, in an MTS file',
+    2,
+    soundKeepsTime,
+    () => withSoundThatChanges('mts'),
+  ],
+  [
+    'sound that turns to stereo, in an MP4 file',
+    2,
+    soundKeepsTime,
+    () => withSoundThatChanges('mp4'),
+  ],
+  [
+    'coordinates in a filler unit',
+    2,
+    async ({ original, delivered }) => {
+      expect([original, delivered].map(file => file.includes('GPS30'))).toEqual(
+        [true, false]
+      );
+    },
+    async () => {
+      const clip = Buffer.from(
+        await cook('mp4', `${SHORT} ${H264} ${WITH_LOCATION}`)
+      );
+      const [{ position }] = await packetsOf(clip, 'v');
+      // The first unit is the SEI message. This makes it filler.
+      return clip.fill(12, position + 4, position + 5);
+    },
   ],
   [
     'a disabled sound track',

@@ -5,7 +5,7 @@ import type { TrackSeconds } from '../../tables';
 import { findInterruption } from './errors';
 import type { Size } from './header';
 import { jpegFilters, jpegOutput } from './outputs';
-import { PACKET_LISTING, PacketTally } from './packets';
+import { LISTING, PacketTally } from './packets';
 import { tryFfmpeg, type Command, type Source, type Workspace } from './run';
 
 const LENGTH_TOLERANCE_SECONDS = 0.3;
@@ -16,7 +16,16 @@ const FILMSTRIP = { frames: 12, columns: 4, longSide: 240 };
 const FILMSTRIP_FILE = 'filmstrip.jpg';
 
 // Numbered afresh, or uneven timestamps would draw a complaint from the output.
-const DECODE_SOUND = ['-map', '0:a:0?', '-af', 'asetpts=N/SR/TB'];
+const RENUMBER = 'asetpts=N/SR/TB';
+/** The sound a second time, decoded: a browser plays every sample, whatever its timestamp. */
+const LIST_SAMPLES = [
+  '-map',
+  '0:a:0?',
+  '-c:a:1',
+  'pcm_u8',
+  '-filter:a:1',
+  RENUMBER,
+];
 const DISCARD = ['-f', 'null', '-'];
 
 export interface FilmstripFile {
@@ -52,7 +61,7 @@ export async function soundDecodes(
   workspace: Workspace,
   copy: Source
 ): Promise<boolean> {
-  const output = ['-vn', ...DECODE_SOUND, ...DISCARD];
+  const output = ['-vn', '-map', '0:a:0?', '-af', RENUMBER, ...DISCARD];
   return (await findDecodingError(workspace, copy, { output })) === null;
 }
 
@@ -102,8 +111,17 @@ export async function checkCopy(
   const error = await findDecodingError(workspace, copy, {
     output: [
       ...['-filter_complex', graph, '-filter_complex_threads', '1'],
-      ...['-map', '[picture]', '-fps_mode', 'vfr', ...DECODE_SOUND, ...DISCARD],
-      ...['-map', '0:v:0', '-map', '0:a:0?', ...PACKET_LISTING],
+      ...['-map', '[picture]', '-fps_mode', 'vfr', ...DISCARD],
+      ...[
+        '-map',
+        '0:v:0',
+        '-map',
+        '0:a:0?',
+        '-c',
+        'copy',
+        ...LIST_SAMPLES,
+        ...LISTING,
+      ],
       ...(hasFilmstrip ? jpegOutput('[filmstrip]', FILMSTRIP_FILE) : []),
     ],
     onLine: tally.read,

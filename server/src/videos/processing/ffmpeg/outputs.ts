@@ -75,8 +75,10 @@ function soundOptions(plan: SoundPlan, minimumSeconds = 0): string[] {
   if (plan === 'none') return [];
   if (plan === 'copy') return ['-c:a', 'copy'];
   const filters = [
+    // Not aresample's first_pts, which would add silence at each change of format.
+    'atrim=start=0',
     // Gaps are filled with silence, or the sound would run ahead.
-    'aresample=48000:async=1:min_hard_comp=0.05:first_pts=0:rematrix_maxval=1',
+    'aresample=48000:async=1:min_hard_comp=0.05:rematrix_maxval=1',
     ...(minimumSeconds > 0 ? [`apad=whole_dur=${minimumSeconds}`] : []),
   ];
   // Speech needs one channel, which encodes in half the time of two.

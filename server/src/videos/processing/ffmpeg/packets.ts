@@ -32,9 +32,9 @@ export function mapTrack(track: Track | null): string[] {
   return track ? ['-map', `0:${track.index}`] : [];
 }
 
-/** An ffmpeg output that prints a line for each packet, and decodes nothing. */
-export const PACKET_LISTING = [
-  ...['-c', 'copy', '-copyinkf', '-flush_packets', '0'],
+/** An ffmpeg output that prints a line for each packet. */
+export const LISTING = [
+  ...['-copyinkf', '-flush_packets', '0'],
   ...['-f', 'framecrc', 'pipe:1'],
 ];
 

@@ -30,12 +30,7 @@ import {
   reducedSize,
   VIDEO_FILE,
 } from './outputs';
-import {
-  mapTrack,
-  PACKET_LISTING,
-  PacketTally,
-  type ClipMeasure,
-} from './packets';
+import { mapTrack, LISTING, PacketTally, type ClipMeasure } from './packets';
 import {
   fileSource,
   runFfmpeg,
@@ -93,7 +88,7 @@ async function listPackets(
   const output = [
     ...(otherOutput.length > 0 ? [...stop, ...otherOutput] : []),
     ...[header.picture, header.sound].flatMap(mapTrack),
-    ...[...stop, ...PACKET_LISTING],
+    ...[...stop, '-c', 'copy', ...LISTING],
   ];
   await runOnClip(workspace, source, header, { output, onLine: read });
   return { picture, sound };

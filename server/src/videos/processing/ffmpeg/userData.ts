@@ -5,8 +5,8 @@ import { fileSource } from './run';
 // Cameras write coordinates and serial numbers into H.264's SEI messages. ffmpeg's
 // filter_units can drop those, but can't tell which pictures must be converted.
 
-const NAL = { slice: 1, idrSlice: 5, sei: 6, sps: 7 };
-/** Those, picture parameter sets, delimiters and filler. */
+const NAL = { slice: 1, idrSlice: 5, sei: 6, sps: 7, filler: 12 };
+/** Those, picture parameter sets and delimiters. */
 const KNOWN_NAL_TYPES = new Set([1, 5, 6, 7, 8, 9, 10, 11, 12]);
 const SEI_FILLER = 3;
 const STOP_BIT = 0x80;
@@ -54,11 +54,15 @@ function cleanFrame(
     if (types.push(type) > MOST_NALS_IN_A_FRAME) return 'unfit';
     if (type === NAL.sps && !isSameNal(sps, nal)) return 'unfit';
     if (type === NAL.sei) blankSei(nal);
+    if (type === NAL.filler)
+      nal.fill(0xff, 1).fill(STOP_BIT, Math.max(1, nal.length - 1));
   }
   // Chromium fails on a seek to any other keyframe, even with its recovery point.
   const needed = isKeyframe ? [NAL.idrSlice] : [NAL.idrSlice, NAL.slice];
   if (!needed.some(type => types.includes(type))) return 'unfit';
-  return types.includes(NAL.sei) ? 'changed' : 'unchanged';
+  return types.includes(NAL.sei) || types.includes(NAL.filler)
+    ? 'changed'
+    : 'unchanged';
 }
 
 /** The first byte holds a priority, which muxers change. */
