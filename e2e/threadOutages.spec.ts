@@ -101,14 +101,16 @@ test('what is read offline is read after a restart and a reconnect', async ({
   await expect.poll(() => isUnread(holder, thread.id)).toBe(false);
   await button(page, 'Conversation options').click();
   await button(page, 'Mark as unread').click();
+  await expect.poll(() => isUnread(holder, thread.id)).toBe(true);
+  await expect(page).not.toHaveURL(path);
   await expect(rows(page)).toHaveAccessibleName(/Unread/);
 
   await goOffline(page);
   await rows(page).click();
   await expect(bubble(page, 'It drips')).toBeVisible();
+  await expectSaved(page, `{"${thread.id}":1}`);
   await button(page, 'Back').click();
   await expect(rows(page)).not.toHaveAccessibleName(/Unread/);
-  await expectSaved(page, `{"${thread.id}":1}`);
   await page.reload();
   await expect(row(page, 'Test Customer')).toBeVisible();
   expect(await isUnread(holder, thread.id)).toBe(true);

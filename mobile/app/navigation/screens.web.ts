@@ -4,7 +4,7 @@ import { ScreenFrame } from '../components/common/ScreenFrame';
 type LaterScreens = typeof import('./laterScreens');
 
 // Lets the first screen have the connection to itself.
-const HEAD_START_MS = 1_000;
+const FIRST_SCREEN_MS = 1_000;
 
 export const loadLaterScreens = (): Promise<LaterScreens> =>
   import('./laterScreens');
@@ -36,5 +36,5 @@ export function prepareForOffline(): void {
       import('./HomeTabs'),
       navigator.serviceWorker?.register('/sw.js'),
     ]);
-  }, HEAD_START_MS);
+  }, FIRST_SCREEN_MS);
 }

@@ -16,7 +16,7 @@ import { createPacing } from '../allowances';
 import { checkGreetingEdits } from '../greetings';
 import type { Api, Platform } from '../platform';
 import { findSentMessage, checkReply } from '../threads';
-import { postSend, type Send } from './send';
+import { acceptSend, type Send } from './send';
 
 export function registerSends(api: Api, platform: Platform): void {
   const waitForTurn = createPacing();
@@ -25,7 +25,7 @@ export function registerSends(api: Api, platform: Platform): void {
     reply: FastifyReply,
     send: Send<Kind>
   ): Promise<ResultOfSend<Kind> | Waiting> {
-    const outcome = await postSend(platform, reply.request.viewer, send);
+    const outcome = await acceptSend(platform, reply.request.viewer, send);
     if ('waitingFor' in outcome) reply.code(202);
     return outcome;
   }

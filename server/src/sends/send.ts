@@ -83,7 +83,7 @@ function keyOf({ kind, body, videoId }: Send): string {
  * Delivers the send, or stores it until its video is ready. A video settles
  * under its owner's account lock too, so no send slips in between.
  */
-export async function postSend<Kind extends SendKind>(
+export async function acceptSend<Kind extends SendKind>(
   platform: Platform,
   viewer: Viewer,
   send: Send<Kind>

@@ -117,7 +117,7 @@ export function GreetingRow({
   );
 }
 
-/** A greeting that is still on this device, or a take whose greeting is gone. */
+/** A greeting that is still on this device, or a new video whose greeting is gone. */
 export function QueuedGreetingRow({ send }: { send: Send }): ReactElement {
   const styles = useThemedStyles(greetingsScreenStyles);
   const { target, clip } = send;

@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@voicemail/contract';
 import { and, desc, eq, isNull, lte } from 'drizzle-orm';
 import { publish } from '../../live';
@@ -17,6 +18,7 @@ import {
   convertClip,
   copyClip,
   fileSource,
+  prepareForNextClip,
   type CheckResult,
   type PlayableFiles,
   type Source,
@@ -30,6 +32,8 @@ import {
   type Task,
 } from './queues';
 
+/** Starting a program holds up this process, just when both sides are fetching the message. */
+const AFTER_DELIVERY_MS = 250;
 const SWEEP_EVERY_MS = 5 * 60_000;
 const BACKLOG_AT_ONCE = 100;
 /** Until their URLs expire, old copies lie beside the new. Uploads need room too. */
@@ -48,6 +52,8 @@ async function checkVideo(task: Task): Promise<void> {
   const { platform, video, workspace } = task;
   const served = video.playable;
   if (!served) return;
+  await sleep(AFTER_DELIVERY_MS);
+  prepareForNextClip(platform.config);
 
   const stored = await openCopy(platform, video, served, workspace);
   const { trackSeconds } = served;

@@ -13,12 +13,7 @@ import { withStatusSignal, type VideoHooks } from '../hooks';
 import { tidyFiles } from '../files';
 import { findByStorageKey } from '../records';
 import { videos, type VideoRow } from '../tables';
-import {
-  FfmpegFault,
-  prepareForNextClip,
-  type MeasuredClip,
-  type Workspace,
-} from './ffmpeg';
+import { FfmpegFault, type MeasuredClip, type Workspace } from './ffmpeg';
 
 export interface Queue {
   name: string;
@@ -159,6 +154,5 @@ export function workOnQueue(
     );
     // Part of the job, so that it is done again after a crash.
     await tidyFiles(platform, job.storageKey);
-    prepareForNextClip(config);
   });
 }
