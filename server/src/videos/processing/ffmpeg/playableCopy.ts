@@ -185,7 +185,11 @@ async function copyTracks(
   const videoPath = join(workspace.folder, VIDEO_FILE);
   const stated = await readHeader(workspace, source);
   const makePoster = (): Promise<void> =>
-    runOnClip(workspace, source, stated, { output: posterOutputs(stated) });
+    runOnClip(workspace, source, stated, {
+      // The header has been read already.
+      input: ['-nofind_stream_info'],
+      output: posterOutputs(stated),
+    });
 
   // Copying on the header's word, while measuring, saves a fifth of a copy's time or more.
   const guess = guessCopyPlan(stated);
