@@ -5,7 +5,7 @@ import { useSession } from '../../hooks/account/useSession';
 import { useThemedStyles } from '../../hooks/common/useLook';
 import { useOnline } from '../../hooks/common/useOnline';
 import { useConversations } from '../../hooks/threads/useConversations';
-import { useSearch } from '../../hooks/threads/useSearch';
+import { useTypedSearch } from '../../hooks/threads/useTypedSearch';
 import { conversationsScreenStyles } from '../../styles/ConversationsScreenStyles';
 import { Button } from '../components/common/Button';
 import { Notice } from '../components/common/Notice';
@@ -52,7 +52,7 @@ function ListPane({ role }: { role: Role }): ReactElement {
   const isOnline = useOnline();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<InboxFilter>({});
-  const filter = { ...chosen, q: useSearch(typed) };
+  const filter = { ...chosen, q: useTypedSearch(typed) };
   const conversations = useConversations({ role, ...filter });
   const { rows, isLoaded, query } = conversations;
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 const TYPING_PAUSE_MS = 200;
 
 /** What to ask the server for. It trails what is being typed. */
-export function useSearch(typed: string): string | undefined {
+export function useTypedSearch(typed: string): string | undefined {
   const [search, setSearch] = useState('');
   const wanted = typed.trim();
   useEffect(() => {
