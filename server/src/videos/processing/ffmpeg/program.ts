@@ -8,6 +8,7 @@ import { createInterface } from 'node:readline';
 const MEMORY_KIB = 1_400_000;
 /** Each thread's stack counts as memory, used or not. */
 const STACK_KIB = 2048;
+const NICENESS = '10';
 
 // The shell kills its process group when descriptor 3 closes. That also happens
 // when this process is killed, which no handler of ours would live to see.
@@ -18,6 +19,9 @@ status=$?
 kill $!
 wait
 exit $status`;
+
+// Linux shares the processor between sessions first, and the wrapper has its own.
+const GIVE_WAY = `{ echo ${NICENESS} >/proc/self/autogroup; } 2>/dev/null\n`;
 
 const STDERR_CHARACTERS = 4000;
 
@@ -40,11 +44,12 @@ export class Program {
     { folder = '/', isLowPriority }: Placement = {}
   ) {
     const command = [
-      ...(isLowPriority ? ['nice', '-n', '10'] : []),
+      ...(isLowPriority ? ['nice', '-n', NICENESS] : []),
       path.includes('/') ? resolve(path) : path,
       ...options,
     ];
-    this.child = spawn('/bin/sh', ['-c', WRAPPER, 'sh', ...command], {
+    const script = isLowPriority ? GIVE_WAY + WRAPPER : WRAPPER;
+    this.child = spawn('/bin/sh', ['-c', script, 'sh', ...command], {
       cwd: folder,
       detached: true,
       stdio: ['pipe', 'pipe', 'pipe', 'pipe'],
