@@ -289,7 +289,9 @@ test('a screen says when it shows the cache, until Try again gets an answer', as
   );
   await page.reload();
 
-  const notice = page.getByRole('status').getByText('No answer from the server');
+  const notice = page
+    .getByRole('status')
+    .getByText('No answer from the server');
   await expect(notice).toBeVisible();
   await expect(field(page, 'Company name')).toHaveValue('Ridgeline Roofing');
   await tab(page, 'Greetings').click();

@@ -32,5 +32,9 @@ export function usePendingLink(isWaiting: boolean): PendingLink {
     staleTime: FRESH_MS,
     refetchInterval: ({ state }) => state.data === undefined && RETRY_MS,
   });
-  return { isToThread: path !== null && slug === '', company: data, isLoading: isLoading && !isFetched };
+  return {
+    isToThread: path !== null && slug === '',
+    company: data,
+    isLoading: isLoading && !isFetched,
+  };
 }
