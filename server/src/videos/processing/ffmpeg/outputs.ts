@@ -56,6 +56,8 @@ const NO_TAGS = [
   ...['-map_metadata', '-1', '-map_chapters', '-1'],
   ...['-fflags', '+bitexact'],
 ];
+/** Whatever its timestamp. */
+const ONE_FRAME = ['-frames:v', '1', '-fps_mode', 'passthrough'];
 const JPEG = ['-q:v', '5', '-flags', '+bitexact', ...NO_TAGS];
 
 /** Upright, never enlarged, and even on both sides, as 4:2:0 requires. */
@@ -210,12 +212,12 @@ export function jpegFilters({ width, height }: Size): string {
 }
 
 export function jpegOutput(label: string, file: string): string[] {
-  return ['-map', label, '-frames:v', '1', ...JPEG, '-f', 'mjpeg', file];
+  return ['-map', label, ...ONE_FRAME, ...JPEG, '-f', 'mjpeg', file];
 }
 
 const POSTER_OUTPUTS = [
   ...jpegOutput('[poster]', POSTER_FILE),
-  ...['-map', '[pixels]', '-frames:v', '1', '-fps_mode', 'passthrough'],
+  ...['-map', '[pixels]', ...ONE_FRAME],
   ...['-f', 'rawvideo', POSTER_PIXELS_FILE],
 ];
 
