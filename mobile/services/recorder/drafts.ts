@@ -46,7 +46,7 @@ export function describeDraftFailure(error: unknown): string {
     : `The video could not be saved on this device. ${message}`.trim();
 }
 
-/** Emitted when this tab lets go of a draft, or discards one. */
+/** Emitted when this tab holds a draft, lets go of one or discards one. */
 export const draftsChanged = createSignal();
 
 // A tab of the last release that is still open knows the lock by this name.
@@ -69,6 +69,7 @@ export class Drafts {
   /** No tab is offered the draft until the function that this gives is called. */
   async hold(id: string): Promise<() => void> {
     const release = await deviceLocks.acquire(lockOf(id));
+    draftsChanged.emit();
     return () => {
       release();
       // A lock comes free a moment after it is let go.
