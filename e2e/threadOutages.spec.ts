@@ -7,6 +7,7 @@ import {
   conversationRow as row,
   conversationRows as rows,
   expectSaved,
+  savedCache,
   fillInbox,
   isUnread,
   messageBox,
@@ -104,6 +105,9 @@ test('what is read offline is read after a restart and a reconnect', async ({
   await expect.poll(() => isUnread(holder, thread.id)).toBe(true);
   await expect(page).not.toHaveURL(path);
   await expect(rows(page)).toHaveAccessibleName(/Unread/);
+  // Once this is saved, the first reading's mark is gone and a reload can work offline.
+  await expectSaved(page, '"unread":true');
+  await expect.poll(() => savedCache(page)).not.toContain(`{"${thread.id}":1}`);
 
   await goOffline(page);
   await rows(page).click();

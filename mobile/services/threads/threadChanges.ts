@@ -72,7 +72,7 @@ export function markRead(
   const marks = { ...readMarks(client), [threadId]: upToSeq };
   client.setQueryData(queryKeys.readMarks, marks);
   const thread = findCachedThread(client, threadId);
-  if (thread?.unread && thread.lastSeq <= upToSeq) {
+  if (thread && thread.lastSeq <= upToSeq) {
     cacheThread(client, { ...thread, unread: false });
   }
   return sendReadMark(client, api, threadId, upToSeq);
