@@ -50,7 +50,11 @@ CREATE TABLE "thread_texts" (
 	"text" text NOT NULL,
 	"grams" integer[] NOT NULL,
 	CONSTRAINT "thread_texts_thread_id_slot_pk" PRIMARY KEY("thread_id","slot")
-);
+) PARTITION BY HASH ("thread_id");
+--> statement-breakpoint
+DO $$ BEGIN FOR n IN 0..15 LOOP
+  EXECUTE format('CREATE TABLE thread_texts_%1$s PARTITION OF thread_texts FOR VALUES WITH (MODULUS 16, REMAINDER %1$s)', n);
+END LOOP; END $$;
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "email" text;--> statement-breakpoint

@@ -4,6 +4,7 @@ import type { Acting } from '../accounts';
 import { companies } from '../companies/tables';
 import { announceThreads, unindexParty } from '../threads';
 import { messages, threads, type ThreadRow } from '../threads/tables';
+import { eraseVideos } from '../videos';
 
 /** What a thread held of the side that leaves, and who spoke last in what remains. */
 const AFTER_LEAVING: Record<Role, Partial<ThreadRow>> = {
@@ -40,14 +41,17 @@ export async function leaveThreads(
   await announceThreads(platform, tx, whichThreads);
 
   await unindexParty(tx, userId, side, whichThreads);
-  await tx
+  const sent = await tx
     .delete(messages)
     .where(
       and(
         eq(messages.senderUserId, userId),
         sql`${messages.threadId} in (select id from threads where ${whichThreads})`
       )
-    );
+    )
+    .returning({ videoId: messages.videoId });
+  const videoIds = sent.flatMap(({ videoId }) => videoId ?? []);
+  await eraseVideos(platform, tx, videoIds);
   const ofThread = eq(messages.threadId, threads.id);
   await tx
     .delete(threads)

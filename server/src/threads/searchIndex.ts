@@ -97,7 +97,7 @@ export async function unindexParty(
   side: Role,
   which: SQL
 ): Promise<void> {
-  const theirThreads = sql`thread_id in (select id from threads where ${which})`;
+  const theirThreads = sql`thread_id = any(array(select id from threads where ${which}))`;
   await tx.execute(sql`
     delete from thread_texts where (thread_id, slot) in (
       select thread_id, seq from messages where sender_user_id = ${userId} and ${theirThreads}

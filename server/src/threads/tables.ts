@@ -132,7 +132,10 @@ export const messages = pgTable(
   ]
 );
 
-/** What search reads: a row for each text that a thread is found by. */
+/**
+ * What search reads: a row for each text that a thread is found by. Its migration
+ * splits it into 16 partitions, since a vacuum can't pause inside an index.
+ */
 export const threadTexts = pgTable(
   'thread_texts',
   {

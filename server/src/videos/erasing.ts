@@ -1,5 +1,5 @@
 import { LIMITS, Refusal } from '@voicemail/contract';
-import { and, eq, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { tryLockAccount, type Acting } from '../accounts/acting';
 import type { Platform, Transaction } from '../platform';
 import { addDays } from '../platform/dates';
@@ -51,7 +51,8 @@ export function eraseVideos(
   tx: Transaction,
   ids: string[]
 ): Promise<void> {
-  return eraseWhere(platform, tx, inArray(videos.id, ids));
+  // As one parameter, since a query can have only so many.
+  return eraseWhere(platform, tx, sql`id = any(${sql.param(ids)}::uuid[])`);
 }
 
 export function eraseVideosOf(

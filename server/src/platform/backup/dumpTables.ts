@@ -14,7 +14,9 @@ import {
 
 export async function listTables(db: Database): Promise<string[]> {
   const { rows } = await db.execute<{ name: string }>(
-    sql`SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`
+    sql`SELECT relname AS name FROM pg_class
+        WHERE relnamespace = 'public'::regnamespace AND relkind IN ('r', 'p') AND NOT relispartition
+        ORDER BY 1`
   );
   return rows.map(row => row.name);
 }

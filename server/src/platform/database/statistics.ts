@@ -12,8 +12,9 @@ const STATEMENTS = sql`
          'COLLATE ' || nullif(attcollation, 0)::regcollation)
        ELSE '' END AS statement
   FROM pg_attribute a JOIN pg_class ON pg_class.oid = attrelid
-  WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND NOT attisdropped
-    AND atttypid = ANY ('{text,text[],jsonb,bytea}'::regtype[])
+  WHERE relnamespace = 'public'::regnamespace AND relkind IN ('r', 'p')
+    AND NOT relispartition AND NOT attisdropped
+    AND atttypid = ANY ('{text,text[],integer[],jsonb,bytea}'::regtype[])
     AND attname <> 'status' AND attstattarget IS DISTINCT FROM 0`;
 
 /** The planner's statistics quote rows, and would go on quoting erased ones. */

@@ -66,4 +66,6 @@ export const SYNCED_START_PARAMS = [
   ...['-c', 'fsync=on', '-c', 'wal_sync_method=fsync'],
   // A log file that is kept for reuse still holds erased rows.
   ...['-c', 'wal_recycle=off'],
+  // Nothing replicates it, and a rebuilt index is then written once, not twice.
+  ...['-c', 'wal_level=minimal', '-c', 'max_wal_senders=0'],
 ];

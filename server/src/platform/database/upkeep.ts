@@ -2,15 +2,15 @@ import { sql } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from './types';
 
-/** The embedded database has one connection, so requests wait for each statement. */
-const REST_PER_MS_OF_WORK = 3;
+/** The embedded database has one connection, so the upkeep takes a tenth of its time. */
+const REST_PER_MS_OF_WORK = 9;
 
 const ERASURES_SO_FAR = `
   SELECT pg_postmaster_start_time() || ' ' || pg_stat_get_tuples_deleted('users'::regclass)`;
 
 const VACUUM_OWN_TABLES = `
-  SELECT format('VACUUM (TRUNCATE false) %s', relid::regclass)
-  FROM pg_stat_user_tables WHERE schemaname = 'public'`;
+  SELECT format('VACUUM (TRUNCATE false, INDEX_CLEANUP on) %s', oid::regclass)
+  FROM pg_class WHERE relkind = 'r' AND relnamespace = 'public'::regnamespace`;
 
 /** And those whose transaction ids are getting old, which only a vacuum renews. */
 const VACUUM_CHANGED_TABLES = `
@@ -22,7 +22,7 @@ const VACUUM_CHANGED_TABLES = `
 const ANALYZE_STALE_TABLES = `
   SELECT format('ANALYZE %s', relid::regclass) FROM pg_stat_user_tables
   JOIN pg_class ON pg_class.oid = relid
-  WHERE n_mod_since_analyze > greatest(reltuples / 10, 0)`;
+  WHERE relkind = 'r' AND n_mod_since_analyze > greatest(reltuples / 10, 0)`;
 
 /** A b-tree keeps copies of some keys as signposts, after their rows have gone. */
 const REINDEX_NAMES = `
