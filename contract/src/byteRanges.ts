@@ -43,3 +43,11 @@ export function bytesInRanges(ranges: readonly ByteRange[]): number {
 
 /** A sealed clip's checksum is the SHA-256 of the SHA-256 of each block of this size. */
 export const CHECKSUM_BLOCK_BYTES = 8 * 1024 * 1024;
+
+export function splitRange([start, end]: ByteRange, most: number): ByteRange[] {
+  const pieces: ByteRange[] = [];
+  for (let at = start; at < end; at += most) {
+    pieces.push([at, Math.min(end, at + most)]);
+  }
+  return pieces;
+}

@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { isLanHost } from '../platform/addresses';
 import type { Config } from '../platform/config';
-import { checkFfmpeg } from '../videos/processing/ffmpeg';
+import { checkFfmpeg } from '../videos/processing/ffmpeg/run';
 import { startServer } from '../server';
 import { acceptOperations } from './control';
 

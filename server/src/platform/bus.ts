@@ -13,7 +13,7 @@ type Unsubscribe = () => void;
 /** Messages between nodes, this one included. Nothing is stored. */
 export interface Bus {
   /** Sent when `tx` commits, and never if it rolls back. Keep it under 7 KB of JSON. */
-  publish(tx: Database, topic: string, message: unknown): Promise<void>;
+  publish(tx: Database, topic: string, message?: unknown): Promise<void>;
   subscribe<Message>(
     topic: string,
     listener: (message: Message) => void

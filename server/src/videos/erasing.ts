@@ -3,18 +3,13 @@ import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import { tryLockAccount, type Acting } from '../accounts/acting';
 import type { Platform, Transaction } from '../platform';
 import { addDays } from '../platform/dates';
-import { announceStatus } from './hooks';
 import { sweepStrayParts, tidyFiles } from './files';
-import { lockOwnVideo } from './records';
+import { endingTopic, lockOwnVideo } from './records';
 import { videos } from './tables';
 
 const ERASE_QUEUE = 'erase-video-files';
 const IDLE_KEYLESS_DAYS = 1;
-const SWEEP_EVERY_MS = 60 * 60_000;
-
-interface EraseJob {
-  storageKeys: string[];
-}
+const HOUR_MS = 60 * 60_000;
 
 /** The rows go with `tx`, and a job removes the files. */
 async function eraseWhere(
@@ -26,24 +21,20 @@ async function eraseWhere(
     .delete(videos)
     .where(condition)
     .returning({ storageKey: videos.storageKey, checkedAt: videos.checkedAt });
-  if (erased.length === 0) return;
   // That stops their open parts, their processing and their check.
   for (const { storageKey, checkedAt } of erased) {
-    if (!checkedAt) await announceStatus(platform, tx, storageKey);
+    if (!checkedAt) await platform.bus.publish(tx, endingTopic(storageKey));
   }
-  await queueTidying(
-    platform,
-    tx,
-    erased.map(video => video.storageKey)
-  );
+  await queueTidying(platform, tx, erased);
 }
 
-export function queueTidying(
+async function queueTidying(
   { jobs }: Platform,
   tx: Transaction,
-  storageKeys: string[]
+  changed: { storageKey: string }[]
 ): Promise<void> {
-  return jobs.enqueue(tx, ERASE_QUEUE, { storageKeys } satisfies EraseJob);
+  const storageKeys = changed.map(video => video.storageKey);
+  if (changed.length > 0) await jobs.enqueue(tx, ERASE_QUEUE, { storageKeys });
 }
 
 export function eraseVideos(
@@ -86,30 +77,41 @@ async function sweepIdleUploads(platform: Platform): Promise<void> {
     .selectDistinct({ id: videos.ownerUserId })
     .from(videos)
     .where(isIdle);
-  for (const owner of owners) {
+  for (const { id } of owners) {
     await platform.db.transaction(async tx => {
-      await tryLockAccount(tx, owner.id);
-      await eraseWhere(
-        platform,
-        tx,
-        and(isIdle, eq(videos.ownerUserId, owner.id))
-      );
+      await tryLockAccount(tx, id);
+      await eraseWhere(platform, tx, and(isIdle, eq(videos.ownerUserId, id)));
     });
   }
 }
 
+/** The copies that repairs replaced, once their URLs have expired. */
+function sweepReplacedCopies(platform: Platform): Promise<void> {
+  return platform.db.transaction(async tx => {
+    const expired = await tx
+      .update(videos)
+      .set({ replaced: null, replacedUntil: null })
+      .where(lte(videos.replacedUntil, platform.clock.now()))
+      .returning({ storageKey: videos.storageKey });
+    await queueTidying(platform, tx, expired);
+  });
+}
+
 export function startErasing(platform: Platform): void {
   const { jobs, sweeps } = platform;
-  jobs.work<EraseJob>(
+  jobs.work<{ storageKeys: string[] }>(
     ERASE_QUEUE,
     { concurrency: 1 },
-    async (job, { signal }) => {
-      for (const storageKey of job.storageKeys) {
+    async ({ storageKeys }, { signal }) => {
+      for (const storageKey of storageKeys) {
         signal.throwIfAborted();
         await tidyFiles(platform, storageKey);
       }
     }
   );
-  sweeps.add('idle uploads', SWEEP_EVERY_MS, () => sweepIdleUploads(platform));
-  sweeps.add('stray parts', SWEEP_EVERY_MS, () => sweepStrayParts(platform));
+  sweeps.add('idle uploads', HOUR_MS, () => sweepIdleUploads(platform));
+  sweeps.add('stray parts', HOUR_MS, () => sweepStrayParts(platform));
+  sweeps.add('replaced copies', HOUR_MS / 12, () =>
+    sweepReplacedCopies(platform)
+  );
 }

@@ -5,18 +5,13 @@ import { pipeline } from 'node:stream/promises';
 import { eq, gt, inArray } from 'drizzle-orm';
 import type { Database, Platform } from '../platform';
 import { openForWriting } from '../platform/files';
-import {
-  fileSource,
-  type FilmstripFile,
-  type PlayableFiles,
-  type Source,
-  type Workspace,
-} from './processing/ffmpeg';
+import type { PlayableFiles } from './processing/ffmpeg/playableCopy';
+import { fileSource, type Source } from './processing/ffmpeg/run';
+import type { Task } from './processing/queues';
 import { findByStorageKey } from './records';
 import {
   uploadParts,
   videos,
-  type Filmstrip,
   type PlayableCopy,
   type VideoRow,
 } from './tables';
@@ -27,7 +22,7 @@ export type MediaExtension = (typeof MEDIA_EXTENSIONS)[number];
 const UPLOADS = 'uploads/';
 const VIDEOS_AT_ONCE = 500;
 
-export interface VideoFile {
+interface VideoFile {
   videoId: string;
   key: string;
   size: number;
@@ -50,25 +45,18 @@ export function mediaKey(
 }
 
 /** A copy, its poster and its filmstrip. */
-export function filesOf(
-  video: VideoRow,
-  copy: PlayableCopy | null = video.playable
-): VideoFile[] {
+export function filesOf(video: VideoRow, copy = video.playable): VideoFile[] {
   if (!copy) return [];
-  const file = (
-    id: string,
-    extension: MediaExtension,
-    size: number
-  ): VideoFile => {
-    const key = mediaKey(video.storageKey, id, extension);
-    const sha256 = copy.checksums?.[basename(key)];
-    return { videoId: video.id, key, size, sha256 };
+  const { id, videoBytes, posterBytes, filmstrip, checksums } = copy;
+  const file = (key: string, size: number): VideoFile => {
+    return { videoId: video.id, key, size, sha256: checksums?.[basename(key)] };
   };
-  const { id, videoBytes, posterBytes, filmstrip } = copy;
   return [
-    file(id, 'mp4', videoBytes),
-    file(id, 'jpg', posterBytes),
-    ...(filmstrip ? [file(filmstrip.id, 'jpg', filmstrip.bytes)] : []),
+    file(mediaKey(video.storageKey, id, 'mp4'), videoBytes),
+    file(mediaKey(video.storageKey, id, 'jpg'), posterBytes),
+    ...(filmstrip
+      ? [file(mediaKey(video.storageKey, filmstrip.id, 'jpg'), filmstrip.bytes)]
+      : []),
   ];
 }
 
@@ -106,72 +94,53 @@ export async function* listVideoFiles(db: Database): AsyncIterable<VideoFile> {
   }
 }
 
-async function storeFile(
-  { storage }: Platform,
-  key: string,
+/** Gives its size. */
+export async function storeMedia(
+  { platform, video }: Task,
+  fileId: string,
+  extension: MediaExtension,
   path: string
 ): Promise<number> {
+  const key = mediaKey(video.storageKey, fileId, extension);
   const { size } = await stat(path);
-  await storage.putFile(key, path);
+  await platform.storage.putFile(key, path);
   return size;
 }
 
 export async function storeCopy(
-  platform: Platform,
-  { storageKey }: VideoRow,
+  task: Task,
   { videoPath, posterPath, width, height, trackSeconds }: PlayableFiles
 ): Promise<PlayableCopy> {
   // Each attempt has files of its own, so a stale worker can't overwrite the winner's.
   const id = randomUUID();
   const [videoBytes, posterBytes] = await Promise.all([
-    storeFile(platform, mediaKey(storageKey, id, 'mp4'), videoPath),
-    storeFile(platform, mediaKey(storageKey, id, 'jpg'), posterPath),
+    storeMedia(task, id, 'mp4', videoPath),
+    storeMedia(task, id, 'jpg', posterPath),
   ]);
   return { id, width, height, videoBytes, posterBytes, trackSeconds };
 }
 
-export async function storeFilmstrip(
-  platform: Platform,
-  { storageKey }: VideoRow,
-  { path, frames, columns }: FilmstripFile
-): Promise<Filmstrip> {
-  const id = randomUUID();
-  const bytes = await storeFile(
-    platform,
-    mediaKey(storageKey, id, 'jpg'),
-    path
-  );
-  return { id, frames, columns, bytes };
-}
-
 /** Opens a stored copy for ffmpeg: in place on a disk, or else downloaded. */
-export async function openCopy(
-  { storage }: Platform,
-  { storageKey }: VideoRow,
-  { id }: PlayableCopy,
-  { folder, signal }: Workspace
-): Promise<Source> {
-  const key = mediaKey(storageKey, id, 'mp4');
-  const localPath = storage.localPath(key);
+export async function openCopy(task: Task, copyId: string): Promise<Source> {
+  const { platform, video, folder, signal } = task;
+  const key = mediaKey(video.storageKey, copyId, 'mp4');
+  const localPath = platform.storage.localPath(key);
   if (localPath) return fileSource(localPath);
   const path = join(folder, 'stored.mp4');
-  await pipeline(await storage.read(key), await openForWriting(path), {
-    signal,
-  });
+  const bytes = await platform.storage.read(key);
+  await pipeline(bytes, await openForWriting(path), { signal });
   return fileSource(path);
 }
 
 /** They let a backup tell that a file has changed since it was checked. */
 export async function addChecksums(
-  { storage }: Platform,
-  video: VideoRow,
+  { platform, video }: Task,
   copy: PlayableCopy
 ): Promise<PlayableCopy> {
   const checksums: Record<string, string> = {};
   for (const { key } of filesOf(video, copy)) {
     const hash = createHash('sha256');
-    for await (const chunk of await storage.read(key))
-      hash.update(chunk as Buffer);
+    await pipeline(await platform.storage.read(key), hash);
     checksums[basename(key)] = hash.digest('hex');
   }
   return { ...copy, checksums };

@@ -1,17 +1,15 @@
 import type { Api, Platform } from '../platform';
 import { startErasing } from './erasing';
-import type { VideoHooks } from './hooks';
 import { addMediaRoutes } from './playback/routes';
 import { startChecking } from './processing/checkVideo';
 import { startProcessing } from './processing/processVideo';
+import type { VideoHooks } from './records';
 import { addUploadRoutes } from './upload/routes';
 
 export { eraseVideos, eraseVideosOf } from './erasing';
-export { filesOf, listVideoFiles, type VideoFile } from './files';
-export type { VideoHooks } from './hooks';
-export { durationSecOf, posterUrlOf, presentVideo } from './present';
+export { listVideoFiles } from './files';
+export { durationSecOf, posterUrlOf, presentVideo } from './playback/present';
 export { claimVideo, lockOwnVideo } from './records';
-export { forgetParts } from './upload/original';
 export { videos, type VideoRow } from './tables';
 
 export async function registerVideos(

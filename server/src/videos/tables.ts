@@ -24,7 +24,7 @@ export interface PlayableCopy {
   /** How long the original's tracks are. The first release didn't record it. */
   trackSeconds?: TrackSeconds;
   /** Made by the check, unless the clip is short. */
-  filmstrip?: Filmstrip;
+  filmstrip?: { id: string; frames: number; columns: number; bytes: number };
   /** Each file's SHA-256 by its name, recorded by the check. */
   checksums?: Record<string, string>;
 }
@@ -33,13 +33,6 @@ export interface PlayableCopy {
 export interface TrackSeconds {
   picture: number;
   sound: number;
-}
-
-export interface Filmstrip {
-  id: string;
-  frames: number;
-  columns: number;
-  bytes: number;
 }
 
 export const videos = pgTable(
@@ -111,4 +104,3 @@ export const uploadParts = pgTable(
 );
 
 export type VideoRow = typeof videos.$inferSelect;
-export type UploadPart = typeof uploadParts.$inferSelect;

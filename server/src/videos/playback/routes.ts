@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { ByteRange } from '@voicemail/contract';
+import { Refusal, type ByteRange } from '@voicemail/contract';
 import { idShape } from '@voicemail/contract/shapes';
 import { and, eq, gt } from 'drizzle-orm';
 import parseRange from 'range-parser';
@@ -7,10 +7,9 @@ import { z } from 'zod';
 import { signIns } from '../../accounts/tables';
 import type { Api, Platform } from '../../platform';
 import { MEDIA_EXTENSIONS, mediaFilesOf, mediaKey } from '../files';
-import type { VideoHooks } from '../hooks';
-import { noSuchVideo } from '../records';
-import { checkMediaUrl, MEDIA_USES, type MediaGrant } from './signedUrls';
+import { noSuchVideo, type VideoHooks } from '../records';
 import { videos } from '../tables';
+import { MEDIA_USES, mediaPath } from './present';
 
 const CONTENT_TYPES = { mp4: 'video/mp4', jpg: 'image/jpeg' };
 
@@ -28,13 +27,19 @@ interface MediaFile {
   key: string;
   size: number;
   etag: string;
+  secondsLeft: number;
 }
 
 async function requireMediaFile(
-  { db, clock }: Platform,
+  { db, clock, signer }: Platform,
   hooks: VideoHooks,
-  { id, fileId, signInId, extension }: MediaGrant
+  grant: z.output<typeof mediaParams>
 ): Promise<MediaFile> {
+  const { id, fileId, signInId, expires, signature, extension } = grant;
+  if (!signer.verify(mediaPath(grant), signature)) throw noSuchVideo();
+  const secondsLeft = expires - Math.floor(clock.now().getTime() / 1000);
+  if (secondsLeft < 1) throw new Refusal('forbidden', 'That link has expired.');
+
   // A deleted owner's videos go with the account; the join finds an ended sign-in.
   const [found] = await db
     .select({ video: videos, viewerId: signIns.userId })
@@ -49,7 +54,7 @@ async function requireMediaFile(
   const key = mediaKey(video.storageKey, fileId, extension);
   const file = mediaFilesOf(video).find(named => named.key === key);
   if (!file) throw noSuchVideo();
-  return { key, size: file.size, etag: `"${fileId}"` };
+  return { key, size: file.size, etag: `"${fileId}"`, secondsLeft };
 }
 
 /** HTTP lets a server send it all for several ranges, or for one it can't read. */
@@ -82,19 +87,16 @@ export function addMediaRoutes(
       params: mediaParams,
     },
     async handler({ params, headers, method }, reply) {
-      const secondsLeft = checkMediaUrl(platform, params);
       const file = await requireMediaFile(platform, hooks, params);
       const asked = askedRange(headers, file);
       if (asked === 'unsatisfiable') {
-        return reply
-          .code(416)
-          .header('content-range', `bytes */${file.size}`)
-          .send();
+        reply.header('content-range', `bytes */${file.size}`);
+        return reply.code(416).send();
       }
 
       const caching = {
         etag: file.etag,
-        'cache-control': `private, max-age=${secondsLeft}, immutable`,
+        'cache-control': `private, max-age=${file.secondsLeft}, immutable`,
       };
       if (headers['if-none-match']?.includes(file.etag)) {
         return reply.code(304).headers(caching).send();

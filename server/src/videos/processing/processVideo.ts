@@ -1,16 +1,20 @@
 import { Refusal } from '@voicemail/contract';
 import { publish } from '../../live';
-import type { Platform, Transaction } from '../../platform';
-import { announceStatus, type VideoHooks } from '../hooks';
+import type { Platform } from '../../platform';
 import { storeCopy } from '../files';
-import { changeVideo, hasEveryByte } from '../records';
+import {
+  changeVideo,
+  endingTopic,
+  hasEveryByte,
+  type VideoHooks,
+} from '../records';
 import type { VideoRow } from '../tables';
 import { forgetOriginal, openOriginal } from '../upload/original';
-import { convertClip, copyClip, prepareForNextClip } from './ffmpeg';
+import { prepareForNextClip } from './ffmpeg/header';
+import { convertClip, copyClip } from './ffmpeg/playableCopy';
 import {
-  commitStep,
   queueCheck,
-  queueInTurn,
+  queueProcessing,
   QUEUES,
   workOnQueue,
   type Task,
@@ -20,82 +24,58 @@ import {
  * The server's path from an upload's last byte to its delivered message. It runs
  * on the copy queue, and once more on the other if the picture must be converted.
  */
-async function processVideo(task: Task, isConversion: boolean): Promise<void> {
-  const { platform, hooks, video, workspace, clip } = task;
+async function processVideo(task: Task): Promise<void> {
+  const { platform, video, clip } = task;
 
-  const original = await openOriginal(platform, video, workspace);
-  const made = isConversion
-    ? await convertClip(workspace, original, clip)
-    : await copyClip(workspace, original);
+  const original = await openOriginal(task);
+  const made = clip
+    ? await convertClip(task, original, clip)
+    : await copyClip(task, original);
   if (made.kind === 'measured') {
-    return queueInTurn(platform, platform.db, QUEUES.convert, video, made);
+    return queueProcessing(platform, platform.db, video, made);
   }
 
-  const playable = await storeCopy(platform, video, made);
   const { picture, sound } = made.trackSeconds;
-  await commitStep(task, isUnprocessed, async (tx, latest) => {
-    const ready = await changeVideo(tx, latest, {
-      status: 'ready',
-      playable,
-      durationMs: Math.round(Math.max(picture, sound) * 1000),
-      lastActiveAt: platform.clock.now(),
-    });
-    // The waiting send becomes a message or a greeting.
-    await hooks.onSettled(tx, ready);
-    await tellOwner(platform, tx, ready);
+  await settleVideo(task, {
+    status: 'ready',
+    playable: await storeCopy(task, made),
+    durationMs: Math.round(Math.max(picture, sound) * 1000),
+  });
+}
+
+function settleVideo(
+  { platform, hooks, commit }: Task,
+  outcome: Partial<VideoRow>
+): Promise<void> {
+  return commit(async (tx, latest) => {
+    const lastActiveAt = platform.clock.now();
+    const video = await changeVideo(tx, latest, { ...outcome, lastActiveAt });
+    // The waiting send becomes a message or a greeting, unless the video failed.
+    await hooks.onSettled(tx, video);
+    const { id: videoId, ownerUserId, storageKey } = video;
+    await platform.bus.publish(tx, endingTopic(storageKey));
+    await publish(platform, tx, ownerUserId, { type: 'video', videoId });
     // The original stays until `checkVideo` has passed the copy.
-    await queueCheck(platform, tx, ready);
+    if (video.playable) await queueCheck(platform, tx, video);
+    else await forgetOriginal(tx, video);
   });
 }
 
-async function failVideo(task: Task, error: Error): Promise<void> {
-  const { platform, hooks } = task;
-  const isRefusal = error instanceof Refusal;
-  if (!isRefusal) platform.log.error({ err: error }, 'Gave up on a video');
-  const { code, message } = isRefusal
-    ? error
-    : new Refusal('processing_failed');
-  await commitStep(task, isUnprocessed, async (tx, latest) => {
-    const failed = await changeVideo(tx, latest, {
-      status: 'failed',
-      failure: { code, message },
-      lastActiveAt: platform.clock.now(),
-    });
-    await forgetOriginal(tx, failed);
-    await hooks.onSettled(tx, failed);
-    await tellOwner(platform, tx, failed);
-  });
-}
-
-/** A restore may have lost parts since the job was queued. */
-function isUnprocessed(video: VideoRow): boolean {
-  return video.status === 'uploading' && hasEveryByte(video);
-}
-
-async function tellOwner(
-  platform: Platform,
-  tx: Transaction,
-  { id, ownerUserId, storageKey }: VideoRow
-): Promise<void> {
-  await announceStatus(platform, tx, storageKey);
-  await publish(platform, tx, ownerUserId, { type: 'video', videoId: id });
-}
-
-/** Call in the transaction that records a video's last missing byte. */
-export function queueProcessing(
-  platform: Platform,
-  tx: Transaction,
-  video: VideoRow
-): Promise<void> {
-  return queueInTurn(platform, tx, QUEUES.copy, video);
+function failVideo(task: Task, err: Error): Promise<void> {
+  const isRefusal = err instanceof Refusal;
+  if (!isRefusal) task.platform.log.error({ err }, 'Gave up on a video');
+  const { code, message } = isRefusal ? err : new Refusal('processing_failed');
+  return settleVideo(task, { status: 'failed', failure: { code, message } });
 }
 
 export function startProcessing(platform: Platform, hooks: VideoHooks): void {
   prepareForNextClip(platform.config);
   for (const queue of [QUEUES.copy, QUEUES.convert]) {
-    workOnQueue(platform, hooks, queue, {
-      isNeeded: isUnprocessed,
-      run: task => processVideo(task, queue === QUEUES.convert),
+    workOnQueue(platform, queue, {
+      hooks,
+      // A restore may have lost parts since the job was queued.
+      isNeeded: video => video.status === 'uploading' && hasEveryByte(video),
+      run: processVideo,
       giveUp: failVideo,
     });
   }

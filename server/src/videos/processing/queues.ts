@@ -5,51 +5,49 @@ import { tryLockAccount } from '../../accounts/acting';
 import {
   MissingObject,
   type Database,
-  type JobContext,
   type Platform,
   type Transaction,
 } from '../../platform';
-import { withStatusSignal, type VideoHooks } from '../hooks';
 import { tidyFiles } from '../files';
-import { findByStorageKey } from '../records';
+import { findByStorageKey, untilEnded, type VideoHooks } from '../records';
 import { videos, type VideoRow } from '../tables';
-import { FfmpegFault, type MeasuredClip, type Workspace } from './ffmpeg';
-
-export interface Queue {
-  name: string;
-  /** On each node. One account has one of them at most. */
-  slots: number;
-  isLowPriority: boolean;
-}
+import { FfmpegFault } from './ffmpeg/errors';
+import type { MeasuredClip } from './ffmpeg/playableCopy';
+import type { Workspace } from './ffmpeg/run';
 
 /** x264 keeps about four cores busy. A second slot lets another account pass. */
 const HEAVY_SLOTS = Math.max(2, Math.floor(availableParallelism() / 4));
 
 // Three queues, so that a copy waits for no conversion, and neither for a check.
+// Slots are on each node, and one account has one of them at most.
 export const QUEUES = {
   copy: { name: 'copy-video', slots: 4, isLowPriority: false },
   convert: { name: 'convert-video', slots: HEAVY_SLOTS, isLowPriority: true },
   check: { name: 'check-video', slots: HEAVY_SLOTS, isLowPriority: true },
-} satisfies Record<string, Queue>;
+};
 
 /** From this attempt on, a job whose ffmpeg fails or whose file is lost gives up. */
 const LAST_ATTEMPT = 5;
 
 interface VideoJob {
   storageKey: string;
-  /** Saves a conversion from measuring again. */
+  /** Set once the picture is known to need converting. */
   clip?: MeasuredClip;
 }
 
 /** One attempt at a job. */
-export interface Task extends Pick<VideoJob, 'clip'> {
+export interface Task extends VideoJob, Workspace {
   platform: Platform;
   hooks: VideoHooks;
   video: VideoRow;
-  workspace: Workspace;
+  /** Does nothing if the video was erased, or the step was done, meanwhile. */
+  commit(
+    work: (tx: Transaction, latest: VideoRow) => Promise<void>
+  ): Promise<void>;
 }
 
-export interface Step {
+interface Step {
+  hooks: VideoHooks;
   /** False once another attempt, perhaps on another node, has done it. */
   isNeeded(video: VideoRow): boolean;
   run(task: Task): Promise<void>;
@@ -62,23 +60,20 @@ function groupOf({ signer }: Platform, { ownerUserId }: VideoRow): string {
 }
 
 /** Accounts take turns: everyone's first video goes before anyone's second. */
-export async function queueInTurn(
+export async function queueProcessing(
   platform: Platform,
   db: Database,
-  queue: Queue,
   video: VideoRow,
   clip?: MeasuredClip
 ): Promise<void> {
   const { storageKey, ownerUserId } = video;
-  const job: VideoJob = { storageKey, clip };
+  const { name } = clip ? QUEUES.convert : QUEUES.copy;
   const turn = await db.$count(
     videos,
     and(eq(videos.ownerUserId, ownerUserId), eq(videos.status, 'uploading'))
   );
-  await platform.jobs.enqueue(db, queue.name, job, {
-    group: { id: groupOf(platform, video) },
-    priority: -turn,
-  });
+  const options = { group: { id: groupOf(platform, video) }, priority: -turn };
+  await platform.jobs.enqueue(db, name, { storageKey, clip }, options);
 }
 
 /** Queues one check of a video, however often it is asked. */
@@ -96,19 +91,6 @@ export function queueCheck(
   });
 }
 
-/** Does nothing if the video was erased, or the step was done, meanwhile. */
-export function commitStep(
-  { platform, video }: Task,
-  isNeeded: Step['isNeeded'],
-  commit: (tx: Transaction, latest: VideoRow) => Promise<void>
-): Promise<void> {
-  return platform.db.transaction(async tx => {
-    await tryLockAccount(tx, video.ownerUserId);
-    const latest = await findByStorageKey(tx, video.storageKey);
-    if (latest && isNeeded(latest)) await commit(tx, latest);
-  });
-}
-
 /** Anything else, such as an outage, is waited out however long it lasts. */
 function isFinal(error: unknown, attempt: number): error is Error {
   const isFault =
@@ -119,29 +101,35 @@ function isFinal(error: unknown, attempt: number): error is Error {
 /** Runs a step for each job of a queue. pg-boss repeats a job that throws. */
 export function workOnQueue(
   platform: Platform,
-  hooks: VideoHooks,
-  { name, slots, isLowPriority }: Queue,
-  step: Step
+  { name, slots, isLowPriority }: typeof QUEUES.copy,
+  { hooks, isNeeded, run, giveUp }: Step
 ): void {
   const { config, db, jobs, scratch } = platform;
 
   async function runJob(
-    { storageKey, clip }: VideoJob,
-    { attempt, signal }: JobContext
+    job: VideoJob,
+    attempt: number,
+    signal: AbortSignal
   ): Promise<void> {
-    const findIfNeeded = async (): Promise<VideoRow | undefined> => {
-      const video = await findByStorageKey(db, storageKey);
-      return video && step.isNeeded(video) ? video : undefined;
+    const findIfNeeded = async (tx = db): Promise<VideoRow | undefined> => {
+      const video = await findByStorageKey(tx, job.storageKey);
+      return video && isNeeded(video) ? video : undefined;
     };
     const video = await findIfNeeded();
     if (!video) return;
+    const commit: Task['commit'] = work =>
+      db.transaction(async tx => {
+        await tryLockAccount(tx, video.ownerUserId);
+        const latest = await findIfNeeded(tx);
+        if (latest) await work(tx, latest);
+      });
     await scratch.withFolder(async folder => {
       const workspace = { ...config, folder, signal, isLowPriority };
-      const task = { platform, hooks, video, workspace, clip };
+      const task = { ...job, ...workspace, platform, hooks, video, commit };
       try {
-        await step.run(task);
+        await run(task);
       } catch (error) {
-        if (isFinal(error, attempt)) await step.giveUp(task, error);
+        if (isFinal(error, attempt)) await giveUp(task, error);
         else if (await findIfNeeded()) throw error;
       }
     });
@@ -149,8 +137,8 @@ export function workOnQueue(
 
   const limits = { concurrency: slots, groupConcurrency: 1 };
   jobs.work<VideoJob>(name, limits, async (job, { attempt, signal }) => {
-    await withStatusSignal(platform, job.storageKey, changed =>
-      runJob(job, { attempt, signal: AbortSignal.any([signal, changed]) })
+    await untilEnded(platform, job.storageKey, ended =>
+      runJob(job, attempt, AbortSignal.any([signal, ended]))
     );
     // Part of the job, so that it is done again after a crash.
     await tidyFiles(platform, job.storageKey);

@@ -7,7 +7,7 @@ import type { Acting } from '../../accounts';
 import { spendAllowance } from '../../allowances';
 import { requireFreeSpace } from '../../platform/files';
 import { eraseVideos } from '../erasing';
-import { queueProcessing } from '../processing/processVideo';
+import { queueProcessing } from '../processing/queues';
 import { changeVideo, findVideo, hasEveryByte, isSettled } from '../records';
 import { videos, type VideoRow } from '../tables';
 import { sealMismatch } from './original';
@@ -89,12 +89,9 @@ export async function growUpload(
   const { platform, tx, userId } = acting;
   await spendAllowance(acting, 'uploadBytes', bytesAfter - bytesBefore);
   // A failed video has no files and can't be finished, so it takes no room.
+  const { sizeBytes: bytes, isKeyless } = videos;
   const others = await tx
-    .select({
-      id: videos.id,
-      bytes: videos.sizeBytes,
-      isKeyless: videos.isKeyless,
-    })
+    .select({ id: videos.id, bytes, isKeyless })
     .from(videos)
     .where(
       and(
@@ -106,16 +103,16 @@ export async function growUpload(
     )
     .orderBy(videos.declaredSeq);
   let count = others.length + 1;
-  let bytes = others.reduce((sum, other) => sum + other.bytes, bytesAfter);
+  let total = others.reduce((sum, other) => sum + other.bytes, bytesAfter);
   const keyless = others.filter(other => other.isKeyless);
   while (
     count > LIMITS.unfinishedUploads ||
-    bytes > LIMITS.unfinishedUploadBytes
+    total > LIMITS.unfinishedUploadBytes
   ) {
     const oldest = keyless.shift();
     if (!oldest) throw new Refusal('upload_limit');
     await eraseVideos(platform, tx, [oldest.id]);
     count -= 1;
-    bytes -= oldest.bytes;
+    total -= oldest.bytes;
   }
 }

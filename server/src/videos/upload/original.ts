@@ -1,102 +1,64 @@
 import { createDecipheriv, createHash } from 'node:crypto';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import {
   CHECKSUM_BLOCK_BYTES,
   mergeRanges,
   newRanges,
   Refusal,
+  splitRange,
   type ByteRange,
 } from '@voicemail/contract';
 import { eq, inArray } from 'drizzle-orm';
-import {
-  MissingObject,
-  type Platform,
-  type Storage,
-  type Transaction,
-} from '../../platform';
+import { MissingObject, type Transaction } from '../../platform';
 import { openForWriting } from '../../platform/files';
 import { partKey } from '../files';
-import {
-  fileSource,
-  type FileSlice,
-  type Source,
-  type Workspace,
-} from '../processing/ffmpeg';
+import { fileSource, type Source } from '../processing/ffmpeg/run';
+import type { Task } from '../processing/queues';
 import { changeVideo, findVideo, isSettled } from '../records';
 import { uploadParts, videos, type VideoRow } from '../tables';
 
 /** ffmpeg holds every slice open at once, and macOS allows few open files. */
 const MOST_SLICES_IN_PLACE = 200;
-const JOINED_FILE = 'original';
 
-/** A head start leaves hundreds of small parts, and each is a round trip to S3. */
-const READ_AHEAD_SLICES = 8;
-const SMALL_SLICE_BYTES = 2 * 1024 * 1024;
-
-interface ObjectSlice {
-  key: string;
-  start: number;
-  end: number;
-}
+/** A head start leaves hundreds of small parts, and each read is a round trip to S3. */
+const READS_AT_ONCE = 8;
+const READ_BYTES = 2 * 1024 * 1024;
 
 /** Opens the uploaded file for ffmpeg: in place on a disk, or else as one joined, decrypted copy. */
-export async function openOriginal(
-  { db, storage }: Platform,
-  { id, storageKey, sizeBytes, seal }: VideoRow,
-  { folder, signal }: Workspace
-): Promise<Source> {
+export async function openOriginal(task: Task): Promise<Source> {
+  const { db, storage } = task.platform;
+  const { id, storageKey, sizeBytes, seal } = task.video;
   const parts = await db
     .select()
     .from(uploadParts)
     .where(eq(uploadParts.videoId, id))
     .orderBy(uploadParts.number);
-  const slices = layOutPieces(parts).map(({ part, start, end }) => ({
-    key: partKey(storageKey, part.id),
-    start,
-    end,
-  }));
+  const slices = layOutPieces(parts).map(({ part, start, end }) => {
+    const key = partKey(storageKey, part.id);
+    return { key, path: storage.localPath(key) ?? '', start, end };
+  });
   const held = slices.reduce((sum, { start, end }) => sum + end - start, 0);
   if (held < sizeBytes) throw new MissingObject(partKey(storageKey, ''));
+  const isOnDisk = slices.every(({ path }) => path !== '');
+  if (!seal && isOnDisk && slices.length <= MOST_SLICES_IN_PLACE) return slices;
 
-  const onDisk = slices.flatMap(({ key, start, end }): FileSlice[] => {
-    const path = storage.localPath(key);
-    return path ? [{ path, start, end }] : [];
-  });
-  if (!seal && onDisk.length > 0 && onDisk.length <= MOST_SLICES_IN_PLACE) {
-    return onDisk;
-  }
-  const joined = join(folder, JOINED_FILE);
-  const bytes = readSlices(storage, slices);
+  const reads = slices.flatMap(({ key, start, end }) =>
+    splitRange([start, end], READ_BYTES).map(range => ({ key, range }))
+  );
+  const bytes = Readable.from(reads).map(
+    async ({ key, range }: (typeof reads)[number]) =>
+      Buffer.concat(await (await storage.read(key, range)).toArray()),
+    { concurrency: READS_AT_ONCE }
+  );
+  const joined = join(task.folder, 'original');
   await pipeline(
     seal ? unseal(bytes, seal) : bytes,
-    await openForWriting(joined, { highWaterMark: 2 * SMALL_SLICE_BYTES }),
-    { signal }
+    await openForWriting(joined, { highWaterMark: 2 * READ_BYTES }),
+    { signal: task.signal }
   );
   return fileSource(joined);
-}
-
-async function* readSlices(
-  storage: Storage,
-  slices: ObjectSlice[]
-): AsyncGenerator<Buffer> {
-  const readAhead = new Map<ObjectSlice, Promise<Buffer>>();
-  for (const [index, slice] of slices.entries()) {
-    for (const next of slices.slice(index, index + READ_AHEAD_SLICES)) {
-      const { key, start, end } = next;
-      if (readAhead.has(next) || end - start > SMALL_SLICE_BYTES) continue;
-      const reading = storage
-        .read(key, [start, end])
-        .then(async body => Buffer.concat(await body.toArray()));
-      // Its failure is thrown when its turn comes.
-      reading.catch(() => undefined);
-      readAhead.set(next, reading);
-    }
-    const early = readAhead.get(slice);
-    readAhead.delete(slice);
-    if (early) yield await early;
-    else yield* await storage.read(slice.key, [slice.start, slice.end]);
-  }
 }
 
 export function sealMismatch(): Refusal {
@@ -112,11 +74,8 @@ async function* unseal(
   { key, checksum }: NonNullable<VideoRow['seal']>
 ): AsyncGenerator<Buffer> {
   const firstCounter = Buffer.alloc(16);
-  const cipher = createDecipheriv(
-    'aes-256-ctr',
-    Buffer.from(key, 'hex'),
-    firstCounter
-  );
+  const secret = Buffer.from(key, 'hex');
+  const cipher = createDecipheriv('aes-256-ctr', secret, firstCounter);
   const whole = createHash('sha256');
   let block = createHash('sha256');
   let room = CHECKSUM_BLOCK_BYTES;
@@ -140,7 +99,7 @@ async function* unseal(
 
 /** The file that the parts make, as stretches of each part's own object. An earlier part wins an overlap. */
 export function layOutPieces<
-  Part extends { startByte: number; endByte: number },
+  Part extends Record<'startByte' | 'endByte', number>,
 >(
   earliestFirst: readonly Part[]
 ): { part: Part; start: number; end: number }[] {

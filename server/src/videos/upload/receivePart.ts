@@ -12,15 +12,15 @@ import {
 } from '@voicemail/contract';
 import { tryLockAccount } from '../../accounts/acting';
 import { errorCode, type Platform, type Transaction } from '../../platform';
-import { withStatusSignal } from '../hooks';
 import { partKey, tidyFiles } from '../files';
-import { queueProcessing } from '../processing/processVideo';
+import { queueProcessing } from '../processing/queues';
 import {
   changeVideo,
   findByStorageKey,
   hasEveryByte,
   isSettled,
   noSuchVideo,
+  untilEnded,
 } from '../records';
 import { uploadParts, type VideoRow } from '../tables';
 import { growUpload } from './declare';
@@ -70,8 +70,8 @@ export async function receivePart(
   let latest: VideoRow | undefined;
   try {
     // The object first and then its row, so that a row always has its bytes.
-    const size = await untilErased(platform, video, erased =>
-      storage.put(key, wantedBytes(request, range, [start, end], erased))
+    const size = await untilEnded(platform, video.storageKey, ended =>
+      storage.put(key, wantedBytes(request, range, [start, end], ended))
     );
     await waitForTurn();
     const recorded = await db.transaction(tx =>
@@ -182,38 +182,20 @@ function readPartRange(
   return [start, end];
 }
 
-/** Lends a signal that fires when the video is erased, by any node. */
-function untilErased<Result>(
-  platform: Platform,
-  { storageKey }: VideoRow,
-  work: (erased: AbortSignal) => Promise<Result>
-): Promise<Result> {
-  const erasure = new AbortController();
-  return withStatusSignal(platform, storageKey, ended => {
-    ended.onabort = () =>
-      findByStorageKey(platform.db, storageKey).then(
-        video => video || erasure.abort(),
-        () => undefined
-      );
-    return work(erasure.signal);
-  });
-}
-
-/** Reads a body that spans `range`, and yields the bytes in `wanted`. A cut connection only ends it. */
+/** Reads a body that spans `range`, and yields the bytes in `wanted`. A cut, or the video's end, only ends it. */
 async function* wantedBytes(
   body: Readable,
   [start, end]: ByteRange,
   [wantedStart, wantedEnd]: ByteRange,
-  erased: AbortSignal
+  ended: AbortSignal
 ): AsyncGenerator<Buffer> {
   let wake = (): void => {};
   const onChange = (): void => wake();
-  erased.onabort = onChange;
+  ended.onabort = onChange;
   // Not `for await`, which can't be interrupted and drops what a cut leaves in the buffer.
   body.on('readable', onChange).on('close', onChange);
   try {
-    for (let position = start; ;) {
-      if (erased.aborted) throw noSuchVideo();
+    for (let position = start; !ended.aborted;) {
       const chunk: Buffer | null = body.read();
       if (!chunk && body.destroyed) return;
       if (!chunk) {

@@ -1,9 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  bytesInRanges,
-  Refusal,
-  type DeclaredVideo,
-} from '@voicemail/contract';
+import { bytesInRanges, LIMITS, Refusal } from '@voicemail/contract';
 import {
   declaredVideoShape,
   declareVideoBody,
@@ -13,17 +9,10 @@ import {
 import { z } from 'zod';
 import { actAs } from '../../accounts/acting';
 import type { Api, Platform, Viewer } from '../../platform';
-import { withStatusSignal } from '../hooks';
+import { addDays } from '../../platform/dates';
 import { cancelVideo } from '../erasing';
-import { presentVideo } from '../present';
-import {
-  findByStorageKey,
-  findVideo,
-  isSettled,
-  noSuchVideo,
-  requireOwnVideo,
-} from '../records';
-import { allowsUpload, uploadUrl, type Signed } from '../playback/signedUrls';
+import { presentVideo } from '../playback/present';
+import { findVideo, isSettled, noSuchVideo, untilEnded } from '../records';
 import type { VideoRow } from '../tables';
 import { declareVideo } from './declare';
 import { OpenParts } from './openParts';
@@ -31,6 +20,8 @@ import { discardBody, receivePart } from './receivePart';
 
 const RAW_BYTES = 'application/octet-stream';
 const LONGEST_WAIT_MS = 10_000;
+/** Longer than an idle upload is kept. */
+const UPLOAD_URL_DAYS = 2 * LIMITS.idleUploadDays;
 
 const tags = ['Videos'];
 const oneVideo = { tags, params: idParams, response: { 200: videoShape } };
@@ -39,109 +30,66 @@ const signatureQuery = z
   .object({ expires: z.coerce.number(), signature: z.string() })
   .partial();
 
-async function requireUploadRight(
-  platform: Platform,
-  id: string,
-  signedInUserId: string | undefined,
-  signed: Partial<Signed>
-): Promise<VideoRow> {
-  if (!signedInUserId && !signed.signature) throw new Refusal('unauthorized');
-  const video = await findVideo(platform.db, id);
-  if (!video) throw noSuchVideo();
-  if (video.ownerUserId === signedInUserId) return video;
-  if (allowsUpload(platform, video, signed)) return video;
-  throw signedInUserId
-    ? noSuchVideo()
-    : new Refusal('unauthorized', 'That upload link is wrong or has expired.');
+const toSeconds = (date: Date): number => Math.floor(date.getTime() / 1000);
+
+function uploadText({ storageKey }: VideoRow, expires: number): string {
+  return `upload ${storageKey} ${expires}`;
 }
 
-/** Gives the video once it is ready or failed, or as it stands after the wait. */
-async function awaitOutcome(
-  platform: Platform,
-  { storageKey, sizeBytes, received, isKeyless }: VideoRow
-): Promise<VideoRow> {
+function requireEveryByte({ sizeBytes, received, isKeyless }: VideoRow): void {
   const missing = sizeBytes - bytesInRanges(received);
-  if (isKeyless || missing > 0) {
-    const what = isKeyless
-      ? "The video's size and key"
-      : `${missing} of the video's ${sizeBytes} bytes`;
-    throw new Refusal('upload_incomplete', `${what} have not arrived yet.`);
-  }
-  const reread = async (): Promise<VideoRow> =>
-    (await findByStorageKey(platform.db, storageKey)) ??
-    Promise.reject(noSuchVideo());
-  return withStatusSignal(platform, storageKey, async signal => {
-    // It may have settled before the watch began.
-    if (!isSettled(await reread())) {
-      await sleep(LONGEST_WAIT_MS, null, { signal }).catch(() => null);
-    }
-    return reread();
-  });
-}
-
-function withUploadUrl(
-  platform: Platform,
-  video: VideoRow,
-  viewer: Viewer
-): DeclaredVideo {
-  return {
-    ...presentVideo(platform, video, viewer),
-    uploadUrl: uploadUrl(platform, video),
-    isKeyless: video.isKeyless,
-  };
-}
-
-function addContentRoute(
-  api: Api,
-  platform: Platform,
-  openParts: OpenParts
-): void {
-  // Browsers label recordings `video/mp4;codecs=avc1,opus`, which Fastify
-  // refuses as malformed. No label is trusted, so all are treated alike.
-  api.addHook('onRequest', async ({ headers }) => {
-    headers['content-type'] = RAW_BYTES;
-  });
-  api.addContentTypeParser(RAW_BYTES, (_request, _body, done) => done(null));
-
-  api.addHook('onClose', () => openParts.allEnded());
-
-  api.put(
-    '/videos/:id/content',
-    {
-      config: { access: 'optional' },
-      schema: {
-        ...oneVideo,
-        summary: 'Send the file, or a part of it with Content-Range',
-        description:
-          'The body is raw bytes. Use the bearer token or the signed uploadUrl.',
-        querystring: signatureQuery,
-      },
-    },
-    async ({ params, query, signedIn, raw }) => {
-      try {
-        const storing = requireUploadRight(
-          platform,
-          params.id,
-          signedIn?.userId,
-          query
-        ).then(video => receivePart(platform, openParts, video, raw));
-        const video = await openParts.track(params.id, raw, storing);
-        // The uploadUrl outlives a sign-in, so it must not lead to the picture.
-        const userId = video.ownerUserId;
-        const viewer = signedIn?.userId === userId ? signedIn : { userId };
-        return presentVideo(platform, video, viewer);
-      } catch (error) {
-        void discardBody(raw);
-        throw error;
-      }
-    }
-  );
+  if (!isKeyless && missing <= 0) return;
+  const what = isKeyless
+    ? "The video's size and key"
+    : `${missing} of the video's ${sizeBytes} bytes`;
+  throw new Refusal('upload_incomplete', `${what} have not arrived yet.`);
 }
 
 export async function addUploadRoutes(
   api: Api,
   platform: Platform
 ): Promise<void> {
+  const { db, clock, signer } = platform;
+  const openParts = new OpenParts();
+
+  async function readOwn({ userId }: Viewer, id: string): Promise<VideoRow> {
+    const video = await findVideo(db, id);
+    if (video?.ownerUserId !== userId) throw noSuchVideo();
+    return video;
+  }
+
+  function withUploadUrl(
+    video: VideoRow,
+    viewer: Viewer
+  ): z.output<typeof declaredVideoShape> {
+    const expires = toSeconds(addDays(clock.now(), UPLOAD_URL_DAYS));
+    const signature = signer.sign(uploadText(video, expires));
+    return {
+      ...presentVideo(platform, video, viewer),
+      uploadUrl: `/videos/${video.id}/content?expires=${expires}&signature=${signature}`,
+      isKeyless: video.isKeyless,
+    };
+  }
+
+  async function requireUploadRight(
+    id: string,
+    userId: string | undefined,
+    { expires = 0, signature = '' }: z.output<typeof signatureQuery>
+  ): Promise<VideoRow> {
+    if (!userId && !signature) throw new Refusal('unauthorized');
+    const video = await findVideo(db, id);
+    if (!video) throw noSuchVideo();
+    const isSigned =
+      expires > toSeconds(clock.now()) &&
+      signer.verify(uploadText(video, expires), signature);
+    if (isSigned || video.ownerUserId === userId) return video;
+    if (userId) throw noSuchVideo();
+    throw new Refusal(
+      'unauthorized',
+      'That upload link is wrong or has expired.'
+    );
+  }
+
   api.post(
     '/videos',
     {
@@ -156,14 +104,44 @@ export async function addUploadRoutes(
       const video = await actAs(platform, viewer, acting =>
         declareVideo(acting, body)
       );
-      return withUploadUrl(platform, video, viewer);
+      return withUploadUrl(video, viewer);
     }
   );
 
-  const openParts = new OpenParts();
-  await api.register(async scope =>
-    addContentRoute(scope, platform, openParts)
-  );
+  await api.register(async (scope: Api) => {
+    // Browsers label recordings `video/mp4;codecs=avc1,opus`, which Fastify
+    // refuses as malformed. No label is trusted, so all are treated alike.
+    scope.addHook('onRequest', async ({ headers }) => {
+      headers['content-type'] = RAW_BYTES;
+    });
+    scope.addContentTypeParser(RAW_BYTES, (_request, _body, done) =>
+      done(null)
+    );
+    scope.addHook('onClose', () => openParts.allEnded());
+    scope.put(
+      '/videos/:id/content',
+      {
+        config: { access: 'optional' },
+        schema: {
+          ...oneVideo,
+          summary: 'Send the file, or a part of it with Content-Range',
+          description:
+            'The body is raw bytes. Use the bearer token or the signed uploadUrl.',
+          querystring: signatureQuery,
+        },
+      },
+      async ({ params: { id }, query, signedIn, raw: body }) => {
+        const storing = requireUploadRight(id, signedIn?.userId, query)
+          .then(video => receivePart(platform, openParts, video, body))
+          .finally(() => void discardBody(body));
+        const video = await openParts.track(id, body, storing);
+        // The uploadUrl outlives a sign-in, so it must not lead to the picture.
+        const userId = video.ownerUserId;
+        const viewer = signedIn?.userId === userId ? signedIn : { userId };
+        return presentVideo(platform, video, viewer);
+      }
+    );
+  });
 
   api.post(
     '/videos/:id/resume',
@@ -174,42 +152,39 @@ export async function addUploadRoutes(
         response: { 200: declaredVideoShape },
       },
     },
-    async ({ userId, viewer, params: { id } }) => {
-      const read = (): Promise<VideoRow> =>
-        requireOwnVideo(platform.db, userId, id);
-      await openParts.settle((await read()).id);
-      return withUploadUrl(platform, await read(), viewer);
+    async ({ viewer, params: { id } }) => {
+      await readOwn(viewer, id);
+      await openParts.settle(id);
+      return withUploadUrl(await readOwn(viewer, id), viewer);
     }
   );
 
   api.post(
     '/videos/:id/complete',
     { schema: { ...oneVideo, summary: 'Wait up to 10 s for the outcome' } },
-    async ({ userId, viewer, params }) => {
-      const video = await requireOwnVideo(platform.db, userId, params.id);
-      const outcome = await awaitOutcome(platform, video);
-      return presentVideo(platform, outcome, viewer);
+    async ({ viewer, params: { id } }) => {
+      const video = await readOwn(viewer, id);
+      requireEveryByte(video);
+      await untilEnded(platform, video.storageKey, async signal => {
+        // It may have settled before the watch began.
+        if (isSettled(await readOwn(viewer, id))) return;
+        await sleep(LONGEST_WAIT_MS, null, { signal }).catch(() => null);
+      });
+      return presentVideo(platform, await readOwn(viewer, id), viewer);
     }
   );
 
   api.get(
     '/videos/:id',
     { schema: { ...oneVideo, summary: 'Read one of your own videos' } },
-    async ({ userId, viewer, params }) => {
-      const video = await requireOwnVideo(platform.db, userId, params.id);
-      return presentVideo(platform, video, viewer);
-    }
+    async ({ viewer, params: { id } }) =>
+      presentVideo(platform, await readOwn(viewer, id), viewer)
   );
 
+  const summary = 'Cancel a video, and the send that waits for it';
   api.delete(
     '/videos/:id',
-    {
-      schema: {
-        tags,
-        summary: 'Cancel a video, and the send that waits for it',
-        params: idParams,
-      },
-    },
+    { schema: { tags, summary, params: idParams } },
     async ({ viewer, params }, reply) => {
       await actAs(platform, viewer, acting => cancelVideo(acting, params.id));
       return reply.code(204).send();

@@ -4,41 +4,35 @@ import { LIMITS } from '@voicemail/contract';
 import type { TrackSeconds } from '../../tables';
 import { findInterruption } from './errors';
 import type { Size } from './header';
-import { jpegFilters, jpegOutput } from './outputs';
+import { jpegFilters, jpegOutput, VIDEO_FILE } from './outputs';
 import { LISTING, PacketTally } from './packets';
-import { tryFfmpeg, type Command, type Source, type Workspace } from './run';
+import {
+  fileSource,
+  tryFfmpeg,
+  words,
+  type Command,
+  type Source,
+  type Workspace,
+} from './run';
 
 const LENGTH_TOLERANCE_SECONDS = 0.3;
 /** The other half is left to the work that somebody is waiting for. */
 const THREADS = Math.min(Math.ceil(availableParallelism() / 2), 4);
 
-const FILMSTRIP = { frames: 12, columns: 4, longSide: 240 };
+export const FILMSTRIP = { frames: 12, columns: 4 };
+const FILMSTRIP_FRAME_SIDE = 240;
 const FILMSTRIP_FILE = 'filmstrip.jpg';
 
 // Numbered afresh, or uneven timestamps would draw a complaint from the output.
 const RENUMBER = 'asetpts=N/SR/TB';
 /** The sound a second time, decoded: a browser plays every sample, whatever its timestamp. */
-const LIST_SAMPLES = [
-  '-map',
-  '0:a:0?',
-  '-c:a:1',
-  'pcm_u8',
-  '-filter:a:1',
-  RENUMBER,
-];
-const DISCARD = ['-f', 'null', '-'];
-
-export interface FilmstripFile {
-  path: string;
-  frames: number;
-  columns: number;
-}
+const LIST_SAMPLES = `-map 0:a:0? -c:a:1 pcm_u8 -filter:a:1 ${RENUMBER}`;
 
 export interface CheckResult {
   /** Why the copy failed, for the log. Null if it passed. */
   problem: string | null;
   decodes: boolean;
-  filmstrip: FilmstripFile | null;
+  filmstripPath?: string;
 }
 
 /** Without these options, ffmpeg conceals damage that a browser stops at. */
@@ -56,18 +50,16 @@ async function findDecodingError(
   return exit.stderr || (exit.status === 0 ? null : `status ${exit.status}`);
 }
 
-/** Quick enough to do before delivery. */
-export async function soundDecodes(
-  workspace: Workspace,
-  copy: Source
-): Promise<boolean> {
-  const output = ['-vn', '-map', '0:a:0?', '-af', RENUMBER, ...DISCARD];
+/** Of the copy that was just made. Quick enough to do before delivery. */
+export async function soundDecodes(workspace: Workspace): Promise<boolean> {
+  const copy = fileSource(join(workspace.folder, VIDEO_FILE));
+  const output = words(`-vn -map 0:a:0? -af ${RENUMBER} -f null -`);
   return (await findDecodingError(workspace, copy, { output })) === null;
 }
 
 function filmstripFilters({ width, height }: Size, seconds: number): string {
-  const { frames, columns, longSide } = FILMSTRIP;
-  const scale = longSide / Math.max(width, height);
+  const { frames, columns } = FILMSTRIP;
+  const scale = FILMSTRIP_FRAME_SIDE / Math.max(width, height);
   const even = (side: number): number => 2 * Math.ceil((side * scale) / 2);
   return [
     // Of each stretch, this keeps the frame that is on show at its middle.
@@ -111,28 +103,19 @@ export async function checkCopy(
   const error = await findDecodingError(workspace, copy, {
     output: [
       ...['-filter_complex', graph, '-filter_complex_threads', '1'],
-      ...['-map', '[picture]', '-fps_mode', 'vfr', ...DISCARD],
-      ...[
-        '-map',
-        '0:v:0',
-        '-map',
-        '0:a:0?',
-        '-c',
-        'copy',
-        ...LIST_SAMPLES,
-        ...LISTING,
-      ],
+      ...words('-map [picture] -fps_mode vfr -f null -'),
+      ...words(`-map 0:v:0 -map 0:a:0? -c copy ${LIST_SAMPLES}`),
+      ...LISTING,
       ...(hasFilmstrip ? jpegOutput('[filmstrip]', FILMSTRIP_FILE) : []),
     ],
     onLine: tally.read,
   });
-  if (error) return { problem: error, decodes: false, filmstrip: null };
-
-  const { frames, columns } = FILMSTRIP;
-  const path = join(workspace.folder, FILMSTRIP_FILE);
+  if (error) return { problem: error, decodes: false };
   return {
     problem: findWrongLength(tally, trackSeconds),
     decodes: true,
-    filmstrip: hasFilmstrip ? { path, frames, columns } : null,
+    ...(hasFilmstrip && {
+      filmstripPath: join(workspace.folder, FILMSTRIP_FILE),
+    }),
   };
 }

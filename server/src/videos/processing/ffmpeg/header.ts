@@ -1,8 +1,13 @@
 import { LIMITS, Refusal } from '@voicemail/contract';
 import { z } from 'zod';
-import { FfmpegFault, unreadableVideo } from './errors';
+import { classifyExit, FfmpegFault, unreadableVideo } from './errors';
 import { readMovie, readTrackHeaders, readTrimEnd } from './mp4';
-import { Prober, type Source, type Workspace } from './run';
+import {
+  Program,
+  type FfmpegSettings,
+  type Source,
+  type Workspace,
+} from './run';
 
 /** Reads "30000/1001" or "4:3". What ffprobe doesn't know becomes 0. */
 const ratio = z
@@ -75,17 +80,41 @@ const ENTRIES = [
   'format_tags=major_brand',
 ].join(':');
 
-const prober = new Prober(['-show_entries', ENTRIES, '-of', 'json=compact=1']);
-
-export const prepareForNextClip = prober.standBy;
-
 // HEIC and AVIF photos are MP4 files that hold a one-frame video track.
 const PHOTO_BRANDS = new Set(['heic', 'heix', 'mif1', 'avif']);
 
 /** The most that H.264 and HEVC allow, which is a little over 8K. */
 const MOST_PIXELS = 8192 * 4352;
 
-function parseReport(printed: string): z.output<typeof reportShape> {
+/** By the program's path. Loading its libraries is about a sixth of the time that a copy takes. */
+const startedAhead = new Map<string, Program>();
+
+function takeFfprobe({ ffprobePath }: FfmpegSettings): Program {
+  const started = startedAhead.get(ffprobePath);
+  startedAhead.delete(ffprobePath);
+  const output = ['-show_entries', ENTRIES, '-of', 'json=compact=1'];
+  if (started && !started.hasEnded) return started;
+  return new Program(ffprobePath, { output });
+}
+
+/** Starts an ffprobe ahead. Call it when no clip is waiting on the processor. */
+export function prepareForNextClip(settings: FfmpegSettings): void {
+  startedAhead.set(settings.ffprobePath, takeFfprobe(settings));
+}
+
+async function probe(
+  workspace: Workspace,
+  source: Source
+): Promise<z.output<typeof reportShape>> {
+  let printed = '';
+  const failure = classifyExit(
+    await takeFfprobe(workspace).read(
+      workspace,
+      source,
+      line => (printed += line)
+    )
+  );
+  if (failure) throw failure;
   try {
     return reportShape.parse(JSON.parse(printed));
   } catch (cause) {
@@ -142,8 +171,7 @@ export async function readHeader(
   workspace: Workspace,
   source: Source
 ): Promise<ClipHeader> {
-  const printed = await prober.probe(workspace, source);
-  const { streams, format } = parseReport(printed);
+  const { streams, format } = await probe(workspace, source);
   if (PHOTO_BRANDS.has(format.tags?.major_brand ?? '')) {
     throw new Refusal('not_a_video', 'That file is a photo, not a video.');
   }

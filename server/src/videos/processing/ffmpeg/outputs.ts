@@ -16,6 +16,7 @@ import {
   type Track,
 } from './header';
 import { mapTrack, type ClipMeasure } from './packets';
+import { words } from './run';
 
 export const VIDEO_FILE = 'video.mp4';
 export const POSTER_FILE = 'poster.jpg';
@@ -52,13 +53,11 @@ const POSTER_FRAMES = POSTER_SECONDS * 240;
 export const BLACK_LEVEL = 28;
 const FADE_IN_FRAMES = 15;
 
-const NO_TAGS = [
-  ...['-map_metadata', '-1', '-map_chapters', '-1'],
-  ...['-fflags', '+bitexact'],
-];
+const NO_TAGS = words('-map_metadata -1 -map_chapters -1 -fflags +bitexact');
 /** Whatever its timestamp. */
 const ONE_FRAME = ['-frames:v', '1', '-fps_mode', 'passthrough'];
-const JPEG = ['-q:v', '5', '-flags', '+bitexact', ...NO_TAGS];
+// One small picture takes less time than starting threads and tuning tables for it.
+const JPEG = words('-q:v 5 -flags +bitexact -threads 1 -huffman default');
 
 /** Upright, never enlarged, and even on both sides, as 4:2:0 requires. */
 export function reducedSize({ width, height }: Size): Size {
@@ -97,9 +96,7 @@ function playableOutput(
     ...mapTrack(header.sound),
     ...(cutAt === null ? [] : ['-t', cutAt.toFixed(6)]),
     ...NO_TAGS,
-    ...(indexBytes === null
-      ? ['-movflags', '+faststart']
-      : ['-moov_size', String(indexBytes)]),
+    ...words(indexBytes ? `-moov_size ${indexBytes}` : '-movflags +faststart'),
     VIDEO_FILE,
   ];
 }
@@ -212,13 +209,21 @@ export function jpegFilters({ width, height }: Size): string {
 }
 
 export function jpegOutput(label: string, file: string): string[] {
-  return ['-map', label, ...ONE_FRAME, ...JPEG, '-f', 'mjpeg', file];
+  return [
+    '-map',
+    label,
+    ...ONE_FRAME,
+    ...JPEG,
+    ...NO_TAGS,
+    '-f',
+    'mjpeg',
+    file,
+  ];
 }
 
 const POSTER_OUTPUTS = [
   ...jpegOutput('[poster]', POSTER_FILE),
-  ...['-map', '[pixels]', ...ONE_FRAME],
-  ...['-f', 'rawvideo', POSTER_PIXELS_FILE],
+  ...['-map', '[pixels]', ...ONE_FRAME, '-f', 'rawvideo', POSTER_PIXELS_FILE],
 ];
 
 /** Holds the last frame, so that a clip of any length has one to give. */
@@ -238,6 +243,7 @@ export function posterOutputs({ picture }: ClipHeader): string[] {
   const graph = posterGraph(reducedSize(shownSize(picture)));
   return [
     ...['-filter_complex', `[0:${picture.index}]${graph}`],
+    ...['-filter_complex_threads', '1'],
     ...POSTER_OUTPUTS,
   ];
 }
@@ -253,7 +259,7 @@ export function laterPosterOutput(size: Size): string[] {
   ];
   return [
     ...['-map', '0:v:0', '-vf', filters.join(), '-fps_mode', 'vfr'],
-    ...['-frames:v', String(FADE_IN_FRAMES), ...JPEG],
+    ...['-frames:v', String(FADE_IN_FRAMES), ...JPEG, ...NO_TAGS],
     ...['-update', '1', '-atomic_writing', '1', POSTER_FILE],
   ];
 }

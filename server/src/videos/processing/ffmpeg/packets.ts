@@ -1,18 +1,19 @@
 import { LIMITS } from '@voicemail/contract';
 import type { Track } from './header';
+import { words } from './run';
 
 /** What one track's packets add up to. Times are in seconds. */
-export interface TrackMeasure {
+export class TrackMeasure {
   /** The packets that are shown. */
-  packets: number;
-  bytes: number;
-  end: number;
+  packets = 0;
+  bytes = 0;
+  end = 0;
   /** When the first packet that runs past the length limit is decoded. */
-  overrunsAt: number | null;
+  overrunsAt: number | null = null;
   /** Packets that a trim hides, but that are still in the file. */
-  hiddenPackets: number;
+  hiddenPackets = 0;
   /** The container gives the decoder new settings part-way, which a copy would lose. */
-  changesFormat: boolean;
+  changesFormat = false;
 }
 
 export interface ClipMeasure {
@@ -33,26 +34,12 @@ export function mapTrack(track: Track | null): string[] {
 }
 
 /** An ffmpeg output that prints a line for each packet. */
-export const LISTING = [
-  ...['-copyinkf', '-flush_packets', '0'],
-  ...['-f', 'framecrc', 'pipe:1'],
-];
-
-function emptyMeasure(): TrackMeasure {
-  return {
-    packets: 0,
-    bytes: 0,
-    end: 0,
-    overrunsAt: null,
-    hiddenPackets: 0,
-    changesFormat: false,
-  };
-}
+export const LISTING = words('-copyinkf -flush_packets 0 -f framecrc pipe:1');
 
 /** Adds up a packet listing line by line, in constant memory. */
 export class PacketTally implements ClipMeasure {
-  readonly picture = emptyMeasure();
-  readonly sound = emptyMeasure();
+  readonly picture = new TrackMeasure();
+  readonly sound = new TrackMeasure();
   private readonly secondsPerTick: Record<string, number> = {};
 
   constructor(private readonly endsAt = Infinity) {}

@@ -34,6 +34,7 @@ import { mapTrack, LISTING, PacketTally, type ClipMeasure } from './packets';
 import {
   fileSource,
   runFfmpeg,
+  words,
   type Command,
   type Source,
   type Workspace,
@@ -59,67 +60,53 @@ export interface MeasuredClip {
 const COPY_TIMEOUT_SECONDS = 300;
 const FLUSH_EVERY_MS = 40;
 
-function runOnClip(
+/** Runs ffmpeg on one clip. */
+type Run = (command: Command) => Promise<void>;
+
+function runnerOf(
   workspace: Workspace,
   source: Source,
-  { hiddenSeconds }: ClipHeader,
-  { input = [], ...command }: Command
-): Promise<void> {
+  { hiddenSeconds }: ClipHeader
+): Run {
   // Or ffmpeg would move what a trim hides to the start, and show it.
   const offset = ['-itsoffset', (-hiddenSeconds).toFixed(6)];
-  return runFfmpeg(workspace, source, {
-    ...command,
-    input: [...offset, ...input],
-  });
+  return ({ input = [], ...rest }) =>
+    runFfmpeg(workspace, source, { ...rest, input: [...offset, ...input] });
 }
 
+/** Can write a copy on the way, so that the usual clip is read once. */
 async function listPackets(
-  workspace: Workspace,
-  source: Source,
+  run: Run,
   header: ClipHeader,
-  otherOutput: string[] = []
+  plan?: CopyPlan
 ): Promise<ClipMeasure> {
   const { picture, sound, read } = new PacketTally(header.endsAt);
   // One past a limit is enough to refuse a clip.
-  const stop = [
-    ...['-frames:v', String(LIMITS.clipFrames + 1)],
-    ...['-frames:a', String(MOST_SOUND_PACKETS + 1)],
-  ];
+  const stop = words(
+    `-frames:v ${LIMITS.clipFrames + 1} -frames:a ${MOST_SOUND_PACKETS + 1}`
+  );
   const output = [
-    ...(otherOutput.length > 0 ? [...stop, ...otherOutput] : []),
+    ...(plan ? [...stop, ...copiedOutput(header, plan)] : []),
     ...[header.picture, header.sound].flatMap(mapTrack),
     ...[...stop, '-c', 'copy', ...LISTING],
   ];
-  await runOnClip(workspace, source, header, { output, onLine: read });
+  await run({ output, onLine: read });
   return { picture, sound };
 }
 
 /** Believes the packets, not the header. Throws a Refusal for a bad clip. */
 async function measureClip(
-  workspace: Workspace,
-  source: Source,
-  known: { header?: ClipHeader; measure?: ClipMeasure | null } = {}
+  run: Run,
+  header: ClipHeader,
+  listed?: ClipMeasure | null
 ): Promise<MeasuredClip> {
-  const header = known.header ?? (await readHeader(workspace, source));
-  const measure =
-    known.measure ?? (await listPackets(workspace, source, header));
+  const measure = listed ?? (await listPackets(run, header));
   if (header.sound && measure.sound.packets === 0) {
     // In a file that was cut short, the picture reads further without the sound.
-    return measureClip(workspace, source, {
-      header: { ...header, sound: null },
-    });
+    return measureClip(run, { ...header, sound: null });
   }
   requireWithinLimits(header, measure);
   return { kind: 'measured', header, measure };
-}
-
-/** Waits for both, so that neither outlives its folder. */
-async function sideBySide<Left, Right>(
-  left: Promise<Left>,
-  right: Promise<Right>
-): Promise<[Left, Right]> {
-  await Promise.allSettled([left, right]);
-  return Promise.all([left, right]);
 }
 
 /** For a run whose failure proves nothing about the clip. */
@@ -147,100 +134,87 @@ async function whileFlushing<Result>(
 }
 
 /** Swaps a black poster for a later frame. None at all means that no frame decodes. */
-async function finishPoster(workspace: Workspace, size: Size): Promise<void> {
-  const { folder } = workspace;
-  const pixels = await readFile(join(folder, POSTER_PIXELS_FILE));
-  if (pixels.length === 0) throw unreadableVideo();
-  const lit = pixels.filter(level => level > BLACK_LEVEL);
-  if (lit.length > pixels.length / 100) return;
-  await runFfmpeg(
-    { ...workspace, isLowPriority: true },
-    fileSource(join(folder, VIDEO_FILE)),
-    { output: laterPosterOutput(size) }
-  ).catch(nullIfItFailed);
-}
-
-function playableFiles(
-  { folder }: Workspace,
+async function finishFiles(
+  workspace: Workspace,
   size: Size,
   pictureSeconds: number,
   { sound }: ClipMeasure
-): PlayableFiles {
-  return {
-    kind: 'playable',
-    ...size,
-    trackSeconds: {
-      picture: Math.min(pictureSeconds, LIMITS.clipSeconds),
-      sound: Math.min(sound.end, LIMITS.clipSeconds),
-    },
-    videoPath: join(folder, VIDEO_FILE),
-    posterPath: join(folder, POSTER_FILE),
+): Promise<PlayableFiles> {
+  const { folder } = workspace;
+  const videoPath = join(folder, VIDEO_FILE);
+  const pixels = await readFile(join(folder, POSTER_PIXELS_FILE));
+  if (pixels.length === 0) throw unreadableVideo();
+  const lit = pixels.filter(level => level > BLACK_LEVEL);
+  if (lit.length <= pixels.length / 100) {
+    const gentle = { ...workspace, isLowPriority: true };
+    const output = laterPosterOutput(size);
+    await runFfmpeg(gentle, fileSource(videoPath), { output }).catch(
+      nullIfItFailed
+    );
+  }
+  const trackSeconds = {
+    picture: Math.min(pictureSeconds, LIMITS.clipSeconds),
+    sound: Math.min(sound.end, LIMITS.clipSeconds),
   };
-}
-
-async function copyTracks(
-  workspace: Workspace,
-  source: Source
-): Promise<PlayableFiles | MeasuredClip> {
-  const videoPath = join(workspace.folder, VIDEO_FILE);
-  const stated = await readHeader(workspace, source);
-  const makePoster = (): Promise<void> =>
-    runOnClip(workspace, source, stated, {
-      // The header has been read already.
-      input: ['-nofind_stream_info'],
-      output: posterOutputs(stated),
-    });
-
-  // Copying on the header's word, while measuring, saves a fifth of a copy's time or more.
-  const guess = guessCopyPlan(stated);
-  const onePass =
-    guess &&
-    (await sideBySide(
-      listPackets(workspace, source, stated, copiedOutput(stated, guess)),
-      makePoster()
-    ).catch(nullIfItFailed));
-  const clip = await measureClip(workspace, source, {
-    header: stated,
-    measure: onePass?.[0],
-  });
-  const { header, measure } = clip;
-  if (!canCopyPicture(header, measure.picture)) return clip;
-
-  const copy = (plan: CopyPlan): Promise<void> =>
-    runOnClip(workspace, source, header, {
-      output: copiedOutput(header, plan),
-    });
-  const plan = measuredCopyPlan(header, measure);
-  if (!guess || !onePass || !guessHeld(guess, plan, measure)) {
-    await sideBySide(copy(plan), makePoster());
-  }
-  if (
-    plan.sound === 'fast' &&
-    !(await soundDecodes(workspace, fileSource(videoPath)))
-  ) {
-    await copy({ ...plan, sound: 'careful' });
-  }
-  if (!(await eraseUserData(videoPath))) return clip;
-
-  const size = shownSize(header.picture);
-  await finishPoster(workspace, size);
-  return playableFiles(workspace, size, measure.picture.end, measure);
+  const posterPath = join(folder, POSTER_FILE);
+  return { kind: 'playable', ...size, trackSeconds, videoPath, posterPath };
 }
 
 /**
  * Measures a clip, and makes its playable copy and poster unless the picture
- * must be converted. The usual clip is read once. Throws a Refusal for a bad one.
+ * must be converted. Throws a Refusal for a bad clip.
  */
-export function copyClip(
-  workspace: Workspace,
+export async function copyClip(
+  job: Workspace,
   source: Source
 ): Promise<PlayableFiles | MeasuredClip> {
-  const ffmpegTimeoutSeconds = Math.min(
-    workspace.ffmpegTimeoutSeconds,
-    COPY_TIMEOUT_SECONDS
-  );
-  return whileFlushing(join(workspace.folder, VIDEO_FILE), () =>
-    copyTracks({ ...workspace, ffmpegTimeoutSeconds }, source)
+  const seconds = Math.min(job.ffmpegTimeoutSeconds, COPY_TIMEOUT_SECONDS);
+  const workspace = { ...job, ffmpegTimeoutSeconds: seconds };
+  const videoPath = join(workspace.folder, VIDEO_FILE);
+  const stated = await readHeader(workspace, source);
+  const run = runnerOf(workspace, source, stated);
+  // Copying on the header's word, while measuring, saves a fifth of a copy's time or more.
+  const guess = guessCopyPlan(stated);
+
+  async function copyTracks(): Promise<[MeasuredClip, isCopied: boolean]> {
+    const listed =
+      guess && (await listPackets(run, stated, guess).catch(nullIfItFailed));
+    const clip = await measureClip(run, stated, listed);
+    const { header, measure } = clip;
+    if (!canCopyPicture(header, measure.picture)) return [clip, false];
+
+    const plan = measuredCopyPlan(header, measure);
+    if (!guess || !listed || !guessHeld(guess, plan, measure)) {
+      await run({ output: copiedOutput(header, plan) });
+    }
+    if (plan.sound === 'fast' && !(await soundDecodes(workspace))) {
+      await run({
+        output: copiedOutput(header, { ...plan, sound: 'careful' }),
+      });
+    }
+    return [clip, await eraseUserData(videoPath)];
+  }
+
+  // The header has been read already.
+  const poster = {
+    input: ['-nofind_stream_info'],
+    output: posterOutputs(stated),
+  };
+  const runs = [
+    guess && run(poster).catch(nullIfItFailed),
+    whileFlushing(videoPath, copyTracks),
+  ] as const;
+  // Both end first, so that neither outlives its folder.
+  await Promise.allSettled(runs);
+  const [earlyPoster, [clip, isCopied]] = await Promise.all(runs);
+  if (!isCopied) return clip;
+  if (earlyPoster === null) await run(poster);
+  const { header, measure } = clip;
+  return finishFiles(
+    workspace,
+    shownSize(header.picture),
+    measure.picture.end,
+    measure
   );
 }
 
@@ -250,24 +224,22 @@ export async function convertClip(
   measured?: MeasuredClip,
   care: Care = 'fast'
 ): Promise<PlayableFiles> {
-  const clip = measured ?? (await measureClip(workspace, source));
+  const stated = measured?.header ?? (await readHeader(workspace, source));
+  const run = runnerOf(workspace, source, stated);
+  const clip = measured ?? (await measureClip(run, stated));
   const { header, measure } = clip;
-  const videoPath = join(workspace.folder, VIDEO_FILE);
   const toneMap = await prepareToneMap(workspace.folder, header.picture);
-  await runOnClip(workspace, source, header, {
+  await run({
     input: decodingOptions(header.picture, care),
     output: convertedOutputs(header, measure, toneMap, care),
   });
+  const videoPath = join(workspace.folder, VIDEO_FILE);
   if (!(await eraseUserData(videoPath))) throw unreadableVideo();
-  if (
-    planSound(header, measure.sound, care) === 'fast' &&
-    !(await soundDecodes(workspace, fileSource(videoPath)))
-  ) {
+  const isSoundFast = planSound(header, measure.sound, care) === 'fast';
+  if (isSoundFast && !(await soundDecodes(workspace))) {
     return convertClip(workspace, source, clip, 'careful');
   }
-
   const size = reducedSize(shownSize(header.picture));
-  await finishPoster(workspace, size);
   // The last frame is held until the sound ends.
-  return playableFiles(workspace, size, keptSeconds(measure), measure);
+  return finishFiles(workspace, size, keptSeconds(measure), measure);
 }

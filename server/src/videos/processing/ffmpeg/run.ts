@@ -1,8 +1,11 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import type { Socket } from 'node:net';
+import { resolve } from 'node:path';
+import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { OperatorError } from '../../../platform/errors';
 import { classifyExit, FfmpegFault, type Exit } from './errors';
-import { Program, type Placement } from './program';
 
 export interface FfmpegSettings {
   ffmpegPath: string;
@@ -11,20 +14,15 @@ export interface FfmpegSettings {
 }
 
 /** What the runs of one job share. Output names are relative to `folder`. */
-export interface Workspace extends FfmpegSettings, Placement {
+export interface Workspace extends FfmpegSettings {
   folder: string;
   signal: AbortSignal;
+  /** Gives way to requests and to other programs. */
+  isLowPriority?: boolean;
 }
 
-/** Bytes `[start, end)` of a local file. */
-export interface FileSlice {
-  path: string;
-  start: number;
-  end: number;
-}
-
-/** Where one clip lies. Its slices are read as one file, so that nothing is copied. */
-export type Source = readonly FileSlice[];
+/** Where one clip lies: bytes `[start, end)` of local files, read as one so that nothing is copied. */
+export type Source = readonly { path: string; start: number; end: number }[];
 
 export interface Command {
   input?: string[];
@@ -33,6 +31,26 @@ export interface Command {
 }
 
 const OLDEST = { major: 5, minor: 1 };
+/** With the program's own code, this stays under 1.5 GB. Only Linux enforces it. */
+const MEMORY_KIB = 1_400_000;
+/** Each thread's stack counts as memory, used or not. */
+const STACK_KIB = 2048;
+const NICENESS = 10;
+const STDERR_CHARACTERS = 4000;
+
+// The shell kills its process group when descriptor 3 closes. That also happens
+// when this process is killed, which no handler of ours would live to see.
+const WRAPPER = `{ read -r _ <&3; kill -s KILL 0; } &
+{ ulimit -S -d ${MEMORY_KIB}; ulimit -S -s ${STACK_KIB}; } 2>/dev/null
+"$@"
+status=$?
+kill $!
+wait
+exit $status`;
+
+// Linux shares the processor between sessions first, and the wrapper has its own.
+const GIVE_WAY = `{ echo ${NICENESS} >/proc/self/autogroup; } 2>/dev/null
+set -- nice -n ${NICENESS} "$@"\n`;
 
 /** Opens the Source that is given on stdin. */
 const SOURCE_OPTIONS = [
@@ -40,49 +58,77 @@ const SOURCE_OPTIONS = [
   ...['-format_whitelist', 'mov,matroska,avi,asf,mpegts'],
   ...['-protocol_whitelist', 'concatf,pipe,subfile,file'],
   // A file that was cut short ends in part of a packet, which stops a player.
-  ...['-fflags', '+discardcorrupt'],
-  ...['-i', 'concatf:pipe:0'],
+  ...['-fflags', '+discardcorrupt', '-i', 'concatf:pipe:0'],
 ];
+
+/** Options as they would be typed. Nothing that a user wrote goes through here. */
+export const words = (options: string): string[] => options.split(' ');
 
 export function fileSource(path: string): Source {
   return [{ path, start: 0, end: Infinity }];
 }
 
-function sliceUrl({ path, start, end }: FileSlice): string {
+function sliceUrl({ path, start, end }: Source[number]): string {
   const file = `file:${path.replace(/[\\'\s]/g, '\\$&')}`;
-  return end === Infinity
-    ? file
-    : `subfile,,start,${start},end,${end},,:${file}`;
+  if (end === Infinity) return file;
+  return `subfile,,start,${start},end,${end},,:${file}`;
 }
 
-/** Points a started program at a clip, and throws unless it exits in time. */
-async function awaitExit(
-  { signal, ffmpegTimeoutSeconds }: Workspace,
-  program: Program,
-  source: Source,
-  onLine: (line: string) => void = () => undefined
-): Promise<Exit> {
-  const timer = setTimeout(program.kill, ffmpegTimeoutSeconds * 1000);
-  signal.addEventListener('abort', program.kill);
-  if (signal.aborted) program.kill();
-  try {
-    const status = await program.feed(source.map(sliceUrl).join('\n'), onLine);
-    signal.throwIfAborted();
-    if (status === null) {
-      throw new FfmpegFault(
-        `ffmpeg was killed, or ran past ${ffmpegTimeoutSeconds} s.`
-      );
-    }
-    return { status, stderr: program.stderr };
-  } finally {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', program.kill);
+/** ffmpeg or ffprobe, waiting for its clip. It can't outlive the server, and doesn't hold it open. */
+export class Program {
+  private readonly child;
+  private readonly closed;
+  private stderr = '';
+
+  constructor(
+    path: string,
+    { input = [], output }: Command,
+    { folder = '/', isLowPriority }: Partial<Workspace> = {}
+  ) {
+    const script = isLowPriority ? GIVE_WAY + WRAPPER : WRAPPER;
+    const program = path.includes('/') ? resolve(path) : path;
+    const options = ['-v', 'error', ...input, ...SOURCE_OPTIONS, ...output];
+    this.child = spawn('/bin/sh', ['-c', script, 'sh', program, ...options], {
+      cwd: folder,
+      detached: true,
+      stdio: ['pipe', 'pipe', 'pipe', 'pipe'],
+    });
+    this.closed = once(this.child, 'close');
+    // A failure to start is reported by `read`, and an early end by its status.
+    this.closed.catch(() => undefined);
+    this.child.stdin.on('error', () => undefined);
+    this.child.stderr.setEncoding('utf8').on('data', (text: string) => {
+      this.stderr = (this.stderr + text).slice(-STDERR_CHARACTERS);
+    });
+    this.child.unref();
+    for (const pipe of this.child.stdio) (pipe as Socket).unref();
   }
-}
 
-function requireSuccess(exit: Exit): void {
-  const failure = classifyExit(exit);
-  if (failure) throw failure;
+  get hasEnded(): boolean {
+    return (this.child.exitCode ?? this.child.signalCode) !== null;
+  }
+
+  /** Points it at a clip, and throws unless it exits in time. */
+  async read(
+    { signal, ffmpegTimeoutSeconds: seconds }: Workspace,
+    source: Source,
+    onLine: Command['onLine'] = () => undefined
+  ): Promise<Exit> {
+    const kill = (): void => void this.child.stdio[3]?.destroy();
+    const timer = setTimeout(kill, seconds * 1000);
+    signal.addEventListener('abort', kill);
+    if (signal.aborted) kill();
+    createInterface({ input: this.child.stdout }).on('line', onLine);
+    this.child.stdin.end(source.map(sliceUrl).join('\n'));
+    await this.closed.finally(() => {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', kill);
+    });
+    signal.throwIfAborted();
+    const status = this.child.exitCode;
+    if (status !== null) return { status, stderr: this.stderr };
+    throw new FfmpegFault(`ffmpeg was killed, or ran past ${seconds} s.`);
+  }
 }
 
 /** Leaves it to the caller to judge how the run went. */
@@ -91,86 +137,43 @@ export function tryFfmpeg(
   source: Source,
   { input = [], output, onLine }: Command
 ): Promise<Exit> {
-  const options = [
-    ...['-v', 'error', '-nostdin', '-y'],
-    // Whatever decodes is used, however little that is.
-    ...['-max_error_rate', '1'],
-    ...[...input, ...SOURCE_OPTIONS, ...output],
-  ];
-  const ffmpeg = new Program(workspace.ffmpegPath, options, workspace);
-  return awaitExit(workspace, ffmpeg, source, onLine);
+  // Whatever decodes is used, however little that is.
+  const all = ['-nostdin', '-y', '-max_error_rate', '1', ...input];
+  const path = workspace.ffmpegPath;
+  const ffmpeg = new Program(path, { input: all, output }, workspace);
+  return ffmpeg.read(workspace, source, onLine);
 }
 
 export async function runFfmpeg(
-  workspace: Workspace,
-  source: Source,
-  command: Command
+  ...run: Parameters<typeof tryFfmpeg>
 ): Promise<void> {
-  requireSuccess(await tryFfmpeg(workspace, source, command));
-}
-
-/**
- * Runs ffprobe with fixed options. One is started ahead and waits for its clip,
- * since loading its libraries is about a sixth of the time that a copy takes.
- */
-export class Prober {
-  /** By the path of the program. */
-  private readonly waiting = new Map<string, Program>();
-
-  constructor(private readonly options: string[]) {}
-
-  /** Call when no clip is waiting on the processor. */
-  readonly standBy = ({ ffprobePath }: FfmpegSettings): void => {
-    this.waiting.set(ffprobePath, this.next(ffprobePath));
-  };
-
-  /** Resolves with what ffprobe printed. */
-  async probe(workspace: Workspace, source: Source): Promise<string> {
-    let printed = '';
-    const ffprobe = this.next(workspace.ffprobePath);
-    requireSuccess(
-      await awaitExit(workspace, ffprobe, source, line => (printed += line))
-    );
-    return printed;
-  }
-
-  private next(ffprobePath: string): Program {
-    const started = this.waiting.get(ffprobePath);
-    this.waiting.delete(ffprobePath);
-    if (started && !started.hasEnded) return started;
-    const options = ['-v', 'error', ...SOURCE_OPTIONS, ...this.options];
-    return new Program(ffprobePath, options);
-  }
-}
-
-function needsFfmpeg(problem: string): OperatorError {
-  return new OperatorError(
-    `${problem} Videos need ffmpeg ${OLDEST.major}.${OLDEST.minor} or later, with libx264. ` +
-      'Install it with "sudo apt install ffmpeg" or "brew install ffmpeg", ' +
-      'or set FFMPEG_PATH and FFPROBE_PATH.'
-  );
-}
-
-async function askVersion(program: string): Promise<string> {
-  try {
-    return (await promisify(execFile)(program, ['-version'])).stdout;
-  } catch {
-    throw needsFfmpeg(`"${program}" could not be run.`);
-  }
+  const failure = classifyExit(await tryFfmpeg(...run));
+  if (failure) throw failure;
 }
 
 /** Throws an OperatorError that says how to get a suitable ffmpeg. */
 export async function checkFfmpeg(settings: FfmpegSettings): Promise<void> {
-  const [about] = await Promise.all([
-    askVersion(settings.ffmpegPath),
-    askVersion(settings.ffprobePath),
+  function refuse(problem: string): never {
+    throw new OperatorError(
+      `${problem} Videos need ffmpeg ${OLDEST.major}.${OLDEST.minor} or later, with libx264. ` +
+        'Install it with "sudo apt install ffmpeg" or "brew install ffmpeg", ' +
+        'or set FFMPEG_PATH and FFPROBE_PATH.'
+    );
+  }
+  const ask = (program: string): Promise<{ stdout: string }> =>
+    promisify(execFile)(program, ['-version']).catch(() =>
+      refuse(`"${program}" could not be run.`)
+    );
+  const [{ stdout: about }] = await Promise.all([
+    ask(settings.ffmpegPath),
+    ask(settings.ffprobePath),
   ]);
   // A build from a commit has no release number, and passes.
   const [, major, minor] = /^\S+ version n?(\d+)\.(\d+)/.exec(about) ?? [];
   if ((Number(major) - OLDEST.major || Number(minor) - OLDEST.minor) < 0) {
-    throw needsFfmpeg(`This ffmpeg is version ${major}.${minor}.`);
+    refuse(`This ffmpeg is version ${major}.${minor}.`);
   }
   if (!about.includes('--enable-libx264')) {
-    throw needsFfmpeg('This ffmpeg was built without libx264.');
+    refuse('This ffmpeg was built without libx264.');
   }
 }
