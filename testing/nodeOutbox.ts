@@ -9,16 +9,12 @@ import type { SendTarget } from '@voicemail/contract';
 import { createApi } from '../mobile/services/api';
 import { ClipUnreadableError } from '../mobile/services/clips/clipTypes';
 import { Outbox } from '../mobile/services/outbox/outbox';
-import type { OutboxPorts } from '../mobile/services/outbox/ports';
-import { openRecords } from '../mobile/services/outbox/records';
-import type { SendResult } from '../mobile/services/outbox/types';
-import { createProcessLocks } from '../mobile/services/storage/processLocks';
-import type { RecordTable } from '../mobile/services/storage/types';
-import {
-  partHeaders,
-  type PartTransport,
-} from '../mobile/services/upload/ports';
+import { Records } from '../mobile/services/outbox/records';
+import type { OutboxPorts, SendResult } from '../mobile/services/outbox/types';
+import { createProcessLocks } from '../mobile/services/storage/locks';
+import type { RecordTable } from '../mobile/services/storage/recordTable';
 import { sealPart } from '../mobile/services/upload/seal';
+import type { PartTransport } from '../mobile/services/upload/upload';
 import { systemClock } from '../mobile/utils/waiting';
 
 /** What outlives a restart of the app. Clips are referred to where they lie. */
@@ -49,7 +45,7 @@ function openStorage(disk: NodeDisk, isAlive: () => boolean) {
     },
     remove: id => whileAlive(() => void disk.clips.delete(id)),
   };
-  return { records: openRecords(table), files };
+  return { records: new Records(table), files };
 }
 
 function pathOf(disk: NodeDisk, clipId: string): string {
@@ -76,10 +72,10 @@ function fileTransport(url: string, disk: NodeDisk): PartTransport {
       }
       return new Promise((resolve, reject) => {
         const outgoing = request(
-          url + part.uploadUrl,
+          url + part.url,
           {
             method: 'PUT',
-            headers: { ...partHeaders(part), 'Content-Length': end - start },
+            headers: { ...part.headers, 'Content-Length': end - start },
             signal: part.signal,
           },
           reply => {

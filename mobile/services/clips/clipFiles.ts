@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getThumbnailAsync } from 'expo-video-thumbnails';
 import {
   ClipUnreadableError,
+  type ClipFacts,
   type ClipFiles,
   type ClipPlayback,
   type LocalClip,
@@ -63,4 +65,15 @@ export async function openClipPlayback(
   const file = findVideoFile(clip.id);
   if (!file) throw new ClipUnreadableError();
   return { uri: file.uri, release: () => {} };
+}
+
+/** Never rejects: a clip can be sent without either fact. */
+export async function readClipFacts(uri: string): Promise<ClipFacts> {
+  const frameAt = (time: number): Promise<{ uri: string }> =>
+    getThumbnailAsync(uri, { time, quality: 0.6 });
+  // The first frame is often dark, but a very short clip has no other.
+  const frame = await frameAt(500)
+    .catch(() => frameAt(0))
+    .catch(() => null);
+  return { durationSec: null, thumbnailUri: frame?.uri ?? null };
 }

@@ -17,6 +17,13 @@ export interface ClipPlayback {
   release(): void;
 }
 
+export interface ClipFacts {
+  /** Null when the device can't tell. */
+  durationSec: number | null;
+  /** A cached image file on phones, and a data URL on the web. */
+  thumbnailUri: string | null;
+}
+
 /** The bytes of clips, by clip id. */
 export interface ClipFiles {
   add(clipId: string, source: ClipSource): Promise<void>;
@@ -29,8 +36,5 @@ export interface ClipFiles {
 
 /** The clip's bytes are gone from this device, or can't be read. */
 export class ClipUnreadableError extends Error {
-  constructor() {
-    super('This video can no longer be read from this device.');
-    this.name = 'ClipUnreadableError';
-  }
+  override message = 'This video can no longer be read from this device.';
 }

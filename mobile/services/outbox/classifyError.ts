@@ -1,10 +1,9 @@
 import type { RefusalCode } from '@voicemail/contract';
 import { describeFailure, isRefusal } from '../../utils/failures';
 import { ClipUnreadableError } from '../clips/clipTypes';
-import type { OutboxPorts } from './ports';
 import { mayHaveVideo } from './queue';
 import type { AttemptEvent } from './reducer';
-import type { Send } from './types';
+import type { OutboxPorts, Send } from './types';
 
 /** Refusals that say nothing against the send itself. */
 const PASSING_REFUSALS: readonly RefusalCode[] = [

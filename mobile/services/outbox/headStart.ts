@@ -3,9 +3,9 @@ import { sleep } from '../../utils/waiting';
 import { ClipUnreadableError, type LocalClip } from '../clips/clipTypes';
 import { checksumOf, newSealKey } from '../upload/seal';
 import { uploadMissingParts } from '../upload/upload';
-import type { OutboxPorts } from './ports';
 import type { Draft } from './records';
 import type { OutboxStore } from './store';
+import type { OutboxPorts } from './types';
 
 /** So that a false start costs no data. */
 const LEAST_SECONDS = 10;

@@ -7,12 +7,11 @@ import {
 import type { Unsubscribe } from '../../utils/signal';
 import { HeadStart } from './headStart';
 import { newSend, type CommandEvent } from './reducer';
-import type { OutboxPorts, TabMessage } from './ports';
 import { followersOf } from './queue';
 import { DraftGoneError } from './records';
 import { Scheduler } from './scheduler';
 import { OutboxStore } from './store';
-import type { Send, SendRequest } from './types';
+import type { OutboxPorts, Send, SendRequest } from './types';
 
 function readText({ text, draftId }: SendRequest): string | null {
   if (draftId !== undefined && tidyLine(text ?? '') === '') return null;
@@ -44,7 +43,7 @@ export class Outbox {
     const resume = (isBack: boolean): void => {
       scheduler.review();
       // Reloading also catches up on what a frozen tab was not told.
-      if (isBack) store.reload().then(() => this.wake(), ignoreReported);
+      if (isBack) void store.reload().then(() => this.wake());
     };
     const stops = [
       () => scheduler.stop(),
@@ -52,7 +51,7 @@ export class Outbox {
       store.changes.subscribe(scheduler.review),
       ports.device.onOnlineChange(resume),
       ports.device.onForegroundChange(resume),
-      ports.otherTabs?.listen(message => this.hear(message)),
+      ports.otherTabs?.listen(store.hear),
     ];
     resume(true);
     return () => stops.forEach(stop => stop?.());
@@ -113,17 +112,16 @@ export class Outbox {
   rename = async (id: string, categoryName: string): Promise<void> => {
     const { target } = this.store.find(id) ?? {};
     if (target?.kind !== 'greeting') return;
-    await this.command(id, {
-      type: 'retarget',
-      target: { ...target, categoryName },
-    });
+    const renamed = { ...target, categoryName };
+    await this.command(id, { type: 'retarget', target: renamed });
   };
 
   /** Cuts short the retry waits, of all sends or of those that `which` picks. */
   wake(which: (send: Send) => boolean = () => true): void {
     for (const send of this.store.storedSends()) {
       if ('retryAt' in send.state && which(send)) {
-        this.command(send.id, { type: 'wake' }).catch(ignoreReported);
+        // The store shows its own failures.
+        this.command(send.id, { type: 'wake' }).catch(() => undefined);
       }
     }
   }
@@ -156,24 +154,7 @@ export class Outbox {
   /** Later than every other send, even if the device's clock was set back. */
   private nextCreatedAt(): number {
     const newest = this.store.storedSends().at(-1)?.createdAt ?? 0;
-    this.lastCreatedAt = Math.max(
-      this.ports.clock.now(),
-      newest + 1,
-      this.lastCreatedAt + 1
-    );
-    return this.lastCreatedAt;
-  }
-
-  private hear(message: TabMessage): void {
-    if (message.type === 'changed') this.store.reload().catch(ignoreReported);
-    else if (message.type === 'progress') {
-      this.store.showPercent(message.id, message.percent);
-    } else if (message.type === 'sent') {
-      const cached = this.ports.onDelivered(message.result);
-      void this.store.linger(message.send, cached);
-    }
+    const latest = Math.max(newest, this.lastCreatedAt);
+    return (this.lastCreatedAt = Math.max(this.ports.clock.now(), latest + 1));
   }
 }
-
-/** The store shows its own storage failures, as the snapshot's `problem`. */
-function ignoreReported(): void {}

@@ -1,12 +1,11 @@
 // What the outbox does about living in a web page. A phone app has none of it.
 import type { Unsubscribe } from '../../utils/signal';
-import type { HeadStartPorts, OtherTabs } from './ports';
 import type { OutboxStore } from './store';
-import type { Send } from './types';
+import type { OutboxPorts, Send } from './types';
 
-export const browserHeadStart: HeadStartPorts | undefined = undefined;
+export const browserHeadStart: OutboxPorts['headStart'] = undefined;
 
-export function reachOtherTabs(_accountKey: string): OtherTabs | undefined {
+export function reachOtherTabs(_accountKey: string): OutboxPorts['otherTabs'] {
   return undefined;
 }
 

@@ -1,15 +1,14 @@
 import type { Unsubscribe } from '../../utils/signal';
 import { readClipBlob } from '../clips/clipFiles.web';
-import type { HeadStartPorts, OtherTabs } from './ports';
 import type { OutboxStore } from './store';
 import { isOnServer, isUnderWay } from './queue';
-import type { Send } from './types';
+import type { OutboxPorts, Send } from './types';
 
 const HEAD_START_OFF = 'headStartOff';
 
 type DataSaver = { connection?: { saveData?: boolean } };
 
-export const browserHeadStart: HeadStartPorts | undefined = {
+export const browserHeadStart: OutboxPorts['headStart'] = {
   // Plain HTTP on a LAN has no WebCrypto.
   isPossible: () =>
     window.isSecureContext && !(navigator as DataSaver).connection?.saveData,
@@ -22,7 +21,7 @@ export const browserHeadStart: HeadStartPorts | undefined = {
   readClip: readClipBlob,
 };
 
-export function reachOtherTabs(accountKey: string): OtherTabs {
+export function reachOtherTabs(accountKey: string): OutboxPorts['otherTabs'] {
   let channel: BroadcastChannel | undefined;
   const open = (): BroadcastChannel =>
     (channel ??= new BroadcastChannel(`outbox/${accountKey}`));

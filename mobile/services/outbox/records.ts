@@ -1,5 +1,5 @@
 import type { LocalClip } from '../clips/clipTypes';
-import type { RecordTable } from '../storage/types';
+import type { RecordTable } from '../storage/recordTable';
 import type { Send } from './types';
 
 const FORMAT = 1;
@@ -16,35 +16,20 @@ export interface Draft<Details = unknown> {
 }
 
 /** One or neither. A draft and its send share a key, so Send is one write. */
-export interface OutboxRecord {
+interface OutboxRecord {
   draft?: Draft;
   send?: Send;
 }
 
-export interface Records {
-  load(): Promise<{ drafts: Draft[]; sends: Send[]; hasNewer: boolean }>;
-  read(id: string): Promise<OutboxRecord>;
-  /** `edit` returns its argument to change nothing, or `{}` to delete. */
-  change(
-    id: string,
-    edit: (record: OutboxRecord) => OutboxRecord
-  ): Promise<OutboxRecord>;
-}
+export type RecordEdit = (record: OutboxRecord) => OutboxRecord;
 
 export class DraftGoneError extends Error {
-  constructor() {
-    super('That video has already been sent or discarded.');
-    this.name = 'DraftGoneError';
-  }
+  override message = 'That video has already been sent or discarded.';
 }
 
 export class NewerFormatError extends Error {
-  constructor() {
-    super(
-      'Some unsent messages were saved by a newer version of this app. Update the app to send them.'
-    );
-    this.name = 'NewerFormatError';
-  }
+  override message =
+    'Some unsent messages were saved by a newer version of this app. Update the app to send them.';
 }
 
 /** Format 1 has its own names for a draft, its details and a send. */
@@ -73,29 +58,33 @@ function toStored({ draft, send }: OutboxRecord): StoredRecord | undefined {
 }
 
 /** Reads and writes this version's records, and leaves all others untouched. */
-export function openRecords(table: RecordTable): Records {
-  const change: Records['change'] = async (id, edit) =>
-    fromStored(
-      await table.change(id, stored => {
-        if (stored !== undefined && formatOf(stored) !== FORMAT) {
-          throw new NewerFormatError();
-        }
-        const before = fromStored(stored);
-        const after = edit(before);
-        return after === before ? stored : toStored(after);
-      })
-    );
-  return {
-    change,
-    read: id => change(id, record => record),
-    async load() {
-      const stored = await table.all();
-      const records = stored.map(fromStored);
-      return {
-        drafts: records.flatMap(({ draft }) => draft ?? []),
-        sends: records.flatMap(({ send }) => send ?? []),
-        hasNewer: stored.some(record => formatOf(record) > FORMAT),
-      };
-    },
-  };
+export class Records {
+  constructor(private readonly table: RecordTable) {}
+
+  async load(): Promise<{ drafts: Draft[]; sends: Send[]; hasNewer: boolean }> {
+    const stored = await this.table.all();
+    const records = stored.map(fromStored);
+    return {
+      drafts: records.flatMap(({ draft }) => draft ?? []),
+      sends: records.flatMap(({ send }) => send ?? []),
+      hasNewer: stored.some(record => formatOf(record) > FORMAT),
+    };
+  }
+
+  read(id: string): Promise<OutboxRecord> {
+    return this.change(id, record => record);
+  }
+
+  /** `edit` returns its argument to change nothing, or `{}` to delete. */
+  change(id: string, edit: RecordEdit): Promise<OutboxRecord> {
+    const changing = this.table.change(id, stored => {
+      if (stored !== undefined && formatOf(stored) !== FORMAT) {
+        throw new NewerFormatError();
+      }
+      const before = fromStored(stored);
+      const after = edit(before);
+      return after === before ? stored : toStored(after);
+    });
+    return changing.then(fromStored);
+  }
 }

@@ -1,6 +1,5 @@
 import { isRefusal } from '../../utils/failures';
 import { sleep, unlessAborted } from '../../utils/waiting';
-import { withLock } from '../storage/processLocks';
 import { classifyError, isDeadEnd } from './classifyError';
 import { dueSends, retryTimeOf, supersededBy, wantsAttempt } from './queue';
 import type { AttemptEvent } from './reducer';
@@ -74,7 +73,7 @@ export class Scheduler {
     this.running.set(send.id, { controller, isCancel: isCanceling(send) });
     try {
       // A second tab waits here, and so takes over when the first one closes.
-      await withLock(locks, `send/${send.id}`, () =>
+      await locks.request(`send/${send.id}`, () =>
         this.attempt(send.id, controller.signal)
       );
     } catch {
@@ -89,10 +88,9 @@ export class Scheduler {
   private async attempt(id: string, signal: AbortSignal): Promise<void> {
     const { ports, store } = this.context;
     const now = ports.clock.now();
-    const send = await store.write(id, record => record);
-    if (signal.aborted || !send || !wantsAttempt(send, now)) return;
-    const started = await store.dispatch(id, { type: 'started', now });
-    if (!started || isCanceling(started) !== isCanceling(send)) return;
+    if (signal.aborted) return;
+    const send = await store.dispatch(id, { type: 'started', now });
+    if (!send || !wantsAttempt(send, now)) return;
 
     let outcome: AttemptEvent;
     try {
@@ -122,9 +120,8 @@ export class Scheduler {
   ): Promise<AttemptEvent> {
     const { ports, store } = this.context;
     if (isCanceling(send)) {
-      return {
-        type: await unlessAborted(signal, () => withdrawSend(ports.api, send)),
-      };
+      const type = await unlessAborted(signal, () => withdrawSend(ports, send));
+      return { type };
     }
     const result = await deliverSend(this.context, send, signal);
     ports.otherTabs?.tell({ type: 'sent', send, result });

@@ -5,10 +5,9 @@ import { isWaiting, nullIfMissing, type Api } from '../api';
 import { uploadMissingParts } from '../upload/upload';
 import { VideoErasedError } from './classifyError';
 import type { HeadStart } from './headStart';
-import type { OutboxPorts } from './ports';
 import { mayHaveVideo } from './queue';
 import type { OutboxStore } from './store';
-import type { Send, SendResult } from './types';
+import type { OutboxPorts, Send, SendResult } from './types';
 
 /** `complete` holds each call for 10 s, unless the server is shutting down. */
 const LEAST_POLL_MS = 1_000;
@@ -99,7 +98,7 @@ export async function deliverSend(
 
 /** Makes sure that the server won't carry out a send, or learns that it has. */
 export async function withdrawSend(
-  api: Api,
+  { api }: OutboxPorts,
   { id, target, clip, videoId, announced, sealKey }: Send
 ): Promise<'withdrawn' | 'delivered'> {
   if (!announced) {

@@ -1,9 +1,8 @@
 import { createSignal } from '../../utils/signal';
-import { createProcessLocks, withLock } from '../storage/processLocks';
-import type { OutboxPorts } from './ports';
-import { NewerFormatError, type OutboxRecord } from './records';
+import { createProcessLocks } from '../storage/locks';
+import { NewerFormatError, type RecordEdit } from './records';
 import { reduceSend, type SendEvent } from './reducer';
-import type { Send } from './types';
+import type { OutboxPorts, Send, TabMessage } from './types';
 
 export interface OutboxSnapshot {
   /** False until the stored sends have been read. */
@@ -35,9 +34,7 @@ export class OutboxStore {
   private readonly turns = createProcessLocks();
   private formatProblem: string | null = null;
 
-  constructor(
-    private readonly ports: Pick<OutboxPorts, 'records' | 'otherTabs'>
-  ) {}
+  constructor(private readonly ports: OutboxPorts) {}
 
   /** Oldest first, and without those that only linger. */
   storedSends(): Send[] {
@@ -48,19 +45,17 @@ export class OutboxStore {
     return this.stored.get(id);
   }
 
+  /** Never rejects: a failure shows as the snapshot's `problem`. */
   reload(): Promise<void> {
     return this.inTurn(async () => {
       const { sends, hasNewer } = await this.ports.records.load();
       this.stored = new Map(sends.map(send => [send.id, this.known(send)]));
       this.formatProblem = hasNewer ? new NewerFormatError().message : null;
-    });
+    }).catch(() => undefined);
   }
 
   /** Changes the stored record, which another tab may have changed since. */
-  write(
-    id: string,
-    edit: (record: OutboxRecord) => OutboxRecord
-  ): Promise<Send | undefined> {
+  write(id: string, edit: RecordEdit): Promise<Send | undefined> {
     return this.inTurn(async () => {
       const { send } = await this.ports.records.change(id, edit);
       const known = send && this.known(send);
@@ -73,20 +68,30 @@ export class OutboxStore {
     });
   }
 
-  dispatch(id: string, event: SendEvent): Promise<Send | undefined> {
-    return this.write(id, record => {
-      const send = record.send && reduceSend(record.send, event);
-      return send === record.send ? record : { send };
+  /** Gives the send as it stood before the event. */
+  async dispatch(id: string, event: SendEvent): Promise<Send | undefined> {
+    let before: Send | undefined;
+    await this.write(id, record => {
+      before = record.send;
+      const send = before && reduceSend(before, event);
+      return send === before ? record : { send };
     });
+    return before;
   }
 
-  /** Keeps showing a send that another tab is about to remove. */
-  async linger(send: Send, until: Promise<unknown>): Promise<void> {
+  /** Follows what another tab does. */
+  hear = async (message: TabMessage): Promise<void> => {
+    if (message.type === 'changed') return this.reload();
+    if (message.type === 'progress') {
+      return void this.showPercent(message.id, message.percent);
+    }
+    // That tab is about to remove the send, which shows here until its result does.
+    const { send, result } = message;
     this.lingering.set(send.id, this.known(send));
-    await until.catch(() => undefined);
+    await this.ports.onDelivered(result).catch(() => undefined);
     this.lingering.delete(send.id);
     this.publish(this.snapshot.problem);
-  }
+  };
 
   percentSent(send: Send): number {
     return this.percents.get(send.id) ?? percentOf(send.confirmedBytes, send);
@@ -101,7 +106,7 @@ export class OutboxStore {
   }
 
   /** Says whether anything changed. */
-  showPercent(id: string, percent: number | null): boolean {
+  private showPercent(id: string, percent: number | null): boolean {
     if (percent === null) {
       if (!this.percents.delete(id)) return false;
     } else {
@@ -119,7 +124,7 @@ export class OutboxStore {
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    return withLock(this.turns, 'store', async () => {
+    return this.turns.request('store', async () => {
       try {
         const result = await work();
         this.publish(this.formatProblem);

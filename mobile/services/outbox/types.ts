@@ -5,15 +5,15 @@ import type {
   SendTarget,
   Thread,
 } from '@voicemail/contract';
-import type { LocalClip } from '../clips/clipTypes';
+import type { Unsubscribe } from '../../utils/signal';
+import type { ClipFiles, LocalClip } from '../clips/clipTypes';
+import type { Locks } from '../storage/locks';
+import type { UploadPorts } from '../upload/upload';
+import type { Records } from './records';
 
 export type SendRequest =
   | { target: SendTarget; draftId: string; text?: string | null }
-  | {
-      target: SendTarget<'reply'>;
-      draftId?: undefined;
-      text: string;
-    };
+  | { target: SendTarget<'reply'>; draftId?: undefined; text: string };
 
 export interface SendRefusal {
   code: RefusalCode | 'clip_unreadable';
@@ -66,3 +66,30 @@ export type SendResult =
   | { kind: 'thread'; thread: Thread }
   | { kind: 'message'; message: Message }
   | { kind: 'greeting'; greeting: Greeting };
+
+export type TabMessage =
+  | { type: 'changed' }
+  | { type: 'progress'; id: string; percent: number | null }
+  | { type: 'sent'; send: Send; result: SendResult };
+
+/** All that the outbox touches outside itself. */
+export interface OutboxPorts extends UploadPorts {
+  records: Records;
+  files: Pick<ClipFiles, 'measure' | 'remove'>;
+  locks: Locks;
+  newId(): string;
+  /** Reaches the same account's outbox in the browser's other tabs. */
+  otherTabs?: {
+    tell(message: TabMessage): void;
+    listen(listener: (message: TabMessage) => void): Unsubscribe;
+  };
+  headStart?: {
+    isPossible(): boolean;
+    /** The user's switch. */
+    isOn(): boolean;
+    setOn(isOn: boolean): void;
+    readClip(clipId: string): Promise<Blob>;
+  };
+  /** The send stays until this resolves, so that its row never blinks out. */
+  onDelivered(result: SendResult): Promise<void>;
+}

@@ -1,19 +1,17 @@
 import { LIMITS, type SendPurpose } from '@voicemail/contract';
 import { randomUUID } from 'expo-crypto';
 import { createSignal } from '../../utils/signal';
-import { clipFiles, openClipPlayback } from '../clips/clipFiles';
-import type { ClipSource } from '../clips/clipTypes';
+import { clipFiles, openClipPlayback, readClipFacts } from '../clips/clipFiles';
+import type { ClipFacts, ClipSource } from '../clips/clipTypes';
 import type { HeadStart } from '../outbox/headStart';
-import { type Draft, DraftGoneError, openRecords } from '../outbox/records';
-import { deviceLocks } from '../storage/deviceLocks';
-import { withLock } from '../storage/processLocks';
+import { type Draft, DraftGoneError, Records } from '../outbox/records';
+import { deviceLocks } from '../storage/locks';
 import { openRecordTable } from '../storage/recordTable';
 import {
   abandonedDraftId,
   findStrayClip,
   releaseCameraFolder,
 } from './cameraStorage';
-import { type ClipFacts, readClipFacts } from './clipFacts';
 import { type Destination, purposeKey } from './destinations';
 
 /** Less than this is a file header with no picture after it. */
@@ -63,18 +61,18 @@ export class Drafts {
       'draftChanged' | 'draftDiscarded'
     >
   ) {
-    this.records = openRecords(openRecordTable(accountKey));
+    this.records = new Records(openRecordTable(accountKey));
   }
 
   /** No tab is offered the draft until the function that this gives is called. */
-  async hold(id: string): Promise<() => void> {
-    const release = await deviceLocks.acquire(lockOf(id));
-    draftsChanged.emit();
-    return () => {
-      release();
-      // A lock comes free a moment after it is let go.
-      setTimeout(draftsChanged.emit, 100);
-    };
+  hold(id: string): Promise<() => void> {
+    return new Promise((grant, fail) => {
+      const holding = deviceLocks.request(lockOf(id), () => {
+        draftsChanged.emit();
+        return new Promise<void>(release => grant(release));
+      });
+      holding.then(draftsChanged.emit, fail);
+    });
   }
 
   /** The new draft is empty, and held. */
@@ -175,7 +173,8 @@ export class Drafts {
     await this.adoptStrayClip().catch(() => {});
     const found: RecorderDraft[] = [];
     for (const draft of (await this.records.load()).drafts as RecorderDraft[]) {
-      if (await deviceLocks.isHeld(lockOf(draft.id))) continue;
+      const { held = [] } = await deviceLocks.query();
+      if (held.some(({ name }) => name === lockOf(draft.id))) continue;
       const sizeBytes = await clipFiles.measure(draft.id);
       const leastBytes = draft.details.isFinished ? 1 : LEAST_CLIP_BYTES;
       if (sizeBytes < leastBytes) await this.discard(draft.id);
@@ -197,7 +196,7 @@ export class Drafts {
     // Another account's clip must stay theirs.
     if (!id || !(await this.records.read(id)).draft) return;
     // One at a time: a second mover would delete the file that the first put in.
-    await withLock(deviceLocks, 'strayClip', async () => {
+    await deviceLocks.request('strayClip', async () => {
       const stray = await findStrayClip(id);
       if (stray) await this.add(id, stray);
       releaseCameraFolder(id);

@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
-import type { ClipSource } from '../clips/clipTypes';
+import { readClipFacts } from '../clips/clipFiles';
+import type { ClipFacts, ClipSource } from '../clips/clipTypes';
 import type { Facing } from './cameraTypes';
-import { type ClipFacts, readClipFacts } from './clipFacts';
 import { DraftFailure } from './drafts';
 
 /** A clip from the gallery or the camera app, or the demo's sample. */

@@ -1,6 +1,6 @@
 import { REFUSALS } from '@voicemail/contract';
+import { readClipFacts } from '../clips/clipFiles';
 import type { Facing } from './cameraTypes';
-import { readClipFacts } from './clipFacts';
 import { DraftFailure } from './drafts';
 import type { OutsideClip } from './gallery';
 

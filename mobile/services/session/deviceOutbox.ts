@@ -5,8 +5,8 @@ import type { Api } from '../api';
 import { queryKeys } from '../api/queryKeys';
 import { clipFiles } from '../clips/clipFiles';
 import { mayHaveVideo } from '../outbox/queue';
-import { openRecords } from '../outbox/records';
-import { deviceLocks } from '../storage/deviceLocks';
+import { Records } from '../outbox/records';
+import { deviceLocks } from '../storage/locks';
 import { partTransport } from '../upload/partTransport';
 import { openRecordTable } from '../storage/recordTable';
 import * as network from '../network';
@@ -48,7 +48,7 @@ export function openDeviceOutbox(account: OutboxAccount): Outbox {
   return new Outbox({
     api,
     transport: partTransport,
-    records: openRecords(openRecordTable(accountKey)),
+    records: new Records(openRecordTable(accountKey)),
     files: clipFiles,
     locks: deviceLocks,
     device: network,
@@ -62,7 +62,7 @@ export function openDeviceOutbox(account: OutboxAccount): Outbox {
 
 /** Erases the account's drafts and sends from this device. Gives the ids of their videos that the server may hold. */
 export async function eraseUnsent(accountKey: string): Promise<string[]> {
-  const records = openRecords(openRecordTable(accountKey));
+  const records = new Records(openRecordTable(accountKey));
   const { drafts, sends } = await records.load();
   for (const { id } of [...drafts, ...sends]) {
     await clipFiles.remove(id);

@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { deviceLocks } from './deviceLocks';
-import { withLock } from './processLocks';
-import type { RecordTable } from './types';
+import { deviceLocks } from './locks';
+
+/** One account's JSON records, by the id of a draft or a send. */
+export interface RecordTable {
+  all(): Promise<unknown[]>;
+  /** Reads and writes in one step. Undefined stands for no record. */
+  change(id: string, edit: (stored: unknown) => unknown): Promise<unknown>;
+}
 
 function parse(json: string | null): unknown {
   try {
@@ -23,7 +28,7 @@ export function openRecordTable(accountKey: string): RecordTable {
     },
     change(id, edit) {
       const key = prefix + id;
-      return withLock(deviceLocks, key, async () => {
+      return deviceLocks.request(key, async () => {
         const before = parse(await AsyncStorage.getItem(key));
         const after = edit(before);
         if (after === before) return after;

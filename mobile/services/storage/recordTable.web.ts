@@ -1,5 +1,5 @@
 import { keysUnder, openClipDatabase } from './browserDatabase';
-import type { RecordTable } from './types';
+import type { RecordTable } from './recordTable';
 
 export function openRecordTable(accountKey: string): RecordTable {
   return {

@@ -12,14 +12,8 @@ import { Unreachable } from '../../utils/failures';
 import { resolveUrl } from '../../utils/resolveUrl';
 import { clipFolder, findVideoFile } from '../clips/clipFiles';
 import { ClipUnreadableError } from '../clips/clipTypes';
-import { deviceLocks } from '../storage/deviceLocks';
-import { withLock } from '../storage/processLocks';
-import {
-  partHeaders,
-  type PartReply,
-  type PartRequest,
-  type PartTransport,
-} from './ports';
+import { deviceLocks } from '../storage/locks';
+import type { PartReply, PartRequest, PartTransport } from './upload';
 
 const READ_BYTES = 1024 * 1024;
 
@@ -27,11 +21,6 @@ const READ_BYTES = 1024 * 1024;
 const ANDROID_BYTES_LEFT = 2 ** 31;
 
 const NO_ROOM = 'This phone is out of space. Free some up, then try again.';
-
-interface PartFile {
-  uri: string;
-  remove(): void;
-}
 
 function removeIfThere(file: File): void {
   if (file.exists) file.delete();
@@ -75,10 +64,10 @@ export function preparePart(
   clip: PartRequest['clip'],
   range: ByteRange,
   signal: AbortSignal
-): Promise<PartFile> {
+): Promise<{ uri: string; remove(): void }> {
   const length = range[1] - range[0];
   // One copy at a time, so that the first part leaves while the rest are made.
-  return withLock(deviceLocks, `parts/${clip.id}`, async () => {
+  return deviceLocks.request(`parts/${clip.id}`, async () => {
     const video = findVideoFile(clip.id);
     if (video?.size !== clip.sizeBytes) throw new ClipUnreadableError();
     if (signal.aborted) throw new Unreachable();
@@ -102,13 +91,13 @@ async function uploadFile(uri: string, part: PartRequest): Promise<PartReply> {
   const { signal } = part;
   if (signal.aborted) throw new Unreachable();
   const task = createUploadTask(
-    resolveUrl(part.uploadUrl),
+    resolveUrl(part.url),
     uri,
     {
       httpMethod: 'PUT',
       uploadType: FileSystemUploadType.BINARY_CONTENT,
       sessionType: FileSystemSessionType.BACKGROUND,
-      headers: partHeaders(part),
+      headers: part.headers,
     },
     ({ totalBytesSent }) => part.onProgress(totalBytesSent)
   );
@@ -118,10 +107,7 @@ async function uploadFile(uri: string, part: PartRequest): Promise<PartReply> {
   signal.removeEventListener('abort', cancel);
   if (!reply) throw new Unreachable();
   // Each platform spells a header's name its own way.
-  const [, retryAfter] =
-    Object.entries(reply.headers).find(([name]) =>
-      /^retry-after$/i.test(name)
-    ) ?? [];
+  const retryAfter = new Headers(reply.headers).get('retry-after') ?? undefined;
   return { status: reply.status, body: reply.body, retryAfter };
 }
 
@@ -132,10 +118,6 @@ export const partTransport: PartTransport = {
   runsInBackground: Platform.OS === 'ios',
   async put(part) {
     const file = await preparePart(part.clip, part.range, part.signal);
-    try {
-      return await uploadFile(file.uri, part);
-    } finally {
-      file.remove();
-    }
+    return uploadFile(file.uri, part).finally(file.remove);
   },
 };

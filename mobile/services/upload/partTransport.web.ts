@@ -3,47 +3,33 @@ import { Unreachable } from '../../utils/failures';
 import { resolveUrl } from '../../utils/resolveUrl';
 import { readClipBlob } from '../clips/clipFiles.web';
 import { ClipUnreadableError } from '../clips/clipTypes';
-import { partHeaders, type PartTransport } from './ports';
 import { sealPart } from './seal';
-
-async function isReadable(blob: Blob): Promise<boolean> {
-  return blob
-    .slice(0, 1)
-    .arrayBuffer()
-    .then(
-      () => true,
-      () => false
-    );
-}
+import type { PartTransport } from './upload';
 
 export const partTransport: PartTransport = {
   // The second part keeps the link busy while the server stores the first.
   partsAtOnce: 2,
   runsInBackground: false,
-  async put(part) {
-    const whole = await readClipBlob(part.clip.id);
-    if (whole.size < part.clip.sizeBytes) throw new ClipUnreadableError();
-    const bytes = whole.slice(...part.range);
+  async put({ clip, range, sealKey, url, headers, signal, onProgress }) {
+    const whole = await readClipBlob(clip.id);
+    if (whole.size < clip.sizeBytes) throw new ClipUnreadableError();
+    const bytes = whole.slice(...range);
     try {
-      const { status, data, headers } = await axios.put<string>(
-        resolveUrl(part.uploadUrl),
-        part.sealKey
-          ? await sealPart(part.sealKey, part.range[0], bytes)
-          : bytes,
-        {
-          headers: partHeaders(part),
-          signal: part.signal,
-          responseType: 'text',
-          validateStatus: null,
-          onUploadProgress: ({ loaded }) => part.onProgress(loaded),
-        }
-      );
-      return { status, body: data, retryAfter: headers['retry-after'] };
+      const body = sealKey ? await sealPart(sealKey, range[0], bytes) : bytes;
+      const reply = await axios.put<string>(resolveUrl(url), body, {
+        headers,
+        signal,
+        responseType: 'text',
+        validateStatus: null,
+        onUploadProgress: ({ loaded }) => onProgress(loaded),
+      });
+      const retryAfter = reply.headers['retry-after'];
+      return { status: reply.status, body: reply.data, retryAfter };
     } catch {
       // A browser reports a Blob whose file is gone as a network error.
-      throw (await isReadable(bytes))
-        ? new Unreachable()
-        : new ClipUnreadableError();
+      const firstByte = bytes.slice(0, 1).arrayBuffer();
+      const isReadable = await firstByte.catch(() => false);
+      throw isReadable ? new Unreachable() : new ClipUnreadableError();
     }
   },
 };

@@ -1,18 +1,11 @@
 // The head start's encryption, by WebCrypto. Keys and checksums are written in hex.
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
 import { CHECKSUM_BLOCK_BYTES } from '@voicemail/contract';
 
 const AES_BLOCK_BYTES = 16;
 
-function toHex(bytes: Uint8Array): string {
-  return Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
-}
-
-function fromHex(hex: string): Uint8Array<ArrayBuffer> {
-  return Uint8Array.from(hex.match(/../g) ?? [], pair => parseInt(pair, 16));
-}
-
 export function newSealKey(): string {
-  return toHex(crypto.getRandomValues(new Uint8Array(32)));
+  return bytesToHex(crypto.getRandomValues(new Uint8Array(32)));
 }
 
 /** AES-256-CTR counted from the clip's first byte, so parts join wherever they were cut. */
@@ -24,11 +17,10 @@ export async function sealPart(
   const lead = start % AES_BLOCK_BYTES;
   const counter = new DataView(new ArrayBuffer(AES_BLOCK_BYTES));
   counter.setUint32(12, (start - lead) / AES_BLOCK_BYTES);
+  const key = new Uint8Array(hexToBytes(sealKey));
   const sealed = await crypto.subtle.encrypt(
     { name: 'AES-CTR', counter, length: 64 },
-    await crypto.subtle.importKey('raw', fromHex(sealKey), 'AES-CTR', false, [
-      'encrypt',
-    ]),
+    await crypto.subtle.importKey('raw', key, 'AES-CTR', false, ['encrypt']),
     await new Blob([new Uint8Array(lead), bytes]).arrayBuffer()
   );
   // The lead's ciphertext is bare key stream, and must not leave the device.
@@ -43,5 +35,5 @@ export async function checksumOf(clip: Blob): Promise<string> {
   for (let at = 0; at < clip.size; at += CHECKSUM_BLOCK_BYTES) {
     hashes.push(await hash(clip.slice(at, at + CHECKSUM_BLOCK_BYTES)));
   }
-  return toHex(new Uint8Array(await hash(new Blob(hashes))));
+  return bytesToHex(new Uint8Array(await hash(new Blob(hashes))));
 }

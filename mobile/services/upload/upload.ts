@@ -2,15 +2,17 @@ import {
   bytesInRanges,
   mergeRanges,
   missingRanges,
+  splitRange,
   type ByteRange,
   type DeclaredVideo,
   type Video,
 } from '@voicemail/contract';
 import { isRefusal, Unreachable } from '../../utils/failures';
-import { sleep, unlessAborted } from '../../utils/waiting';
+import { sleep, unlessAborted, type Clock } from '../../utils/waiting';
+import type { Api } from '../api';
 import { failureOfReply } from '../api/http';
-import { ClipUnreadableError } from '../clips/clipTypes';
-import type { PartReply, PartRequest, UploadPorts } from './ports';
+import { ClipUnreadableError, type LocalClip } from '../clips/clipTypes';
+import type * as network from '../network';
 
 const MIB = 1024 * 1024;
 const PART_BYTES = 8 * MIB;
@@ -24,11 +26,46 @@ const STALL_TICKS = 6;
 const RECHECK_WAITS_MS = [0, 25, 50, 100, 200, 400, 800];
 const RECHECK_LIMIT_MS = 5_000;
 
-export interface Upload extends Pick<
-  PartRequest,
+/** All that an upload touches outside itself. */
+export interface UploadPorts {
+  api: Api;
+  transport: PartTransport;
+  clock: Clock;
+  device: Pick<
+    typeof network,
+    'isOnline' | 'isForeground' | 'onOnlineChange' | 'onForegroundChange'
+  >;
+}
+
+/** Sends byte ranges of a stored clip. */
+export interface PartTransport {
+  partsAtOnce: number;
+  /** The system carries the parts on while the app is suspended or offline. */
+  runsInBackground: boolean;
+  /** Resolves on any reply. Rejects when there is none, and on an abort. */
+  put(part: PartRequest): Promise<PartReply>;
+}
+
+export interface PartRequest extends Pick<
+  Upload,
   'clip' | 'sealKey' | 'signal'
 > {
+  range: ByteRange;
+  /** As the server gave it. */
+  url: string;
+  headers: Record<string, string>;
+  /** Bytes of this part that have been handed to the network. */
+  onProgress(sentBytes: number): void;
+}
+
+export type PartReply = { status: number; body: string; retryAfter?: string };
+
+interface Upload {
+  clip: Pick<LocalClip, 'id' | 'sizeBytes'>;
   video: DeclaredVideo;
+  /** Encrypts the parts. Only a browser has one. */
+  sealKey?: string;
+  signal: AbortSignal;
   /** Often: confirmed bytes, plus those on their way. */
   onProgress?(bytes: number): void;
   /** What the server has: at the start, and at the end however that comes. */
@@ -51,9 +88,8 @@ export async function uploadMissingParts(
   await upload.onConfirmed(learn(video));
   if (isDone()) return;
 
-  const parts = splitIntoParts(
-    missingRanges(received, clip.sizeBytes),
-    sealKey ? SEALED_PART_BYTES : PART_BYTES
+  const parts = missingRanges(received, clip.sizeBytes).flatMap(range =>
+    splitRange(range, sealKey ? SEALED_PART_BYTES : PART_BYTES)
   );
   /** The bytes that have left, for each part that has no reply yet. */
   const unconfirmed = new Map<ByteRange, ByteRange>();
@@ -76,9 +112,22 @@ export async function uploadMissingParts(
         bytesInRanges([...received, ...unconfirmed.values()])
       );
     };
-    const part = { clip, range, sealKey, onProgress, signal: pass.signal };
+    // A sealed clip may still be growing.
+    const total = sealKey ? '*' : clip.sizeBytes;
+    const headers = {
+      'Content-Type': 'application/octet-stream',
+      'Content-Range': `bytes ${range[0]}-${range[1] - 1}/${total}`,
+    };
+    const part = {
+      clip,
+      range,
+      sealKey,
+      headers,
+      onProgress,
+      url: video.uploadUrl,
+    };
     const reply = await unlessAborted(pass.signal, () =>
-      ports.transport.put({ ...part, uploadUrl: video.uploadUrl })
+      ports.transport.put({ ...part, signal: pass.signal })
     );
     stall.sawProgress();
     unconfirmed.delete(range);
@@ -106,16 +155,6 @@ export async function uploadMissingParts(
   }
   await upload.onConfirmed(received);
   if (!isDone()) throw error;
-}
-
-function splitIntoParts(ranges: ByteRange[], partBytes: number): ByteRange[] {
-  const parts: ByteRange[] = [];
-  for (const [start, end] of ranges) {
-    for (let at = start; at < end; at += partBytes) {
-      parts.push([at, Math.min(end, at + partBytes)]);
-    }
-  }
-  return parts;
 }
 
 function readPartReply({ status, body, retryAfter }: PartReply): Video {

@@ -13,7 +13,7 @@ import { phoneUploads } from '../fakes/fileSystemLegacy';
 import { phoneNetwork } from '../phone';
 import { createApi } from '../../services/api';
 import { clipFiles } from '../../services/clips/clipFiles';
-import { openRecords } from '../../services/outbox/records';
+import { Records } from '../../services/outbox/records';
 import { Drafts } from '../../services/recorder/drafts';
 import { openRecordTable } from '../../services/storage/recordTable';
 import { isOnline } from '../../services/network';
@@ -64,7 +64,7 @@ export function holdUploads() {
 export async function openPhone(userName?: string) {
   const account = await signIn(world.server.url, userName);
   const accountKey = accountKeyOf(account.user.id);
-  const records = openRecords(openRecordTable(accountKey));
+  const records = new Records(openRecordTable(accountKey));
   const launch = () => {
     const outbox = openDeviceOutbox({
       accountKey,

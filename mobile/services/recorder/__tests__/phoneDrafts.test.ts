@@ -13,7 +13,7 @@ import * as thumbnails from '../../../testing/fakes/videoThumbnails';
 import { setAppState } from '../../../testing/phone';
 import { phoneCamcorder, STOP_TIMEOUT_MS } from '../phoneCamera';
 import { clipFiles } from '../../clips/clipFiles';
-import { openRecords } from '../../outbox/records';
+import { Records } from '../../outbox/records';
 import type { Send } from '../../outbox/types';
 import { openRecordTable } from '../../storage/recordTable';
 import { pickGalleryClip } from '../gallery';
@@ -208,7 +208,7 @@ test('a draft is its own account’s alone, and once sent is neither listed nor 
   expect(await draftsOf('neighbor').list()).toEqual([]);
 
   const [{ id, clip }] = (await drafts.list()) as [RecorderDraft];
-  const records = openRecords(openRecordTable(accountKey));
+  const records = new Records(openRecordTable(accountKey));
   await records.change(id, () => ({ send: { id, clip } as Send }));
   await drafts.discard(id);
   expect(await drafts.list()).toEqual([]);

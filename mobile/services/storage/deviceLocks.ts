@@ -1,3 +1,0 @@
-import { createProcessLocks } from './processLocks';
-
-export const deviceLocks = createProcessLocks();
