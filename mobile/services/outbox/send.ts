@@ -51,14 +51,10 @@ export async function deliverSend(
     }
   }
 
-  // 2. Declare the video. For a head start, this hands over the key and the size.
+  // 2. Declare the video, unless that is done.
   if (!video || video.isKeyless) {
-    const { durationSec, sizeBytes } = clip;
-    const seal = sealKey
-      ? { key: sealKey, checksum: await headStart.checksumOf(clip) }
-      : undefined;
-    video = await call(() =>
-      api.declareVideo({ id: videoId, durationSec, sizeBytes, seal })
+    video = await call(() => headStart.declare(send, clip)).catch(
+      throwIfVideoErased
     );
   }
 
@@ -102,7 +98,7 @@ export async function withdrawSend(
   { id, target, clip, videoId, announced, sealKey }: Send
 ): Promise<'withdrawn' | 'delivered'> {
   if (!announced) {
-    // A head start whose key never left can't be delivered, so nothing waits for this.
+    // A head start that was never posted can't be delivered, so nothing waits for this.
     if (sealKey) api.deleteVideo(videoId).catch(() => undefined);
     return 'withdrawn';
   }

@@ -113,6 +113,30 @@ test('what went up while filming is not sent again, and the business sees nothin
   expect(rig.proxy.uploadedBytes).toBe(clip.length);
 });
 
+test('a sealed video is prepared while its send waits for its turn, and can still be canceled', async () => {
+  const rig = await openRig(world.server);
+  const thread = await startThread(rig.account, world.business);
+  const draft = await film(rig);
+  draft.finish();
+  await draft.serverHas(clip.length);
+  rig.proxy.link.fault = onceOn(() => true, { kind: 'block' });
+  const target = replyTo(thread.id);
+  const text = await rig.app.outbox.send({ target, text: 'First' });
+  await rig.reaches(text.id, 'retrying');
+
+  const { id, videoId } = await draft.send(target);
+  const video = () => rig.account.call('GET', `/videos/${videoId}`);
+  await expect.poll(async () => (await video()).body.status).toBe('ready');
+  expect(rig.stored(id)?.state.status).toBe('queued');
+
+  await rig.app.outbox.cancel(id);
+  await expect.poll(async () => (await video()).status).toBe(404);
+  await rig.drain();
+  expect((await rig.messages(thread.id)).slice(1)).toMatchObject([
+    { text: 'First' },
+  ]);
+});
+
 test('a false start, or a draft filmed offline, costs no data', async () => {
   const rig = await openRig(world.server);
   const short = await film(rig, 0);

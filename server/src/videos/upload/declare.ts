@@ -8,7 +8,13 @@ import { spendAllowance } from '../../allowances';
 import { requireFreeSpace } from '../../platform/files';
 import { eraseVideos } from '../erasing';
 import { queueProcessing } from '../processing/queues';
-import { changeVideo, findVideo, hasEveryByte, isSettled } from '../records';
+import {
+  changeVideo,
+  findVideo,
+  hasEveryByte,
+  isSettled,
+  noSuchVideo,
+} from '../records';
 import { videos, type VideoRow } from '../tables';
 import { sealMismatch } from './original';
 
@@ -28,6 +34,7 @@ export async function declareVideo(
   const now = platform.clock.now();
   const known = await findVideo(tx, id);
   if (known && known.ownerUserId !== userId) throw idInUse();
+  if (!known && seal) throw noSuchVideo();
   if (known && isSettled(known)) return known;
   if (known && !(known.isKeyless && sizeBytes !== undefined)) {
     return changeVideo(tx, known, { lastActiveAt: now });

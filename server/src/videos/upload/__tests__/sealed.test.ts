@@ -133,6 +133,15 @@ describe('a sealed upload', () => {
     expect((await upload.handOver()).status).toBe(200);
   });
 
+  it('is not brought back by a key that comes after it was erased', async () => {
+    const upload = await startSealed();
+    await stage.sender.ok('DELETE', `/videos/${upload.id}`);
+    expect((await upload.handOver()).body.code).toBe('not_found');
+    expect(
+      await findVideo(stage.server.platform.db, upload.id)
+    ).toBeUndefined();
+  });
+
   it('cannot grow past the largest clip', async () => {
     const { id } = await startSealed();
     const reply = await stage.sender.call(
