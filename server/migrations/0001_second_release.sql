@@ -75,7 +75,6 @@ ALTER TABLE "deleted_categories" ADD CONSTRAINT "deleted_categories_owner_user_i
 ALTER TABLE "thread_mails" ADD CONSTRAINT "thread_mails_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thread_mails" ADD CONSTRAINT "thread_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_user_id_users_id_fk" FOREIGN KEY ("blocker_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "thread_texts" ADD CONSTRAINT "thread_texts_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "deleted_categories_by_owner" ON "deleted_categories" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_user_id");--> statement-breakpoint
 CREATE INDEX "thread_mails_by_user" ON "thread_mails" USING btree ("user_id");--> statement-breakpoint

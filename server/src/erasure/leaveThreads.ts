@@ -2,9 +2,8 @@ import type { Role } from '@voicemail/contract';
 import { and, eq, isNull, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Acting } from '../accounts';
 import { companies } from '../companies/tables';
-import { announceThreads, unindexParty } from '../threads';
+import { announceThreads, unindexParty, unindexThreads } from '../threads';
 import { messages, threads, type ThreadRow } from '../threads/tables';
-import { eraseVideos } from '../videos';
 
 /** What a thread held of the side that leaves, and who spoke last in what remains. */
 const AFTER_LEAVING: Record<Role, Partial<ThreadRow>> = {
@@ -41,19 +40,16 @@ export async function leaveThreads(
   await announceThreads(platform, tx, whichThreads);
 
   await unindexParty(tx, userId, side, whichThreads);
-  const sent = await tx
+  await tx
     .delete(messages)
     .where(
       and(
         eq(messages.senderUserId, userId),
         sql`${messages.threadId} in (select id from threads where ${whichThreads})`
       )
-    )
-    .returning({ videoId: messages.videoId });
-  const videoIds = sent.flatMap(({ videoId }) => videoId ?? []);
-  await eraseVideos(platform, tx, videoIds);
+    );
   const ofThread = eq(messages.threadId, threads.id);
-  await tx
+  const emptied = await tx
     .delete(threads)
     .where(
       and(
@@ -63,7 +59,9 @@ export async function leaveThreads(
           side === 'caller' ? threads.blockByHolder : threads.blockByCaller
         )
       )
-    );
+    )
+    .returning({ id: threads.id });
+  await unindexThreads(tx, emptied);
   await tx
     .update(threads)
     .set({

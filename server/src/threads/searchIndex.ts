@@ -109,6 +109,15 @@ export async function unindexParty(
     .where(and(theirThreads, eq(threadTexts.slot, slot)));
 }
 
+/** Call it when threads are deleted. */
+export async function unindexThreads(
+  tx: Transaction,
+  deleted: Pick<ThreadRow, 'id'>[]
+): Promise<void> {
+  const ids = sql.param(deleted.map(({ id }) => id));
+  await tx.delete(threadTexts).where(sql`thread_id = any(${ids}::uuid[])`);
+}
+
 async function findUnindexedThreads(db: Database): Promise<string[]> {
   const { rows } = await db.execute<{ id: string }>(sql`
     select id from threads where not exists (

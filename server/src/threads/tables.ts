@@ -139,9 +139,8 @@ export const messages = pgTable(
 export const threadTexts = pgTable(
   'thread_texts',
   {
-    threadId: uuid()
-      .notNull()
-      .references(() => threads.id, { onDelete: 'cascade' }),
+    /** No foreign key, whose cascade would visit the partitions once for each thread. */
+    threadId: uuid().notNull(),
     /** A message's `seq`, or one of `TEXT_SLOTS`. */
     slot: integer().notNull(),
     text: text().notNull(),

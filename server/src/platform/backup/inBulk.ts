@@ -12,7 +12,7 @@ export async function inBulk(
   const { rows: lifted } = await tx.execute<{ drop: string; add: string }>(
     sql`SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS drop,
                format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) AS add
-        FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace AND conparentid = 0
+        FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace
         UNION ALL
         SELECT format('DROP INDEX %s', indexrelid::regclass), replace(pg_get_indexdef(indexrelid), ' ON ONLY ', ' ON ')
         FROM pg_index JOIN pg_class ON pg_class.oid = indexrelid
