@@ -93,6 +93,22 @@ it('does so among many rows and across a crash, and keeps the others sound', asy
   expect(rows).toEqual([{ count: 3000 }]);
 });
 
+it('breaks off an upkeep when the server stops, and does it again', async () => {
+  const options = { dataDir: tempFolder(), env: EMBEDDED };
+  const first = await startTestServer(options);
+  const { caller } = await holdConversation(first.url);
+  await caller.ok('DELETE', '/me');
+  const brokenOff = expect(first.runSweeps()).rejects.toMatchObject({
+    name: 'AbortError',
+  });
+  await first.platform.sweeps.stop();
+  await brokenOff;
+  await first.stop();
+
+  await runNextUpkeep(await forThisTest(startTestServer(options)));
+  expect(findTraces(options.dataDir, CALLER_TRACES)).toEqual([]);
+});
+
 it('gathers no statistics on what people wrote', async () => {
   const server = await forThisTest(startTestServer());
   await holdConversation(server.url);

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { fromDrizzle, PgBoss, type Job, type SendOptions } from 'pg-boss';
 import type { Connection, Database } from './database/types';
 import { errorCode } from './errors';
@@ -136,6 +137,8 @@ export class Jobs {
       worker.queue,
       { ...WORKER_OPTIONS, localGroupConcurrency: worker.groupConcurrency },
       async jobs => {
+        // The embedded database never waits for I/O, so a backlog would hold up every request.
+        await letOthersRun();
         try {
           for (const job of jobs) await this.run(worker, job);
         } finally {

@@ -5,7 +5,8 @@ export const FIRST_UPKEEP_MS = 50_000;
 const STEADY_MS = 5 * 60_000;
 const MOST_DRIFT_MS = 60_000;
 
-type Run = () => Promise<unknown>;
+/** The signal fires when the server stops. */
+type Run = (stopping: AbortSignal) => Promise<unknown>;
 
 interface Sweep {
   name: string;
@@ -23,7 +24,7 @@ interface Sweep {
 export class Sweeps {
   private readonly sweeps: Sweep[] = [];
   private readonly catchUps: { name: string; run: Run }[] = [];
-  private isRunning = false;
+  private readonly stopping = new AbortController();
 
   constructor(
     private readonly clock: Clock,
@@ -48,30 +49,30 @@ export class Sweeps {
   async runCatchUps(): Promise<void> {
     for (const { name, run } of this.catchUps) {
       this.log.debug({ name }, 'Catching up');
-      await run();
+      await run(this.stopping.signal);
     }
   }
 
   /** Runs each one now, in the order they were added. */
   async runAll(): Promise<void> {
-    for (const sweep of this.sweeps) await sweep.run();
+    for (const sweep of this.sweeps) await sweep.run(this.stopping.signal);
   }
 
   start(): void {
-    this.isRunning = true;
     for (const sweep of this.sweeps) {
       this.schedule(sweep, sweep.mayEraseByAge ? STEADY_MS : FIRST_UPKEEP_MS);
     }
   }
 
   async stop(): Promise<void> {
-    this.isRunning = false;
+    this.stopping.abort();
     for (const sweep of this.sweeps) clearTimeout(sweep.timer);
     await Promise.all(this.sweeps.map(sweep => sweep.latestRun));
   }
 
   private schedule(sweep: Sweep, delayMs: number): void {
-    if (!this.isRunning) return;
+    const { signal } = this.stopping;
+    if (signal.aborted) return;
     const { name, everyMs, run, mayEraseByAge } = sweep;
     const dueAt = this.clock.now().getTime() + delayMs;
     sweep.timer = setTimeout(() => {
@@ -81,8 +82,11 @@ export class Sweeps {
         this.log.warn({ sweep: name }, 'The clock jumped, so a sweep waits');
         return this.schedule(sweep, STEADY_MS);
       }
-      sweep.latestRun = run()
-        .catch(err => this.log.error({ err, sweep: name }, 'Sweep failed'))
+      sweep.latestRun = run(signal)
+        .catch(err => {
+          if (!signal.aborted)
+            this.log.error({ err, sweep: name }, 'Sweep failed');
+        })
         .then(() => this.schedule(sweep, everyMs));
     }, delayMs);
   }

@@ -72,6 +72,21 @@ it('works through a backlog without waiting for a poll between jobs', async () =
   await expect.poll(() => done).toBe(backlog);
 });
 
+it('lets other work in between the jobs of a backlog', async () => {
+  const events: string[] = [];
+  await platform.db.transaction(async tx => {
+    for (let count = 0; count < 10; count++) {
+      const job = chore(async () => {
+        events.push('job');
+        setImmediate(() => events.push('other'));
+      });
+      await platform.jobs.enqueue(tx, 'chores', job);
+    }
+  });
+  await expect.poll(() => events).toHaveLength(20);
+  expect(events.join()).not.toContain('job,job');
+});
+
 it('runs a job again when it throws', async () => {
   const attempts: number[] = [];
   const job = chore(async (_job, { attempt }) => {

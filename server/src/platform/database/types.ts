@@ -24,7 +24,7 @@ export interface Connection {
     work: (migrate: () => Promise<void>) => Promise<Result>
   ): Promise<Result>;
   /** Housekeeping, which also clears what it can of erased accounts' traces. */
-  upkeep(): Promise<void>;
+  upkeep(stopping: AbortSignal): Promise<void>;
   /** Copies every table afresh, where the files are ours to look after. */
   rewriteFiles?(): Promise<void>;
   close(): Promise<void>;

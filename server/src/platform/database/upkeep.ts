@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Database } from './types';
+import type { Connection, Database } from './types';
 
 /** The embedded database has one connection, so the upkeep takes a tenth of its time. */
 const REST_PER_MS_OF_WORK = 9;
@@ -45,14 +45,6 @@ async function ask(db: Database, query: string): Promise<string[]> {
   return rows.flatMap(row => Object.values(row));
 }
 
-async function runGently(db: Database, statements: string[]): Promise<void> {
-  for (const statement of statements) {
-    const began = performance.now();
-    await db.execute(sql.raw(statement));
-    await sleep((performance.now() - began) * REST_PER_MS_OF_WORK);
-  }
-}
-
 /** With no rests. A new table's first vacuum reads all of it, which is best done before users come. */
 export async function vacuumOwnTables(db: Database): Promise<void> {
   for (const statement of await ask(db, VACUUM_OWN_TABLES)) {
@@ -63,13 +55,13 @@ export async function vacuumOwnTables(db: Database): Promise<void> {
 /** Tells `work` whether an account may have been erased since it last ran to its end. */
 function watchingErasures(
   db: Database,
-  work: (hasErased: boolean) => Promise<void>
-): () => Promise<void> {
+  work: (hasErased: boolean, stopping: AbortSignal) => Promise<void>
+): Connection['upkeep'] {
   let dealtWith: string | undefined;
-  return async () => {
+  return async stopping => {
     await ask(db, 'SELECT pg_stat_force_next_flush()');
     const [erasures] = await ask(db, ERASURES_SO_FAR);
-    await work(erasures !== dealtWith);
+    await work(erasures !== dealtWith, stopping);
     dealtWith = erasures;
   };
 }
@@ -78,26 +70,35 @@ function watchingErasures(
  * What autovacuum and the checkpointer would do. After an erasure it also leaves
  * no trace in the files: `wipeFreeSpace` clears what the vacuum frees, and the log is replaced.
  */
-export function embeddedUpkeep(db: Database): () => Promise<void> {
-  return watchingErasures(db, async hasErased => {
+export function embeddedUpkeep(db: Database): Connection['upkeep'] {
+  return watchingErasures(db, async (hasErased, signal) => {
+    async function runGently(statements: string[]): Promise<void> {
+      for (const statement of statements) {
+        const began = performance.now();
+        await db.execute(sql.raw(statement));
+        const restMs = (performance.now() - began) * REST_PER_MS_OF_WORK;
+        await sleep(restMs, null, { signal });
+      }
+    }
+
     // A crash loses the counts of changes, so they can't be relied on for this.
-    if (hasErased) await runGently(db, await ask(db, VACUUM_OWN_TABLES));
-    await runGently(db, await ask(db, VACUUM_CHANGED_TABLES));
-    await runGently(db, await ask(db, ANALYZE_STALE_TABLES));
-    await runGently(db, ['CHECKPOINT']);
+    if (hasErased) await runGently(await ask(db, VACUUM_OWN_TABLES));
+    await runGently(await ask(db, VACUUM_CHANGED_TABLES));
+    await runGently(await ask(db, ANALYZE_STALE_TABLES));
+    await runGently(['CHECKPOINT']);
     if (!hasErased) return;
 
-    await runGently(db, await ask(db, REINDEX_NAMES));
-    await runGently(db, FILL_EVENTS_FILE);
+    await runGently(await ask(db, REINDEX_NAMES));
+    await runGently(FILL_EVENTS_FILE);
     for (let isLogStale = true; isLogStale;) {
       isLogStale = (await ask(db, SPARE_LOG_FILES)).length > 0;
-      await runGently(db, ['SELECT pg_switch_wal()', 'CHECKPOINT']);
+      await runGently(['SELECT pg_switch_wal()', 'CHECKPOINT']);
     }
   });
 }
 
 /** Autovacuum leaves a large table's few erased rows in place for a long time. */
-export function postgresUpkeep(db: Database): () => Promise<void> {
+export function postgresUpkeep(db: Database): Connection['upkeep'] {
   return watchingErasures(db, async hasErased => {
     if (hasErased) await vacuumOwnTables(db);
   });
