@@ -1,10 +1,10 @@
 import { LIMITS, Refusal } from '@voicemail/contract';
-import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import { tryLockAccount, type Acting } from '../accounts/acting';
 import type { Platform, Transaction } from '../platform';
 import { addDays } from '../platform/dates';
 import { sweepStrayParts, tidyFiles } from './files';
-import { endingTopic, lockOwnVideo } from './records';
+import { outcomeTopic, lockOwnVideo } from './records';
 import { videos } from './tables';
 
 const ERASE_QUEUE = 'erase-video-files';
@@ -23,7 +23,7 @@ async function eraseWhere(
     .returning({ storageKey: videos.storageKey, checkedAt: videos.checkedAt });
   // That stops their open parts, their processing and their check.
   for (const { storageKey, checkedAt } of erased) {
-    if (!checkedAt) await platform.bus.publish(tx, endingTopic(storageKey));
+    if (!checkedAt) await platform.bus.publish(tx, outcomeTopic(storageKey));
   }
   await queueTidying(platform, tx, erased);
 }
@@ -42,8 +42,7 @@ export function eraseVideos(
   tx: Transaction,
   ids: string[]
 ): Promise<void> {
-  // As one parameter, since a query can have only so many.
-  return eraseWhere(platform, tx, sql`id = any(${sql.param(ids)}::uuid[])`);
+  return eraseWhere(platform, tx, inArray(videos.id, ids));
 }
 
 export function eraseVideosOf(

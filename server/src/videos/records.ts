@@ -78,17 +78,19 @@ export async function claimVideo(
 }
 
 /** Published when a video becomes ready, fails or is erased. */
-export function endingTopic(storageKey: string): string {
+export function outcomeTopic(storageKey: string): string {
   return `video-status:${storageKey}`;
 }
 
-/** Lends a signal that fires when any node publishes the video's ending. */
-export async function untilEnded<Result>(
+/** Lends a signal that fires when any node publishes the video's outcome. */
+export async function untilOutcome<Result>(
   { bus }: Platform,
   storageKey: string,
   work: (ended: AbortSignal) => Promise<Result>
 ): Promise<Result> {
   const end = new AbortController();
-  const unsubscribe = bus.subscribe(endingTopic(storageKey), () => end.abort());
+  const unsubscribe = bus.subscribe(outcomeTopic(storageKey), () =>
+    end.abort()
+  );
   return work(end.signal).finally(unsubscribe);
 }

@@ -4,7 +4,7 @@ import type { Platform } from '../../platform';
 import { storeCopy } from '../files';
 import {
   changeVideo,
-  endingTopic,
+  outcomeTopic,
   hasEveryByte,
   type VideoHooks,
 } from '../records';
@@ -25,11 +25,11 @@ import {
  * on the copy queue, and once more on the other if the picture must be converted.
  */
 async function processVideo(task: Task): Promise<void> {
-  const { platform, video, clip } = task;
+  const { platform, video, measured } = task;
 
   const original = await openOriginal(task);
-  const made = clip
-    ? await convertClip(task, original, clip)
+  const made = measured
+    ? await convertClip(task, original, measured)
     : await copyClip(task, original);
   if (made.kind === 'measured') {
     return queueProcessing(platform, platform.db, video, made);
@@ -53,7 +53,7 @@ function settleVideo(
     // The waiting send becomes a message or a greeting, unless the video failed.
     await hooks.onSettled(tx, video);
     const { id: videoId, ownerUserId, storageKey } = video;
-    await platform.bus.publish(tx, endingTopic(storageKey));
+    await platform.bus.publish(tx, outcomeTopic(storageKey));
     await publish(platform, tx, ownerUserId, { type: 'video', videoId });
     // The original stays until `checkVideo` has passed the copy.
     if (video.playable) await queueCheck(platform, tx, video);

@@ -9,7 +9,7 @@ import {
   type Transaction,
 } from '../../platform';
 import { tidyFiles } from '../files';
-import { findByStorageKey, untilEnded, type VideoHooks } from '../records';
+import { findByStorageKey, untilOutcome, type VideoHooks } from '../records';
 import { videos, type VideoRow } from '../tables';
 import { FfmpegFault } from './ffmpeg/errors';
 import type { MeasuredClip } from './ffmpeg/playableCopy';
@@ -26,13 +26,13 @@ export const QUEUES = {
   check: { name: 'check-video', slots: HEAVY_SLOTS, isLowPriority: true },
 };
 
-/** From this attempt on, a job whose ffmpeg fails or whose file is lost gives up. */
-const LAST_ATTEMPT = 5;
+/** A job gives up once its ffmpeg has failed, or its file been lost, this often on one node. */
+const MOST_FAULTS = 5;
 
 interface VideoJob {
   storageKey: string;
   /** Set once the picture is known to need converting. */
-  clip?: MeasuredClip;
+  measured?: MeasuredClip;
 }
 
 /** One attempt at a job. */
@@ -64,16 +64,16 @@ export async function queueProcessing(
   platform: Platform,
   db: Database,
   video: VideoRow,
-  clip?: MeasuredClip
+  measured?: MeasuredClip
 ): Promise<void> {
   const { storageKey, ownerUserId } = video;
-  const { name } = clip ? QUEUES.convert : QUEUES.copy;
+  const { name } = measured ? QUEUES.convert : QUEUES.copy;
   const turn = await db.$count(
     videos,
     and(eq(videos.ownerUserId, ownerUserId), eq(videos.status, 'uploading'))
   );
   const options = { group: { id: groupOf(platform, video) }, priority: -turn };
-  await platform.jobs.enqueue(db, name, { storageKey, clip }, options);
+  await platform.jobs.enqueue(db, name, { storageKey, measured }, options);
 }
 
 /** Queues one check of a video, however often it is asked. */
@@ -91,13 +91,6 @@ export function queueCheck(
   });
 }
 
-/** Anything else, such as an outage, is waited out however long it lasts. */
-function isFinal(error: unknown, attempt: number): error is Error {
-  const isFault =
-    error instanceof FfmpegFault || error instanceof MissingObject;
-  return error instanceof Refusal || (isFault && attempt >= LAST_ATTEMPT);
-}
-
 /** Runs a step for each job of a queue. pg-boss repeats a job that throws. */
 export function workOnQueue(
   platform: Platform,
@@ -105,12 +98,18 @@ export function workOnQueue(
   { hooks, isNeeded, run, giveUp }: Step
 ): void {
   const { config, db, jobs, scratch } = platform;
+  const faults = new Map<string, number>();
 
-  async function runJob(
-    job: VideoJob,
-    attempt: number,
-    signal: AbortSignal
-  ): Promise<void> {
+  /** Anything else, such as an outage, is waited out however long it lasts. */
+  function isFinal(error: unknown, { storageKey }: VideoJob): error is Error {
+    if (error instanceof FfmpegFault || error instanceof MissingObject) {
+      faults.set(storageKey, (faults.get(storageKey) ?? 0) + 1);
+      return (faults.get(storageKey) ?? 0) >= MOST_FAULTS;
+    }
+    return error instanceof Refusal;
+  }
+
+  async function runJob(job: VideoJob, signal: AbortSignal): Promise<void> {
     const findIfNeeded = async (tx = db): Promise<VideoRow | undefined> => {
       const video = await findByStorageKey(tx, job.storageKey);
       return video && isNeeded(video) ? video : undefined;
@@ -129,17 +128,18 @@ export function workOnQueue(
       try {
         await run(task);
       } catch (error) {
-        if (isFinal(error, attempt)) await giveUp(task, error);
+        if (isFinal(error, job)) await giveUp(task, error);
         else if (await findIfNeeded()) throw error;
       }
     });
   }
 
   const limits = { concurrency: slots, groupConcurrency: 1 };
-  jobs.work<VideoJob>(name, limits, async (job, { attempt, signal }) => {
-    await untilEnded(platform, job.storageKey, ended =>
-      runJob(job, attempt, AbortSignal.any([signal, ended]))
+  jobs.work<VideoJob>(name, limits, async (job, { signal }) => {
+    await untilOutcome(platform, job.storageKey, ended =>
+      runJob(job, AbortSignal.any([signal, ended]))
     );
+    faults.delete(job.storageKey);
     // Part of the job, so that it is done again after a crash.
     await tidyFiles(platform, job.storageKey);
   });

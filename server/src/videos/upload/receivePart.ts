@@ -20,7 +20,7 @@ import {
   hasEveryByte,
   isSettled,
   noSuchVideo,
-  untilEnded,
+  untilOutcome,
 } from '../records';
 import { uploadParts, type VideoRow } from '../tables';
 import { growUpload } from './declare';
@@ -70,7 +70,7 @@ export async function receivePart(
   let latest: VideoRow | undefined;
   try {
     // The object first and then its row, so that a row always has its bytes.
-    const size = await untilEnded(platform, video.storageKey, ended =>
+    const size = await untilOutcome(platform, video.storageKey, ended =>
       storage.put(key, wantedBytes(request, range, [start, end], ended))
     );
     await waitForTurn();

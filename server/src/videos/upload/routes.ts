@@ -12,7 +12,7 @@ import type { Api, Platform, Viewer } from '../../platform';
 import { addDays } from '../../platform/dates';
 import { cancelVideo } from '../erasing';
 import { presentVideo } from '../playback/present';
-import { findVideo, isSettled, noSuchVideo, untilEnded } from '../records';
+import { findVideo, isSettled, noSuchVideo, untilOutcome } from '../records';
 import type { VideoRow } from '../tables';
 import { declareVideo } from './declare';
 import { OpenParts } from './openParts';
@@ -165,7 +165,7 @@ export async function addUploadRoutes(
     async ({ viewer, params: { id } }) => {
       const video = await readOwn(viewer, id);
       requireEveryByte(video);
-      await untilEnded(platform, video.storageKey, async signal => {
+      await untilOutcome(platform, video.storageKey, async signal => {
         // It may have settled before the watch began.
         if (isSettled(await readOwn(viewer, id))) return;
         await sleep(LONGEST_WAIT_MS, null, { signal }).catch(() => null);

@@ -57,7 +57,10 @@ const NO_TAGS = words('-map_metadata -1 -map_chapters -1 -fflags +bitexact');
 /** Whatever its timestamp. */
 const ONE_FRAME = ['-frames:v', '1', '-fps_mode', 'passthrough'];
 // One small picture takes less time than starting threads and tuning tables for it.
-const JPEG = words('-q:v 5 -flags +bitexact -threads 1 -huffman default');
+const JPEG = [
+  ...words('-q:v 5 -flags +bitexact -threads 1 -huffman default'),
+  ...NO_TAGS,
+];
 
 /** Upright, never enlarged, and even on both sides, as 4:2:0 requires. */
 export function reducedSize({ width, height }: Size): Size {
@@ -209,16 +212,7 @@ export function jpegFilters({ width, height }: Size): string {
 }
 
 export function jpegOutput(label: string, file: string): string[] {
-  return [
-    '-map',
-    label,
-    ...ONE_FRAME,
-    ...JPEG,
-    ...NO_TAGS,
-    '-f',
-    'mjpeg',
-    file,
-  ];
+  return ['-map', label, ...ONE_FRAME, ...JPEG, '-f', 'mjpeg', file];
 }
 
 const POSTER_OUTPUTS = [
@@ -259,7 +253,7 @@ export function laterPosterOutput(size: Size): string[] {
   ];
   return [
     ...['-map', '0:v:0', '-vf', filters.join(), '-fps_mode', 'vfr'],
-    ...['-frames:v', String(FADE_IN_FRAMES), ...JPEG, ...NO_TAGS],
+    ...['-frames:v', String(FADE_IN_FRAMES), ...JPEG],
     ...['-update', '1', '-atomic_writing', '1', POSTER_FILE],
   ];
 }

@@ -133,7 +133,7 @@ async function whileFlushing<Result>(
   }
 }
 
-/** Swaps a black poster for a later frame. None at all means that no frame decodes. */
+/** Describes what was made, after swapping a black poster for a later frame. */
 async function finishFiles(
   workspace: Workspace,
   size: Size,
@@ -143,6 +143,7 @@ async function finishFiles(
   const { folder } = workspace;
   const videoPath = join(folder, VIDEO_FILE);
   const pixels = await readFile(join(folder, POSTER_PIXELS_FILE));
+  // With no poster at all, no frame decodes.
   if (pixels.length === 0) throw unreadableVideo();
   const lit = pixels.filter(level => level > BLACK_LEVEL);
   if (lit.length <= pixels.length / 100) {
@@ -165,11 +166,11 @@ async function finishFiles(
  * must be converted. Throws a Refusal for a bad clip.
  */
 export async function copyClip(
-  job: Workspace,
+  given: Workspace,
   source: Source
 ): Promise<PlayableFiles | MeasuredClip> {
-  const seconds = Math.min(job.ffmpegTimeoutSeconds, COPY_TIMEOUT_SECONDS);
-  const workspace = { ...job, ffmpegTimeoutSeconds: seconds };
+  const seconds = Math.min(given.ffmpegTimeoutSeconds, COPY_TIMEOUT_SECONDS);
+  const workspace = { ...given, ffmpegTimeoutSeconds: seconds };
   const videoPath = join(workspace.folder, VIDEO_FILE);
   const stated = await readHeader(workspace, source);
   const run = runnerOf(workspace, source, stated);
