@@ -53,6 +53,10 @@ export const clipFiles: ClipFiles = {
   },
 };
 
+export async function freeDiskBytes(): Promise<number> {
+  return Paths.availableDiskSpace;
+}
+
 export function clipThumbnailUri(clip: LocalClip | null): string | null {
   return clip?.thumbnail
     ? new File(clipFolder(clip.id), clip.thumbnail).uri

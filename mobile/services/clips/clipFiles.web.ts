@@ -63,6 +63,12 @@ export const clipFiles: ClipFiles = {
   },
 };
 
+export async function freeDiskBytes(): Promise<number> {
+  // An insecure origin has no storage manager.
+  const estimate = await navigator.storage?.estimate();
+  return (estimate?.quota ?? Infinity) - (estimate?.usage ?? 0);
+}
+
 export function clipThumbnailUri(clip: LocalClip | null): string | null {
   return clip?.thumbnail ?? null;
 }

@@ -5,7 +5,7 @@ import { checksumOf, newSealKey } from '../upload/seal';
 import { uploadMissingParts } from '../upload/upload';
 import type { Draft } from './records';
 import type { OutboxStore } from './store';
-import type { OutboxPorts, Send } from './types';
+import type { OutboxPorts } from './types';
 
 /** So that a false start costs no data. */
 const LEAST_SECONDS = 10;
@@ -87,22 +87,8 @@ export class HeadStart {
     for (const id of this.uploads.keys()) void this.stop(id);
   }
 
-  /** Declares a send's video. For a sealed one, that hands over the key and the size. */
-  async declare(
-    { videoId: id, sealKey: key }: Send,
-    clip: LocalClip
-  ): Promise<DeclaredVideo> {
-    const { durationSec, sizeBytes } = clip;
-    const seal = key
-      ? { key, checksum: await this.checksumOf(clip) }
-      : undefined;
-    return this.ports.api.declareVideo({ id, durationSec, sizeBytes, seal });
-  }
-
   /** The latest is remembered, since it is worked out during the preview. */
-  private checksumOf(
-    clip: Pick<LocalClip, 'id' | 'sizeBytes'>
-  ): Promise<string> {
+  checksumOf(clip: Pick<LocalClip, 'id' | 'sizeBytes'>): Promise<string> {
     const of = `${clip.id} ${clip.sizeBytes}`;
     const read = async (): Promise<string> => {
       const bytes = await this.ports.headStart?.readClip(clip.id);

@@ -80,10 +80,6 @@ export class Outbox {
       return { send: newSend({ ...content, ...record.draft.headStart, clip }) };
     });
     if (!send) throw refusal ?? new DraftGoneError();
-    if (send.clip && send.sealKey && ports.device.isOnline()) {
-      // With the key, the server can set to work while the send waits for its turn.
-      this.headStart.declare(send, send.clip).catch(() => undefined);
-    }
     return send;
   };
 

@@ -3,7 +3,12 @@ import { sleep, unlessAborted } from '../../utils/waiting';
 import { classifyError, isDeadEnd } from './classifyError';
 import { dueSends, retryTimeOf, supersededBy, wantsAttempt } from './queue';
 import type { AttemptEvent } from './reducer';
-import { deliverSend, withdrawSend, type SendContext } from './send';
+import {
+  declareVideo,
+  deliverSend,
+  withdrawSend,
+  type SendContext,
+} from './send';
 import type { Send } from './types';
 
 /** How long a send rests after the device's own storage has failed. */
@@ -71,6 +76,10 @@ export class Scheduler {
     const { locks, clock } = this.context.ports;
     const controller = new AbortController();
     this.running.set(send.id, { controller, isCancel: isCanceling(send) });
+    if (send.clip && send.sealKey && !send.announced && !isCanceling(send)) {
+      // With the key, the server sets to work while this device records the attempt.
+      declareVideo(this.context, send, send.clip).catch(() => undefined);
+    }
     try {
       // A second tab waits here, and so takes over when the first one closes.
       await locks.request(`send/${send.id}`, () =>
@@ -89,7 +98,7 @@ export class Scheduler {
     const { ports, store } = this.context;
     const now = ports.clock.now();
     if (signal.aborted) return;
-    const send = await store.dispatch(id, { type: 'started', now });
+    const { before: send } = await store.dispatch(id, { type: 'started', now });
     if (!send || !wantsAttempt(send, now)) return;
 
     let outcome: AttemptEvent;

@@ -1,7 +1,8 @@
-import { bytesInRanges } from '@voicemail/contract';
+import { bytesInRanges, type DeclaredVideo } from '@voicemail/contract';
 import { isRefusal, Unreachable } from '../../utils/failures';
 import { sleep, unlessAborted } from '../../utils/waiting';
 import { isWaiting, nullIfMissing, type Api } from '../api';
+import type { LocalClip } from '../clips/clipTypes';
 import { uploadMissingParts } from '../upload/upload';
 import { VideoErasedError } from './classifyError';
 import type { HeadStart } from './headStart';
@@ -27,10 +28,11 @@ export interface SendContext {
  * scheduler decides when it runs again.
  */
 export async function deliverSend(
-  { ports, store, headStart }: SendContext,
+  context: SendContext,
   send: Send,
   signal: AbortSignal
 ): Promise<SendResult> {
+  const { ports, store } = context;
   const { api, clock } = ports;
   const { id, clip, videoId, sealKey } = send;
   const call = requestsOf(send, ports, signal);
@@ -53,9 +55,7 @@ export async function deliverSend(
 
   // 2. Declare the video, unless that is done.
   if (!video || video.isKeyless) {
-    video = await call(() => headStart.declare(send, clip)).catch(
-      throwIfVideoErased
-    );
+    video = await call(() => declareVideo(context, send, clip));
   }
 
   // 3. Post the send. A refusal comes here, before any more is uploaded.
@@ -114,6 +114,20 @@ export async function withdrawSend(
     if (!isRefusal(error, 'not_found')) throw error;
   }
   return 'withdrawn';
+}
+
+/** For a head start, this hands over the key and the size. */
+export async function declareVideo(
+  { ports, headStart }: SendContext,
+  { videoId: id, sealKey: key }: Send,
+  clip: LocalClip
+): Promise<DeclaredVideo> {
+  const { durationSec, sizeBytes } = clip;
+  const seal = key
+    ? { key, checksum: await headStart.checksumOf(clip) }
+    : undefined;
+  const body = { id, durationSec, sizeBytes, seal };
+  return ports.api.declareVideo(body).catch(throwIfVideoErased);
 }
 
 /** Null while the send waits for its video. */

@@ -68,15 +68,14 @@ export class OutboxStore {
     });
   }
 
-  /** Gives the send as it stood before the event. */
-  async dispatch(id: string, event: SendEvent): Promise<Send | undefined> {
+  async dispatch(id: string, event: SendEvent): Promise<{ before?: Send }> {
     let before: Send | undefined;
     await this.write(id, record => {
       before = record.send;
       const send = before && reduceSend(before, event);
       return send === before ? record : { send };
     });
-    return before;
+    return { before };
   }
 
   /** Follows what another tab does. */

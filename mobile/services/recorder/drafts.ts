@@ -7,12 +7,8 @@ import type { HeadStart } from '../outbox/headStart';
 import { type Draft, DraftGoneError, Records } from '../outbox/records';
 import { deviceLocks } from '../storage/locks';
 import { openRecordTable } from '../storage/recordTable';
-import {
-  abandonedDraftId,
-  findStrayClip,
-  releaseCameraFolder,
-} from './cameraStorage';
 import { type Destination, purposeKey } from './destinations';
+import { adoptStrayClip } from './strayClip';
 
 /** Less than this is a file header with no picture after it. */
 const LEAST_CLIP_BYTES = 4096;
@@ -170,7 +166,11 @@ export class Drafts {
 
   /** Oldest first, without those that a Recorder in any tab holds. */
   async list(): Promise<RecorderDraft[]> {
-    await this.adoptStrayClip().catch(() => {});
+    await adoptStrayClip(
+      // Another account's clip must stay theirs.
+      async id => Boolean((await this.records.read(id)).draft),
+      (id, uri) => this.add(id, uri)
+    ).catch(() => {});
     const found: RecorderDraft[] = [];
     for (const draft of (await this.records.load()).drafts as RecorderDraft[]) {
       const { held = [] } = await deviceLocks.query();
@@ -188,18 +188,5 @@ export class Drafts {
       ({ details }) =>
         purposeKey(details.destination.purpose) === purposeKey(purpose)
     );
-  }
-
-  /** A phone that killed the app mid-recording may have left a playable file. */
-  private async adoptStrayClip(): Promise<void> {
-    const id = abandonedDraftId();
-    // Another account's clip must stay theirs.
-    if (!id || !(await this.records.read(id)).draft) return;
-    // One at a time: a second mover would delete the file that the first put in.
-    await deviceLocks.request('strayClip', async () => {
-      const stray = await findStrayClip(id);
-      if (stray) await this.add(id, stray);
-      releaseCameraFolder(id);
-    });
   }
 }

@@ -2,12 +2,16 @@ import { LIMITS } from '@voicemail/contract';
 import { Camera, type CameraView, type PermissionResponse } from 'expo-camera';
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { claimCameraFolder, findStrayClip } from './cameraStorage';
 import {
   type Camcorder,
   type CameraProblem,
   DISK_RESERVE_BYTES,
 } from './cameraTypes';
+import {
+  claimCameraFolder,
+  findStrayClip,
+  releaseCameraFolder,
+} from './strayClip';
 
 /** iOS can leave a recording's promise unsettled for good. */
 export const STOP_TIMEOUT_MS = 8000;
@@ -81,7 +85,9 @@ export function phoneCamcorder(view: Recorder): Camcorder {
       }
 
       return {
-        ended: record().then(uri => (uri ? keep(uri) : undefined)),
+        ended: record()
+          .then(uri => (uri ? keep(uri) : undefined))
+          .finally(() => releaseCameraFolder(draftId)),
         // expo-camera reports no sound level, and shares the microphone with no meter.
         wasSilent: () => false,
         stop: () => {

@@ -4,8 +4,8 @@ import {
   type SendPurpose,
 } from '@voicemail/contract';
 import { createSignal } from '../../utils/signal';
+import { freeDiskBytes } from '../clips/clipFiles';
 import { onForegroundChange } from '../network';
-import { freeDiskBytes, releaseCameraFolder } from './cameraStorage';
 import { type Camcorder, DISK_RESERVE_BYTES } from './cameraTypes';
 import type { Destination } from './destinations';
 import {
@@ -89,7 +89,6 @@ export class RecorderSession {
       if (await isDiskFull()) throw new DraftFailure(DISK_FULL_WORDS);
       const id = await this.begin(camcorder.mimeType, destination, false);
       const { origin, ...filmed } = await this.roll(camcorder, id);
-      releaseCameraFolder(id);
       const draft = await this.drafts.finish(id, filmed);
       if (!draft) throw new DraftFailure(NOTHING_KEPT[origin] ?? CAMERA_FAILED);
       return { name: 'review', draft, origin };

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { deviceLocks } from '../storage/locks';
 
 const CLAIM = '.claim';
 
@@ -9,10 +10,6 @@ const claimOf = (draftId: string): File =>
   new File(cameraFolder(), draftId + CLAIM);
 
 let draftBeingFilmed: string | null = null;
-
-export async function freeDiskBytes(): Promise<number> {
-  return Paths.availableDiskSpace;
-}
 
 /** Empties the folder, so that whatever appears there next is this draft's. */
 export function claimCameraFolder(draftId: string): void {
@@ -28,14 +25,6 @@ export function releaseCameraFolder(draftId: string): void {
   if (draftBeingFilmed === draftId) draftBeingFilmed = null;
 }
 
-/** The draft that was being filmed when the app last died. */
-export function abandonedDraftId(): string | null {
-  const folder = cameraFolder();
-  if (draftBeingFilmed || !folder.exists) return null;
-  const claim = folder.list().find(({ uri }) => uri.endsWith(CLAIM));
-  return claim?.name.replace(CLAIM, '') ?? null;
-}
-
 /** The file of a recording that failed or died with the app, if it plays. */
 export async function findStrayClip(draftId: string): Promise<string | null> {
   if (!claimOf(draftId).exists) return null;
@@ -47,4 +36,22 @@ export async function findStrayClip(draftId: string): Promise<string | null> {
   if (!frame) return null;
   new File(frame.uri).delete();
   return stray.uri;
+}
+
+/** A phone that killed the app mid-recording may have left a playable file. */
+export function adoptStrayClip(
+  isOwn: (draftId: string) => Promise<boolean>,
+  add: (draftId: string, uri: string) => Promise<void>
+): Promise<void> {
+  // One at a time: a second mover would delete the file that the first put in.
+  return deviceLocks.request('strayClip', async () => {
+    const folder = cameraFolder();
+    if (draftBeingFilmed || !folder.exists) return;
+    const claim = folder.list().find(({ uri }) => uri.endsWith(CLAIM));
+    const draftId = claim?.name.replace(CLAIM, '');
+    if (!draftId || !(await isOwn(draftId))) return;
+    const stray = await findStrayClip(draftId);
+    if (stray) await add(draftId, stray);
+    releaseCameraFolder(draftId);
+  });
 }
