@@ -1,7 +1,11 @@
 const { availableParallelism } = require('node:os');
 
 // Packages that ship only ES modules, beyond those that the preset knows.
-const ES_PACKAGES = ['@shopify/flash-list', 'standard-navigation'];
+const ES_PACKAGES = [
+  '@noble/hashes',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
 
 const projectFor = platform => {
   const preset = require(`jest-expo/${platform}/jest-preset`);

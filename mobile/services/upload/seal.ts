@@ -1,5 +1,5 @@
 // The head start's encryption, by WebCrypto. Keys and checksums are written in hex.
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { CHECKSUM_BLOCK_BYTES } from '@voicemail/contract';
 
 const AES_BLOCK_BYTES = 16;
@@ -17,7 +17,7 @@ export async function sealPart(
   const lead = start % AES_BLOCK_BYTES;
   const counter = new DataView(new ArrayBuffer(AES_BLOCK_BYTES));
   counter.setUint32(12, (start - lead) / AES_BLOCK_BYTES);
-  const key = new Uint8Array(hexToBytes(sealKey));
+  const key = hexToBytes(sealKey);
   const sealed = await crypto.subtle.encrypt(
     { name: 'AES-CTR', counter, length: 64 },
     await crypto.subtle.importKey('raw', key, 'AES-CTR', false, ['encrypt']),
