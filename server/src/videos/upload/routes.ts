@@ -12,7 +12,13 @@ import type { Api, Platform, Viewer } from '../../platform';
 import { addDays } from '../../platform/dates';
 import { cancelVideo } from '../erasing';
 import { presentVideo } from '../playback/present';
-import { findVideo, isSettled, noSuchVideo, untilOutcome } from '../records';
+import {
+  findVideo,
+  hasEveryByte,
+  isSettled,
+  noSuchVideo,
+  untilOutcome,
+} from '../records';
 import type { VideoRow } from '../tables';
 import { declareVideo } from './declare';
 import { OpenParts } from './openParts';
@@ -36,9 +42,10 @@ function uploadText({ storageKey }: VideoRow, expires: number): string {
   return `upload ${storageKey} ${expires}`;
 }
 
-function requireEveryByte({ sizeBytes, received, isKeyless }: VideoRow): void {
+function requireEveryByte(video: VideoRow): void {
+  if (hasEveryByte(video)) return;
+  const { sizeBytes, received, isKeyless } = video;
   const missing = sizeBytes - bytesInRanges(received);
-  if (!isKeyless && missing <= 0) return;
   const what = isKeyless
     ? "The video's size and key"
     : `${missing} of the video's ${sizeBytes} bytes`;
