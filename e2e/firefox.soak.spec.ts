@@ -88,7 +88,8 @@ test('Firefox records a clip with its real length, sends it and plays it to the 
   await tap(page, 'Stop recording');
   await page.waitForSelector('[aria-label="Retake"]');
 
-  await page.reload();
+  // Reloaded just after Stop, Firefox may hold back `load`, which the app doesn't use.
+  await page.reload({ waitUntil: 'domcontentloaded' });
   await expect.poll(() => textOf(page, '[role=main]')).toMatch(/\d:\d\d/);
   const labeled = Number(
     /0:(\d\d)/.exec((await textOf(page, '[role=main]'))!)![1]
