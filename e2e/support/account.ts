@@ -42,5 +42,8 @@ export const savedText = (page: Page) =>
 
 /** Resolves once a start with no network would work. */
 export async function waitForAppShell(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  // Not `controller`: a page that was loading as the worker activated never gets one.
+  const workerState = async () =>
+    (await navigator.serviceWorker.getRegistration())?.active?.state;
+  await expect.poll(() => page.evaluate(workerState)).toBe('activated');
 }

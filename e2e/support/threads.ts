@@ -9,6 +9,7 @@ import {
   type Business,
   type BusinessOptions,
 } from '../../testing/scenarios';
+import { waitForAppShell } from './account';
 import { button, field } from './locators';
 
 /** A business, and one thread that a customer has started with it. */
@@ -72,10 +73,7 @@ export const savedCache = (page: Page) =>
 /** Waits until the app could start with no network, and with these words saved. */
 export async function expectSaved(page: Page, words: string) {
   await expect.poll(() => savedCache(page)).toContain(words);
-  await page.waitForFunction(async () => {
-    const { active } = await navigator.serviceWorker.ready;
-    return active?.state === 'activated';
-  });
+  await waitForAppShell(page);
 }
 
 export function messageBox(page: Page): Locator {
