@@ -5,6 +5,7 @@ import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { startTestServer, type TestServer } from '../../../testing';
 import { EMBEDDED } from '../../../testing/backing';
 import { ROOT } from '../../../testing/checkout';
+import { tempFolder } from '../../../testing/temporary';
 import { openEmbedded } from '../database/embedded';
 import type { Database } from '../database/types';
 import { isOutage } from '../errors';
@@ -114,4 +115,18 @@ describe('the embedded database', () => {
     );
     expect(dependencies['@electric-sql/pglite']).toMatch(/^\d+\.\d+\.\d+$/);
   });
+});
+
+it.each([
+  ['empty', ''],
+  ['zeros', '\0'.repeat(64)],
+])('opens when a crash left its pid file %s', async (_, contents) => {
+  const dataDir = tempFolder();
+  await (await startTestServer({ dataDir, env: EMBEDDED })).stop();
+  fs.writeFileSync(join(dataDir, 'database/postmaster.pid'), contents);
+
+  const { db, close } = await openEmbedded(dataDir);
+  const { rows } = await db.execute(sql`SELECT id FROM installation`);
+  await close();
+  expect(rows).toHaveLength(1);
 });
